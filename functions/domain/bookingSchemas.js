@@ -1,0 +1,44 @@
+import { array, number, object, string } from "yup";
+import { BOOKING_STATUSES } from "./bookingStatus.js";
+import { LIMITS } from "./limits.js";
+import { phoneRule } from "./phone.js";
+import {
+	allergensRule,
+	dateRule,
+	idRule,
+	nameRule,
+	timeRule,
+	wholeNumberRule,
+} from "./validate.js";
+
+const partySize = wholeNumberRule(1, LIMITS.partySize, "party-size-invalid").strict();
+
+export const noteRule = string().trim().ensure().max(LIMITS.noteLength, "note-too-long");
+
+export const tableSchema = object({ date: dateRule, partySize, time: timeRule });
+
+export const bookingSchema = tableSchema.shape({
+	restaurantId: idRule,
+	guestName: nameRule,
+	guestPhone: phoneRule,
+	note: noteRule,
+	allergens: allergensRule.ensure(),
+});
+
+export const bookingIdSchema = object({ bookingId: idRule });
+
+export const phoneBookingSchema = bookingSchema.concat(bookingIdSchema);
+
+export const changeSchema = tableSchema.concat(bookingIdSchema);
+
+export const decisionSchema = bookingIdSchema.shape({
+	status: string().required().oneOf(BOOKING_STATUSES),
+	reason: noteRule,
+	seen: object({ slotTime: number().required(), partySize }).default(undefined),
+});
+
+export const availabilitySchema = object({ restaurantId: idRule, date: dateRule, partySize });
+
+export const tablesSchema = tableSchema.shape({
+	restaurantIds: array(idRule).required().min(1).max(LIMITS.tablesPage),
+});

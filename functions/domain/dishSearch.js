@@ -1,0 +1,47 @@
+import { dishFacts } from "./publishedMenu.js";
+import { wordsOf } from "./text.js";
+
+export const DISH_PAGE_SIZE = 24;
+
+const SHORTEST_KEY = 3;
+const LONGEST_KEY = 12;
+const HANGUL = /[\uac00-\ud7a3]/;
+
+const beginningsOf = (word, shortest) => {
+	const first = Math.min(shortest, word.length);
+	const count = Math.min(word.length, LONGEST_KEY) - first + 1;
+	return Array.from({ length: count }, (_, index) => word.slice(0, first + index));
+};
+
+// Korean joins words without a space ("문어구이"), so a search may start at any syllable.
+const keysOf = (word) =>
+	HANGUL.test(word)
+		? [...word].flatMap((_, start) => beginningsOf(word.slice(start), 1))
+		: beginningsOf(word, SHORTEST_KEY);
+
+const nameWordsOf = ({ originalName, name }) =>
+	wordsOf([originalName, ...Object.values(name)].join(" "));
+
+/** The document that dish search queries: `words` holds every key that finds the dish. */
+export const dishCardOf = (dish) => ({
+	...dishFacts(dish),
+	restaurantId: dish.restaurantId,
+	name: dish.name,
+	words: [...new Set(nameWordsOf(dish).flatMap(keysOf))].sort(),
+});
+
+/** The one key to query by: the text's longest word. Null while it is too short to mean a dish. */
+export const dishKeyOf = (text) => {
+	const [longest = ""] = wordsOf(text).sort((a, b) => b.length - a.length);
+	return longest.length >= SHORTEST_KEY || HANGUL.test(longest)
+		? longest.slice(0, LONGEST_KEY)
+		: null;
+};
+
+/** Whether a card found by that key answers the rest of the text too. */
+export const dishMatches = (card, text) => {
+	const words = nameWordsOf(card);
+	return wordsOf(text).every((typed) =>
+		words.some((word) => (HANGUL.test(typed) ? word.includes(typed) : word.startsWith(typed))),
+	);
+};

@@ -1,0 +1,19 @@
+import { parsePhoneNumberFromString } from "libphonenumber-js/min";
+import { string } from "yup";
+
+/** A number as people type it, in E.164, or null. `country` places one typed without its "+". */
+export const toE164 = (typed, country) => {
+	const number = parsePhoneNumberFromString(typed.trim(), {
+		defaultCountry: country,
+		extract: false,
+	});
+	return number?.isPossible() && /^\+\d{7,15}$/.test(number.number) ? number.number : null;
+};
+
+export const optionalPhoneRule = string()
+	.trim()
+	.ensure()
+	.transform((typed) => (typeof typed === "string" && toE164(typed)) || typed)
+	.test("phone", "phone-invalid", (phone) => !phone || toE164(phone) !== null);
+
+export const phoneRule = optionalPhoneRule.required("phone-invalid");

@@ -1,0 +1,54 @@
+import { array, number, string, ValidationError } from "yup";
+import { ALLERGENS } from "./codes.js";
+import { LIMITS } from "./limits.js";
+import { invalid } from "./Refusal.js";
+import { isDate, isTime } from "./time.js";
+
+/** A schema's messages are reason codes. Where a rule names none, Yup's English stands in. */
+export const reasonOf = (message) => (/^[a-z0-9-]+$/.test(message) ? message : "invalid-input");
+
+/** Returns the input as the schema casts it, or refuses it by its first faulty field. */
+export const parse = (schema, input) => {
+	try {
+		return schema.validateSync(input ?? {}, { stripUnknown: true, abortEarly: false });
+	} catch (error) {
+		if (!ValidationError.isError(error)) throw error;
+		const first = error.inner[0] ?? error;
+		throw invalid(reasonOf(first.message), { field: first.path });
+	}
+};
+
+export const idRule = string()
+	.required()
+	.matches(/^(?!__)[\w-]{1,128}$/);
+
+export const nameRule = string()
+	.trim()
+	.required("name-required")
+	.max(LIMITS.nameLength, "name-too-long");
+
+export const titleRule = string().trim().max(LIMITS.titleLength, "title-too-long");
+
+export const textRule = string().trim().max(LIMITS.textLength, "text-too-long");
+
+export const emailRule = string()
+	.trim()
+	.lowercase()
+	.required("email-invalid")
+	.max(254, "email-invalid")
+	.email("email-invalid");
+
+export const dateRule = string().test("date", "date-invalid", isDate);
+
+export const timeRule = string().test("time", "time-invalid", isTime);
+
+/** A list of known codes, each kept once. */
+export const codesRule = (codes) =>
+	array(string().required().oneOf(codes)).transform((list) =>
+		Array.isArray(list) ? [...new Set(list)] : list,
+	);
+
+export const allergensRule = codesRule(ALLERGENS);
+
+export const wholeNumberRule = (min, max, reason) =>
+	number().typeError(reason).required(reason).integer(reason).min(min, reason).max(max, reason);

@@ -1,0 +1,3 @@
+import { setStatus } from "./setStatus.js";
+
+export default setStatus("unpublished");

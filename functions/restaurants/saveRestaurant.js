@@ -1,0 +1,24 @@
+import { restaurantIdSchema } from "../domain/menuSchemas.js";
+import { notAllowed } from "../domain/Refusal.js";
+import { profileSchema, restaurantSchema } from "../domain/restaurantSchemas.js";
+import { withSpanish } from "../domain/translation.js";
+import { parse } from "../domain/validate.js";
+import { editMenuAs } from "../menus/editMenu.js";
+import { isEditor, isStaff } from "../server/access.js";
+
+/** Saves the fields that were sent and keeps the rest. A field beyond the caller's role refuses all. */
+export default async function saveRestaurant(context, caller, data) {
+	const { restaurantId } = parse(restaurantIdSchema, data);
+	const sent = Object.keys(data).filter((name) => name !== "restaurantId");
+	await editMenuAs(context, caller, { restaurantId, may: isStaff }, (menu, user) => {
+		const schema = isEditor(user) ? restaurantSchema : profileSchema;
+		if (sent.some((name) => !Object.hasOwn(schema.fields, name))) throw notAllowed();
+		const { description, ...fields } = parse(schema.pick(sent), data);
+		if (fields.phone === "") fields.phone = null;
+		return {
+			...menu,
+			restaurant: { ...withSpanish("restaurant", menu.restaurant, { description }), ...fields },
+		};
+	});
+	return { id: restaurantId };
+}

@@ -1,0 +1,36 @@
+import { setTimeout as pause } from "node:timers/promises";
+import { GrpcStatus } from "firebase-admin/firestore";
+import { Refusal } from "../domain/Refusal.js";
+
+const LOST_RACE = [
+	GrpcStatus.FAILED_PRECONDITION,
+	GrpcStatus.ALREADY_EXISTS,
+	GrpcStatus.NOT_FOUND,
+	GrpcStatus.ABORTED,
+];
+const ATTEMPTS = 60;
+const LONGEST_PAUSE_MS = 400;
+
+/** The precondition that a document is still as this snapshot saw it. */
+export const unchanged = (snapshot) => ({ lastUpdateTime: snapshot.updateTime });
+
+/**
+ * Runs `decide`, which reads without locks and returns `{result, write?}`, and commits `write` in
+ * one transaction. Where one of its preconditions fails, it decides again. Transactions that lock
+ * what they read time out under a burst; this lets one caller win each round.
+ */
+export const commitOptimistically = async (db, decide) => {
+	for (let attempt = 0; attempt < ATTEMPTS; attempt += 1) {
+		const { result, write, stale } = await decide();
+		if (stale) continue;
+		try {
+			if (write)
+				await db.runTransaction(async (transaction) => write(transaction), { maxAttempts: 1 });
+			return result;
+		} catch (error) {
+			if (!LOST_RACE.includes(error.code)) throw error;
+		}
+		await pause(Math.random() * Math.min(LONGEST_PAUSE_MS, 25 * 2 ** attempt));
+	}
+	throw new Refusal("busy", {}, "aborted");
+};

@@ -1,0 +1,10 @@
+const PAGE_SIZE = 100;
+
+/** The documents of a query, a page at a time. A page may be changed before the next is read. */
+export async function* pagesOf(query, size = PAGE_SIZE) {
+	let page = (await query.limit(size).get()).docs;
+	while (page.length > 0) {
+		yield page;
+		page = page.length < size ? [] : (await query.startAfter(page.at(-1)).limit(size).get()).docs;
+	}
+}
