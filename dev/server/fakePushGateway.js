@@ -1,5 +1,6 @@
 import { stateList } from "./stateFile.js";
 
+/** Every `{token, title, body, platform, data}` that the server has sent. */
 export const sentPushes = stateList("pushes");
 
 export const fakePushGateway = {

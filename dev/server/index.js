@@ -1,13 +1,20 @@
 import { onCall } from "firebase-functions/https";
+import { lazyGateway } from "../../functions/messaging/gateway.js";
 import { startServer } from "../../functions/server/context.js";
 import { OPTIONS } from "../../functions/server/endpoint.js";
-import { PHOTO_BASE_URL } from "../addresses.js";
+import { LOOPBACK, MAIL_PORT, PHOTO_BASE_URL } from "../addresses.js";
 import { devClock } from "./clock.js";
 import { fakePushGateway } from "./fakePushGateway.js";
+
+const mail = lazyGateway(async () => {
+	const { createMailer } = await import("../../functions/messaging/mailer.js");
+	return createMailer({ host: LOOPBACK, port: MAIL_PORT, from: "codes@taula.test" });
+});
 
 startServer({
 	clock: devClock,
 	push: fakePushGateway,
+	mail,
 	photoBaseUrl: PHOTO_BASE_URL,
 	trustsPhoto: (url) => url.startsWith("memory://"),
 });

@@ -1,6 +1,7 @@
 import { GrpcStatus } from "firebase-admin/firestore";
 import { signInRequired } from "../domain/Refusal.js";
 import { userRefOf } from "../server/access.js";
+import { findAccount, requireAccount } from "./lookUp.js";
 
 /** Gives a living account its `users` document, unless it has one. */
 export const ensureProfile = async (
@@ -8,14 +9,13 @@ export const ensureProfile = async (
 	caller,
 	{ displayName = "", language = "en" } = {},
 ) => {
+	const { uid, customClaims } = await requireAccount(auth, caller);
 	const ref = userRefOf(db, caller);
-	const [account] = (await auth.getUsers([{ uid: caller.uid }])).users;
-	if (!account || account.disabled) throw signInRequired();
-	const roles = account.customClaims?.roles ?? ["visitor"];
-	if (!account.customClaims?.roles) await auth.setCustomUserClaims(caller.uid, { roles });
+	const roles = customClaims?.roles ?? ["visitor"];
+	if (!customClaims?.roles) await auth.setCustomUserClaims(uid, { roles });
 	try {
 		await ref.create({
-			authSubject: caller.uid,
+			authSubject: uid,
 			displayName,
 			language,
 			roles,
@@ -23,6 +23,11 @@ export const ensureProfile = async (
 			createdAt: new Date(clock.now()),
 		});
 	} catch (error) {
-		if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
+		if (error.code === GrpcStatus.ALREADY_EXISTS) return;
+		throw error;
 	}
+	// The account may have been deleted since it was looked up.
+	if (await findAccount(auth, { uid })) return;
+	await ref.delete();
+	throw signInRequired();
 };

@@ -1,0 +1,42 @@
+import { isDeepStrictEqual } from "node:util";
+import { toRecord } from "../domain/records.js";
+import { Refusal } from "../domain/Refusal.js";
+import { userRefOf } from "../server/access.js";
+import { findAccount } from "./lookUp.js";
+import { ensureProfile } from "./profile.js";
+
+const noSuchAccount = () => new Refusal("account-not-found", { field: "email" }, "not-found");
+
+export const managedBy = (db, uid) =>
+	db.collection("restaurants").where("managerIds", "array-contains", uid);
+
+/** Copies a profile's roles into its claims, again if they changed meanwhile. */
+export const syncClaims = async ({ db, auth }, uid) => {
+	let written;
+	for (;;) {
+		const user = toRecord(await userRefOf(db, { uid }).get());
+		if (!user || user.deleting || isDeepStrictEqual(user.roles, written)) return;
+		written = user.roles;
+		await auth.setCustomUserClaims(uid, { roles: written });
+	}
+};
+
+/**
+ * Gives a role to the account with this verified address, and returns its id. `alsoWrite` takes
+ * the transaction and that id.
+ */
+export const grantRole = async (context, email, role, alsoWrite) => {
+	const account = await findAccount(context.auth, { email });
+	if (!account) throw noSuchAccount();
+	if (!account.emailVerified) throw new Refusal("account-unverified", { field: "email" });
+	await ensureProfile(context, account);
+	await context.db.runTransaction(async (transaction) => {
+		const ref = userRefOf(context.db, account);
+		const user = toRecord(await transaction.get(ref));
+		if (!user || user.deleting) throw noSuchAccount();
+		transaction.update(ref, { roles: [...new Set([...user.roles, role])] });
+		alsoWrite?.(transaction, account.uid);
+	});
+	await syncClaims(context, account.uid);
+	return account.uid;
+};

@@ -1,0 +1,56 @@
+export default {
+	locale: "ko-KR",
+	table: (size) => `${size}명`,
+	note: (text) => `레스토랑 메시지: “${text}”`,
+	push: {
+		requested: { title: "새 예약 요청", hint: "확정하거나 거절해 주세요." },
+		changed: {
+			title: "손님이 예약을 변경했습니다",
+			hint: "변경된 내용을 확정하거나 거절해 주세요.",
+		},
+		cancelled_by_guest: {
+			title: "손님이 예약을 취소했습니다",
+			hint: "이 자리는 다시 예약할 수 있습니다.",
+		},
+		cancelled_by_deletion: {
+			title: "예약이 취소되었습니다",
+			hint: "손님이 계정을 삭제했습니다. 이 자리는 다시 예약할 수 있습니다.",
+		},
+		confirmed: { title: "예약이 확정되었습니다", hint: "레스토랑에서 기다리고 있겠습니다." },
+		declined: {
+			title: "예약 요청이 거절되었습니다",
+			hint: "다른 시간이나 다른 레스토랑을 선택해 보세요.",
+		},
+		unanswered: {
+			title: "예약 요청에 응답이 없었습니다",
+			hint: "레스토랑이 제시간에 응답하지 않아 예약되지 않았습니다.",
+		},
+		cancelled_by_manager: {
+			title: "레스토랑이 예약을 취소했습니다",
+			hint: "다른 시간이나 다른 레스토랑을 선택해 보세요.",
+		},
+		no_show: {
+			title: "노쇼로 처리되었습니다",
+			hint: "레스토랑에서 방문하지 않은 것으로 표시했습니다. 잘못된 경우 레스토랑에 전화해 주세요.",
+		},
+		completed: { title: "이용이 완료되었습니다", hint: "즐거운 식사가 되셨기를 바랍니다." },
+		reminder: { title: "예약 시간이 다가옵니다", hint: "일정이 바뀌었다면 지금 취소해 주세요." },
+	},
+	mail: {
+		verify: {
+			subject: "이메일 주소를 인증해 주세요",
+			text: "Taula에 이 코드를 입력해 이메일 주소를 인증하세요.",
+		},
+		recover: {
+			subject: "Taula 계정 복구",
+			text: "Taula에 이 코드를 입력하고 새 비밀번호를 설정하세요. 다른 기기에서는 로그아웃됩니다.",
+		},
+		noAccount: {
+			subject: "이 주소로 가입된 Taula 계정이 없습니다",
+			text: "이 주소로 Taula 계정 복구 요청이 있었지만 가입된 계정이 없습니다. 다른 주소를 입력하거나 앱에서 계정을 만들어 주세요.",
+		},
+		expiry: (minutes) =>
+			`코드는 ${minutes}분 안에 한 번만 사용할 수 있습니다. 다른 사람에게 알려 주지 마세요.`,
+		notYou: "직접 요청하지 않으셨다면 이 메일은 무시하셔도 됩니다.",
+	},
+};
