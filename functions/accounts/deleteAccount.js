@@ -8,9 +8,12 @@ import { ensureProfile } from "./profile.js";
 /** Marking the profile shuts the account out at once. Calling again finishes what is left. */
 export default async function deleteAccount(context, caller) {
 	const ref = userRefOf(context.db, caller);
-	if (await findAccount(context.auth, { uid: caller.uid })) await ensureProfile(context, caller);
 	await commitOptimistically(context.db, async () => {
 		const profile = await ref.get();
+		if (!profile.exists && (await findAccount(context.auth, { uid: caller.uid }))) {
+			await ensureProfile(context, caller);
+			return { stale: true };
+		}
 		if (!profile.exists || profile.get("deleting")) return {};
 		liveUser(profile, caller);
 		return {

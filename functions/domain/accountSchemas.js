@@ -2,7 +2,7 @@ import { object, string } from "yup";
 import { LANGUAGES } from "./codes.js";
 import { LIMITS } from "./limits.js";
 import { restaurantIdSchema } from "./menuSchemas.js";
-import { emailRule, idRule, nameRule } from "./validate.js";
+import { emailRule, idRule, nameRule, omittable } from "./validate.js";
 
 export const CODE_LENGTH = 8;
 
@@ -11,7 +11,7 @@ export const PUSH_CHANNEL = "bookings";
 
 const LONGEST_PASSWORD = 1024;
 
-const languageRule = string().oneOf(LANGUAGES).default("en");
+const languageRule = omittable(string().oneOf(LANGUAGES)).default("en");
 
 const newPasswordRule = string()
 	.required("password-too-short")

@@ -36,7 +36,7 @@ test("createProfile makes a visitor, once, whatever else it is sent", async () =
 
 test("a profile made before the name was known takes the name", async () => {
 	const user = await signUp();
-	await createProfile(context, user);
+	await createProfile(context, user, { displayName: null, language: null });
 	await createProfile(context, user, { displayName: "Ana" });
 	assert.equal((await read(context, `users/${user.uid}`)).displayName, "Ana");
 });

@@ -10,13 +10,12 @@ import { MINUTE } from "../../functions/domain/time.js";
 import { requireUser } from "../../functions/server/access.js";
 import { anotherCode, codeIn, signIn } from "../support/accounts.js";
 import { addUser, read } from "../support/fixtures.js";
-import { assertRefused, createTestContext } from "../support/server.js";
+import { assertRefused, createTestContext, outcomeOf, tally } from "../support/server.js";
 
 const password = "a new password";
 const unverified = (context, fields) => addUser(context, { emailVerified: false, ...fields });
 const isVerified = async ({ auth }, { uid }) => (await auth.getUser(uid)).emailVerified;
 const wait = ({ clock }, minutes) => clock.set(clock.now() + minutes * MINUTE);
-const outcomeOf = (call) => call.then(() => "done").catch((error) => error.reason ?? error);
 
 const verificationCode = async (context, user, language) => {
 	await requestCode(context, user, { purpose: "verify", language });
@@ -92,13 +91,8 @@ test("simultaneous guesses get five tries between them", async () => {
 	const context = createTestContext();
 	const { email } = await addUser(context);
 	const code = await recoveryCode(context, email);
-	const outcomes = await Promise.all(
-		Array.from({ length: 8 }, () => outcomeOf(recover(context, email, anotherCode(code)))),
-	);
-	assert.deepEqual(outcomes.sort(), [
-		...Array(3).fill("code-expired"),
-		...Array(5).fill("code-wrong"),
-	]);
+	const guesses = Array.from({ length: 8 }, () => recover(context, email, anotherCode(code)));
+	assert.deepEqual(await tally(guesses), { "code-wrong": 5, "code-expired": 3 });
 	await assertRefused(recover(context, email, code), "code-expired");
 });
 
@@ -137,6 +131,6 @@ test("an address with no account gets the same answers, limits and failures", as
 		return [...told, await outcomeOf(recoveryCode(context, email))];
 	};
 	const expected = ["code-expired", ...Array(5).fill("code-wrong"), "code-expired"];
-	expected.push("mail-failed", ...Array(4).fill("done"));
+	expected.push("mail-failed", ...Array(4).fill("ok"));
 	assert.deepEqual(await Promise.all([story(true), story(false)]), [expected, expected]);
 });

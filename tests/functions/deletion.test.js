@@ -4,8 +4,8 @@ import { WriteBatch } from "firebase-admin/firestore";
 import createProfile from "../../functions/accounts/createProfile.js";
 import deleteAccount from "../../functions/accounts/deleteAccount.js";
 import finishDeletions from "../../functions/accounts/finishDeletions.js";
-import createBooking from "../../functions/bookings/createBooking.js";
-import { addRestaurant, addSlots, addUser, read } from "../support/fixtures.js";
+import { addVenue } from "../support/bookings.js";
+import { addUser, read } from "../support/fixtures.js";
 import { assertRefused, createTestContext } from "../support/server.js";
 
 const PERSONAL = ["userId", "guestName", "guestPhone", "note", "allergens"];
@@ -14,20 +14,9 @@ const PERSONAL = ["userId", "guestName", "guestPhone", "note", "allergens"];
 const setUp = async () => {
 	const context = createTestContext();
 	const user = await addUser(context, { roles: ["manager"], pushToken: "phone" });
-	const other = await addUser(context, { roles: ["manager"] });
-	const { id: restaurantId } = await addRestaurant(context, { managerIds: [user.uid, other.uid] });
-	await addSlots(context, restaurantId);
-	const book = (guest, date) =>
-		createBooking(context, guest, {
-			restaurantId,
-			date,
-			time: "21:00",
-			partySize: guest === user ? 4 : 2,
-			guestName: "Ana",
-			guestPhone: "+34612345678",
-			note: "By the window",
-			allergens: ["nuts"],
-		});
+	const { restaurantId, manager: other, ...venue } = await addVenue(context);
+	await context.db.doc(`restaurants/${restaurantId}`).update({ managerIds: [user.uid, other.uid] });
+	const book = (guest, date) => venue.book(guest, { date, note: "Window", allergens: ["nuts"] });
 	const [past, tonight] = [await book(user, "2027-05-11"), await book(user, "2027-05-14")];
 	const kept = await book(other, "2027-05-14");
 	for (const { uid } of [user, other])
@@ -46,7 +35,7 @@ const setUp = async () => {
 		}
 		const { status, changedBy } = await read(context, `bookings/${tonight.id}`);
 		assert.deepEqual([status, changedBy], ["cancelled", "deletion"]);
-		assert.equal((await read(context, `ledgers/${restaurantId}_2027-05-14`)).taken["21:00"], 2);
+		assert.deepEqual(await venue.taken(), { "21:00": 2 });
 		assert.equal((await read(context, `bookings/${kept.id}`)).userId, other.uid);
 		assert.deepEqual((await read(context, `restaurants/${restaurantId}`)).managerIds, [other.uid]);
 		const { docs } = await context.db.collection("favourites").get();
@@ -62,6 +51,7 @@ const setUp = async () => {
 const interrupt = async (mock, { context, user }, step) => {
 	let writes = 0;
 	for (const [owner, name] of [
+		[context.db, "runTransaction"],
 		[WriteBatch.prototype, "commit"],
 		[context.auth, "deleteUser"],
 	]) {
