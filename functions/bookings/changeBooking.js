@@ -1,7 +1,7 @@
 import { claimSitting, withCovers, withServiceDay } from "../domain/availability.js";
 import { changeSchema } from "../domain/bookingSchemas.js";
 import { whyNot } from "../domain/bookingStatus.js";
-import { notAllowed, Refusal } from "../domain/Refusal.js";
+import { notAllowed, Refusal, signInRequired } from "../domain/Refusal.js";
 import { parse } from "../domain/validate.js";
 import { commitOptimistically, unchanged } from "../server/optimistic.js";
 import { readGuestDay } from "./guestDay.js";
@@ -12,6 +12,7 @@ import { heldAt, readBooking, receiptOf } from "./records.js";
 /** Frees the old table and takes the new one in one commit, or leaves the booking as it was. */
 export default async function changeBooking(context, caller, data) {
 	const { db, clock } = context;
+	if (!caller) throw signInRequired();
 	const { bookingId, date, time, partySize } = parse(changeSchema, data);
 	return commitOptimistically(db, async () => {
 		const now = clock.now();
@@ -46,6 +47,7 @@ export default async function changeBooking(context, caller, data) {
 			slotTime: new Date(slotTime),
 			status: "pending",
 			changedBy: "guest",
+			managerNote: "",
 			remindedAt: null,
 			rebookedAt: new Date(now),
 			updatedAt: new Date(now),

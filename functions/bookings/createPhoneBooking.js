@@ -1,12 +1,20 @@
+import { isDeepStrictEqual } from "node:util";
 import { claimSitting } from "../domain/availability.js";
 import { phoneBookingSchema } from "../domain/bookingSchemas.js";
 import { toRecord } from "../domain/records.js";
-import { notAllowed } from "../domain/Refusal.js";
+import { notAllowed, Refusal } from "../domain/Refusal.js";
 import { parse } from "../domain/validate.js";
 import { liveUser, manages, userRefOf } from "../server/access.js";
 import { commitOptimistically } from "../server/optimistic.js";
 import { readDay } from "./readDay.js";
 import { receiptOf, writeNewBooking } from "./records.js";
+
+// A form altered after an answer was lost must not look as if its alterations were saved.
+const repeatedReceipt = (booking, request) => {
+	if (booking.restaurantId !== request.restaurantId) throw notAllowed();
+	if (!isDeepStrictEqual({ ...booking, ...request }, booking)) throw new Refusal("already-sent");
+	return receiptOf(booking);
+};
 
 /** The form chooses the booking's id, so sending one form twice makes one booking. */
 export default async function createPhoneBooking({ db, clock }, caller, data) {
@@ -17,8 +25,7 @@ export default async function createPhoneBooking({ db, clock }, caller, data) {
 		if (!manages(liveUser(day.others[0], caller), day.restaurant)) throw notAllowed();
 
 		const sentBefore = toRecord(day.others[1]);
-		if (sentBefore && sentBefore.restaurantId !== request.restaurantId) throw notAllowed();
-		if (sentBefore) return { result: receiptOf(sentBefore) };
+		if (sentBefore) return { result: repeatedReceipt(sentBefore, request) };
 
 		const now = clock.now();
 		const { slotTime } = claimSitting(day, { ...request, now, lead: 0 });

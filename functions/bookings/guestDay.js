@@ -1,7 +1,7 @@
-import { LIVE_STATUSES } from "../domain/bookingStatus.js";
-import { toRecord } from "../domain/records.js";
 import { FieldValue } from "firebase-admin/firestore";
 import { ensureProfile } from "../accounts/profile.js";
+import { LIVE_STATUSES } from "../domain/bookingStatus.js";
+import { toRecord } from "../domain/records.js";
 import { liveUser, userRefOf } from "../server/access.js";
 import { unchanged } from "../server/optimistic.js";
 import { readDay } from "./readDay.js";

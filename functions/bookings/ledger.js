@@ -2,21 +2,27 @@ import { coversTaken, withServiceDay } from "../domain/availability.js";
 import { LIVE_STATUSES } from "../domain/bookingStatus.js";
 import { toRecord } from "../domain/records.js";
 import { addDays, instantOf } from "../domain/time.js";
-import { unchanged } from "../server/optimistic.js";
+import { saveIfUnchanged } from "../server/optimistic.js";
 
 export const ledgerRef = (db, restaurantId, date) => db.doc(`ledgers/${restaurantId}_${date}`);
 
-/** Covers taken by time on a service day, counted from its bookings. */
-export const countCovers = async (db, restaurant, date) => {
+/** When and for how many a restaurant's live bookings between two instants are, and not whose. */
+export const tablesHeld = async (db, restaurant, from, until) => {
 	const { docs } = await db
 		.collection("bookings")
 		.where("restaurantId", "==", restaurant.id)
 		.where("status", "in", LIVE_STATUSES)
-		.where("slotTime", ">=", new Date(instantOf(date, "00:00")))
-		.where("slotTime", "<", new Date(instantOf(addDays(date, 2), "00:00")))
+		.where("slotTime", ">=", new Date(from))
+		.where("slotTime", "<", new Date(until))
 		.select("status", "slotTime", "date", "time", "partySize")
 		.get();
-	const bookings = docs.map((doc) => withServiceDay(toRecord(doc), restaurant.hours));
+	return docs.map((doc) => withServiceDay(toRecord(doc), restaurant.hours));
+};
+
+/** Covers taken by time on a service day, counted from its bookings. */
+export const countCovers = async (db, restaurant, date) => {
+	const [from, until] = [date, addDays(date, 2)].map((day) => instantOf(day, "00:00"));
+	const bookings = await tablesHeld(db, restaurant, from, until);
 	return coversTaken(bookings.filter((booking) => booking.date === date));
 };
 
@@ -30,9 +36,7 @@ export const openLedger = async (snapshot, restaurant, date) => ({
 		? snapshot.get("taken")
 		: await countCovers(snapshot.ref.firestore, restaurant, date),
 	save: (transaction, taken) =>
-		snapshot.exists
-			? transaction.update(snapshot.ref, { taken }, unchanged(snapshot))
-			: transaction.create(snapshot.ref, { restaurantId: restaurant.id, date, taken }),
+		saveIfUnchanged(transaction, snapshot, { restaurantId: restaurant.id, date, taken }),
 });
 
 export const readLedger = async (db, restaurant, date) =>

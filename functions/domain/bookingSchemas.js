@@ -34,7 +34,7 @@ export const changeSchema = tableSchema.concat(bookingIdSchema);
 export const decisionSchema = bookingIdSchema.shape({
 	status: string().required().oneOf(BOOKING_STATUSES),
 	reason: noteRule,
-	seen: object({ slotTime: number().required(), partySize }).default(undefined),
+	seen: object({ slotTime: number().required(), partySize }).nullable().default(null),
 });
 
 export const availabilitySchema = object({ restaurantId: idRule, date: dateRule, partySize });

@@ -32,10 +32,10 @@ export const dishCardOf = (dish) => ({
 
 /** The one key to query by: the text's longest word. Null while it is too short to mean a dish. */
 export const dishKeyOf = (text) => {
-	const [longest = ""] = wordsOf(text).sort((a, b) => b.length - a.length);
-	return longest.length >= SHORTEST_KEY || HANGUL.test(longest)
-		? longest.slice(0, LONGEST_KEY)
-		: null;
+	const [longest] = wordsOf(text)
+		.filter((word) => word.length >= SHORTEST_KEY || HANGUL.test(word))
+		.sort((a, b) => b.length - a.length);
+	return longest?.slice(0, LONGEST_KEY) ?? null;
 };
 
 /** Whether a card found by that key answers the rest of the text too. */

@@ -3,7 +3,14 @@ import { PORTIONS, PRICE_UNITS, TARGET_LANGUAGES } from "./codes.js";
 import { LIMITS } from "./limits.js";
 import { parsePrice } from "./price.js";
 import { TEXT_FIELDS } from "./translation.js";
-import { allergensRule, idRule, textRule, titleRule, wholeNumberRule } from "./validate.js";
+import {
+	allergensRule,
+	idRule,
+	omittable,
+	textRule,
+	titleRule,
+	wholeNumberRule,
+} from "./validate.js";
 
 /** Cents, or the text that a form holds: "19,90" becomes 1990. */
 const priceRule = wholeNumberRule(0, LIMITS.priceCents, "price-invalid").transform(
@@ -21,7 +28,7 @@ export const dishFieldsSchema = object({
 	name: titleRule.required("name-required"),
 	description: textRule.ensure(),
 	priceCents: priceRule,
-	priceUnit: string().oneOf(PRICE_UNITS).default("dish"),
+	priceUnit: omittable(string().oneOf(PRICE_UNITS)).default("dish"),
 	minPersons: number().integer().min(1).max(LIMITS.partySize).nullable().default(null),
 	portion: object({ kind: string().required().oneOf(PORTIONS), priceCents: priceRule })
 		.nullable()
@@ -30,11 +37,11 @@ export const dishFieldsSchema = object({
 		.required()
 		.max(LIMITS.ingredients, "too-many-ingredients"),
 	allergens: allergensRule.required(),
-	noListedAllergens: boolean().default(false),
-	traces: allergensRule,
+	noListedAllergens: omittable(boolean()).default(false),
+	traces: omittable(allergensRule),
 	photoUrl: textRule.ensure(),
-	isLocalSpeciality: boolean(),
-	localNote: textRule,
+	isLocalSpeciality: omittable(boolean()),
+	localNote: omittable(textRule),
 });
 
 /** `revision` is that of the dish which the form was filled from, or null for a new dish. */

@@ -10,8 +10,11 @@ export const publishedMenuId = (restaurantId, language) => `${restaurantId}_${la
 /** Whether a reader sees a stale translation: their own language's, or English standing in. */
 export const readsStale = (kind, item, language) =>
 	statusOf(kind, item, language) === "stale" ||
-	(statusOf(kind, item, "en") === "stale" &&
-		unitsOf(kind, item, language).some(({ target }) => !target));
+	unitsOf(kind, item, language).some(({ field, target }) => {
+		const shown = target ? language : "en";
+		// A half-translated language stays "missing", though the texts that it has can be outdated.
+		return statusOf(kind, item, shown) === "stale" || field in (item.translatedFrom?.[shown] ?? {});
+	});
 
 /** What a dish shows in every language alike. */
 export const dishFacts = (dish) => ({

@@ -21,6 +21,7 @@ const DEFAULTS = {
 		closures: [],
 		photoUrls: [],
 		managerIds: [],
+		menuRevision: 0,
 		menuSummary: {
 			allergenMasks: [],
 			dishCount: 0,

@@ -11,7 +11,8 @@ const inMadrid = (instant) => DateTime.fromMillis(instant, { zone: ZONE });
 const calendarDay = (date) => DateTime.fromISO(date, { zone: "utc" });
 const twoDigits = (number) => String(number).padStart(2, "0");
 
-export const isDate = (text) => /^\d{4}-\d\d-\d\d$/.test(text) && calendarDay(text).isValid;
+// Years 2000 to 2999, since a timestamp cannot hold the calendar's far ends.
+export const isDate = (text) => /^2\d{3}-\d\d-\d\d$/.test(text) && calendarDay(text).isValid;
 export const isTime = (text) => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
 
 export const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));

@@ -74,6 +74,15 @@ const markedStale = (kind, item, rewritten) => {
 	return { translationStatus, translatedFrom };
 };
 
+// An emptied text loses its translations, and with them the Spanish that they were made from.
+const ofKeptTranslations = (item) =>
+	Object.fromEntries(
+		Object.entries(item.translatedFrom).map(([language, sources]) => [
+			language,
+			Object.fromEntries(Object.entries(sources).filter(([field]) => item[field]?.[language])),
+		]),
+	);
+
 /**
  * The item with new Spanish: `spanish` maps text fields to strings and `ingredients` to a list of
  * them; what it leaves out is kept. New wording turns done translations stale. A reworded
@@ -93,7 +102,9 @@ export const withSpanish = (kind, item, spanish) => {
 		next.ingredients = [...new Set(spanish.ingredients)].map((es) => known.get(es) ?? { es });
 
 	const hasNewWording = rewritten.length > 0 || spanish.ingredients?.some((es) => !known.has(es));
-	return hasNewWording ? { ...next, ...markedStale(kind, item, rewritten) } : next;
+	if (hasNewWording) Object.assign(next, markedStale(kind, item, rewritten));
+	if (next.translatedFrom) next.translatedFrom = ofKeptTranslations(next);
+	return next;
 };
 
 export const isSameUnit = (a, b) => a.field === b.field && a.source === b.source;

@@ -12,11 +12,16 @@ export const parse = (schema, input) => {
 	try {
 		return schema.validateSync(input ?? {}, { stripUnknown: true, abortEarly: false });
 	} catch (error) {
+		// Yup casts before it checks types, so trimming a list, say, ends in a TypeError.
+		if (error instanceof TypeError) throw invalid("invalid-input");
 		if (!ValidationError.isError(error)) throw error;
 		const first = error.inner[0] ?? error;
 		throw invalid(reasonOf(first.message), { field: first.path });
 	}
 };
+
+/** For a field that may be left out: the callable protocol sends `undefined` as null. */
+export const omittable = (rule) => rule.transform((value) => value ?? undefined);
 
 export const idRule = string()
 	.required()
@@ -38,9 +43,9 @@ export const emailRule = string()
 	.max(254, "email-invalid")
 	.email("email-invalid");
 
-export const dateRule = string().test("date", "date-invalid", isDate);
+export const dateRule = string().required("date-invalid").test("date", "date-invalid", isDate);
 
-export const timeRule = string().test("time", "time-invalid", isTime);
+export const timeRule = string().required("time-invalid").test("time", "time-invalid", isTime);
 
 /** A list of known codes, each kept once. */
 export const codesRule = (codes) =>

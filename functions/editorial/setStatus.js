@@ -3,12 +3,13 @@ import { parse } from "../domain/validate.js";
 import { editMenuAs } from "../menus/editMenu.js";
 import { isEditor } from "../server/access.js";
 
-/** A handler that lets an editor give a restaurant this status, once `check(menu)` has passed. */
-export const setStatus = (status, check) => async (context, caller, data) => {
+/** Lets an editor give a restaurant this status, once `check(menu)` has passed, and returns it. */
+export const setStatus = async (context, caller, data, status, check) => {
 	const { restaurantId } = parse(restaurantIdSchema, data);
-	await editMenuAs(context, caller, { restaurantId, may: isEditor, rebuild: true }, (menu) => {
+	const access = { restaurantId, may: isEditor, rebuild: true };
+	const { restaurant } = await editMenuAs(context, caller, access, (menu) => {
 		check?.(menu);
 		return { ...menu, restaurant: { ...menu.restaurant, status } };
 	});
-	return { id: restaurantId, status };
+	return restaurant;
 };

@@ -5,7 +5,7 @@ import { rememberIngredients } from "../editorial/glossary.js";
 import { editMenu } from "../menus/editMenu.js";
 import { commitOptimistically, unchanged } from "../server/optimistic.js";
 import { pagesOf } from "../server/pages.js";
-import { packShard, shardIdOf, writeShard } from "./shards.js";
+import { packShard, shardIdOf, shardRef, writeShard } from "./shards.js";
 
 export const rebuildIndex = ({ db }) =>
 	db.runTransaction(async (transaction) => {
@@ -14,7 +14,8 @@ export const rebuildIndex = ({ db }) =>
 		);
 		const shards = new Map(SHARD_IDS.map((shardId) => [shardId, []]));
 		for (const doc of docs) shards.get(shardIdOf(doc.id)).push(cardOf(toRecord(doc)));
-		for (const [shardId, cards] of shards) writeShard(transaction, db, shardId, packShard(cards));
+		for (const shard of await transaction.getAll(...SHARD_IDS.map((id) => shardRef(db, id))))
+			writeShard(transaction, shard, packShard(shards.get(shard.id)));
 	});
 
 const recountLedger = (db, ref, restaurant) =>

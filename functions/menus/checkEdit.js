@@ -4,10 +4,15 @@ import { LIMITS } from "../domain/limits.js";
 import { menuIn } from "../domain/publishedMenu.js";
 import { Refusal } from "../domain/Refusal.js";
 
-// Hidden dishes count and allergens do not, so no allergen edit changes the size. All fourteen on
-// every dish add 55 KB, which still fits a document.
+// Hidden dishes count, while allergens and "sold out" do not, so neither is refused for size. All
+// fourteen on every dish add 55 KB, which still fits a document.
 const bytesOf = (menu) => {
-	const dishes = menu.dishes.map((dish) => ({ ...dish, allergens: [], traces: [] }));
+	const dishes = menu.dishes.map((dish) => ({
+		...dish,
+		allergens: [],
+		traces: [],
+		soldOutOn: null,
+	}));
 	return Math.max(
 		...LANGUAGES.map((language) =>
 			Buffer.byteLength(JSON.stringify(menuIn({ ...menu, dishes }, language, () => true))),

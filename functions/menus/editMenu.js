@@ -1,40 +1,50 @@
-import { GrpcStatus } from "firebase-admin/firestore";
-import { inMenuOrder, photoUrlsOf } from "../domain/menu.js";
+import { isDeepStrictEqual } from "node:util";
+import { findById, inMenuOrder, photoUrlsOf } from "../domain/menu.js";
 import { summaryOf } from "../domain/publishedMenu.js";
 import { notAllowed, Refusal } from "../domain/Refusal.js";
 import { parse } from "../domain/validate.js";
 import { deletePhoto, ownPhotos } from "../media/photoBytes.js";
 import { isStaff, requireAccess } from "../server/access.js";
+import { commitOptimistically } from "../server/optimistic.js";
 import { checkEdit } from "./checkEdit.js";
-import { readMenuIn } from "./readMenu.js";
+import { withMenu } from "./readMenu.js";
 import { dishesWithCards, writePublished, writeSources } from "./writeMenu.js";
 
-const settled = (menu) => {
-	const restaurantId = menu.restaurant.id;
-	const dishes = menu.dishes.map((dish) =>
-		dish.restaurantId === restaurantId ? dish : { ...dish, restaurantId },
-	);
+/** The changed menu in order, with its summary and next revision; `before` if nothing differs. */
+const settled = (before, menu) => {
+	const { id: restaurantId, menuRevision } = before.restaurant;
+	const dishes = menu.dishes.map((dish) => ({ ...dish, restaurantId }));
 	const ordered = inMenuOrder({ ...menu, dishes });
-	return { ...ordered, restaurant: { ...menu.restaurant, menuSummary: summaryOf(ordered) } };
+	const restaurant = { ...menu.restaurant, menuSummary: summaryOf(ordered) };
+	if (isDeepStrictEqual({ ...ordered, restaurant }, before)) return before;
+	return { ...ordered, restaurant: { ...restaurant, menuRevision: menuRevision + 1 } };
+};
+
+/** Forms choose new ids, and one may be that of another restaurant's section or dish. */
+const checkNewIds = async (reading, { db }, before, after) => {
+	const refs = ["sections", "dishes"].flatMap((name) =>
+		after[name]
+			.filter(({ id }) => !findById(before[name], id))
+			.map(({ id }) => db.doc(`${name}/${id}`)),
+	);
+	if (refs.length === 0) return;
+	if ((await reading.getAll(...refs)).some(({ exists }) => exists)) throw notAllowed();
 };
 
 const missingFrom = (set, other) => [...other].filter((item) => !set.has(item));
 
 /** Refuses an attached photo that is not this restaurant's, and returns its own that were let go. */
-const checkPhotos = async (transaction, context, before, after) => {
+const checkPhotos = async (reading, context, before, after) => {
 	const [had, has] = [photoUrlsOf(before), photoUrlsOf(after)];
 	const attached = missingFrom(had, has).filter((url) => !context.trustsPhoto(url));
 	const released = missingFrom(has, had);
-	const own = await ownPhotos(transaction, context, before.restaurant.id, [
-		...attached,
-		...released,
-	]);
+	const own = await ownPhotos(reading, context, before.restaurant.id, [...attached, ...released]);
 	if (attached.some((url) => !own.has(url))) throw new Refusal("photo-not-found");
 	return released.filter((url) => own.has(url));
 };
 
-const storedCards = async (transaction, { db }, restaurantId) => {
-	const { docs } = await transaction.get(
+const storedCards = async (reading, { db }, restaurantId) => {
+	const { docs } = await reading.get(
 		db.collection("dishCards").where("restaurantId", "==", restaurantId).select(),
 	);
 	return docs.map(({ id }) => ({ id }));
@@ -46,31 +56,35 @@ const storedCards = async (transaction, { db }, restaurantId) => {
  * published menus, the dish cards and the removal of replaced photos are one transaction. With
  * `rebuild`, no stored dish card is assumed to be right.
  */
-export const editMenu = (context, restaurantId, change, { rebuild = false } = {}) =>
-	context.db
-		.runTransaction(async (transaction) => {
-			const before = await readMenuIn(transaction, context.db, restaurantId);
-			const after = settled(change(before));
-			checkEdit(before, after);
-			const released = await checkPhotos(transaction, context, before, after);
-			const carded = rebuild
-				? await storedCards(transaction, context, restaurantId)
-				: dishesWithCards(before);
-
-			writeSources(transaction, context, before, after);
-			writePublished(transaction, context, carded, after);
-			for (const url of released) deletePhoto(transaction, context, url);
-			return after;
-		})
-		.catch((error) => {
-			if (error.code === GrpcStatus.ABORTED) throw new Refusal("busy", {}, "aborted");
-			throw error.code === GrpcStatus.ALREADY_EXISTS ? notAllowed() : error;
-		});
+export const editMenu = (context, restaurantId, change, { rebuild = false } = {}) => {
+	const decide = async ({ menu: before, snapshot, reading }) => {
+		const after = settled(before, change(before));
+		checkEdit(before, after);
+		await checkNewIds(reading, context, before, after);
+		const released = await checkPhotos(reading, context, before, after);
+		const carded = rebuild
+			? await storedCards(reading, context, restaurantId)
+			: dishesWithCards(before);
+		return {
+			result: after,
+			write: (transaction) => {
+				writeSources(transaction, context, snapshot, before, after);
+				writePublished(transaction, context, carded, after);
+				for (const url of released) deletePhoto(transaction, context, url);
+			},
+		};
+	};
+	return commitOptimistically(context.db, () => withMenu(context, restaurantId, decide));
+};
 
 /** `editMenu` for a caller of whom `may(user, restaurant)` holds. `change` also gets the user. */
 export const editMenuAs = async (context, caller, { restaurantId, may, rebuild }, change) => {
 	const { user } = await requireAccess(context, caller, restaurantId, may);
-	return editMenu(context, restaurantId, (menu) => change(menu, user), { rebuild });
+	const changeIfStillAllowed = (menu) => {
+		if (!may(user, menu.restaurant)) throw notAllowed();
+		return change(menu, user);
+	};
+	return editMenu(context, restaurantId, changeIfStillAllowed, { rebuild });
 };
 
 /** A handler that lets a restaurant's staff make `change(menu, input, context)`. */

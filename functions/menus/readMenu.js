@@ -4,13 +4,10 @@ import { notFound } from "../domain/Refusal.js";
 
 const VALUES_PER_QUERY = 30;
 
-/** A restaurant with its sections and dishes in menu order, read in one transaction. */
-export const readMenuIn = async (transaction, db, restaurantId) => {
-	const restaurant = toRecord(await transaction.get(db.doc(`restaurants/${restaurantId}`)));
-	if (!restaurant) throw notFound("restaurant-not-found");
-	const records = async (query) => (await transaction.get(query)).docs.map(toRecord);
+const menuOf = async (reading, db, restaurant) => {
+	const records = async (query) => (await reading.get(query)).docs.map(toRecord);
 	const sections = await records(
-		db.collection("sections").where("restaurantId", "==", restaurantId),
+		db.collection("sections").where("restaurantId", "==", restaurant.id),
 	);
 
 	// A dish belongs to its section; its own `restaurantId` is a copy that it may lack.
@@ -26,5 +23,20 @@ export const readMenuIn = async (transaction, db, restaurantId) => {
 	});
 };
 
-export const readMenu = ({ db }, restaurantId) =>
-	db.runTransaction((transaction) => readMenuIn(transaction, db, restaurantId), { readOnly: true });
+/**
+ * Reads a restaurant with its sections and dishes at one instant, without locks, and returns
+ * `use({menu, snapshot, reading})`. `snapshot` is the restaurant's; `reading` reads at that instant.
+ */
+export const withMenu = ({ db }, restaurantId, use) =>
+	db.runTransaction(
+		async (reading) => {
+			const snapshot = await reading.get(db.doc(`restaurants/${restaurantId}`));
+			if (!snapshot.exists) throw notFound("restaurant-not-found");
+			return use({ menu: await menuOf(reading, db, toRecord(snapshot)), snapshot, reading });
+		},
+		{ readOnly: true },
+	);
+
+/** `{restaurant, sections, dishes}`, in menu order. */
+export const readMenu = (context, restaurantId) =>
+	withMenu(context, restaurantId, ({ menu }) => menu);

@@ -3,6 +3,7 @@ import { LANGUAGES } from "../domain/codes.js";
 import { isShown } from "../domain/completeness.js";
 import { dishCardOf } from "../domain/dishSearch.js";
 import { menuIn, publishedMenuId } from "../domain/publishedMenu.js";
+import { saveIfUnchanged } from "../server/optimistic.js";
 
 const isPublished = (menu) => menu.restaurant.status === "published";
 
@@ -17,25 +18,32 @@ const writeDifferences = (transaction, collection, before, after, write) => {
 	for (const id of gone.keys()) transaction.delete(collection.doc(id));
 };
 
-/** Writes the fields that differ between two states of a restaurant, its sections and dishes. */
-export const writeSources = (transaction, { db, clock }, before, after) => {
-	const updatedAt = new Date(clock.now());
-	const write = (ref, item, old) => {
+/**
+ * Writes the fields that differ between two states of a restaurant, its sections and dishes. The
+ * commit fails if the restaurant has been written since `snapshot`, as it is by every edit.
+ */
+export const writeSources = (transaction, { db, clock }, snapshot, before, after) => {
+	const changesOf = (item, old) => {
 		const fields = Object.entries(item).filter(
 			([name, value]) => name !== "id" && !isDeepStrictEqual(value, old?.[name]),
 		);
-		// Forms choose new ids, so `create` is what keeps them off another restaurant's documents.
-		transaction[old ? "update" : "create"](ref, { ...Object.fromEntries(fields), updatedAt });
+		return { ...Object.fromEntries(fields), updatedAt: new Date(clock.now()) };
 	};
-	writeDifferences(
+	const { menuRevision } = before.restaurant;
+	saveIfUnchanged(
 		transaction,
-		db.collection("restaurants"),
-		[before.restaurant],
-		[after.restaurant],
-		write,
+		snapshot,
+		after === before ? { menuRevision } : changesOf(after.restaurant, before.restaurant),
 	);
-	writeDifferences(transaction, db.collection("sections"), before.sections, after.sections, write);
-	writeDifferences(transaction, db.collection("dishes"), before.dishes, after.dishes, write);
+	for (const name of ["sections", "dishes"]) {
+		writeDifferences(
+			transaction,
+			db.collection(name),
+			before[name],
+			after[name],
+			(ref, item, old) => transaction[old ? "update" : "create"](ref, changesOf(item, old)),
+		);
+	}
 };
 
 export const dishesWithCards = (menu) => (isPublished(menu) ? menu.dishes.filter(isShown) : []);

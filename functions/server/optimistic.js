@@ -14,10 +14,16 @@ const LONGEST_PAUSE_MS = 400;
 /** The precondition that a document is still as this snapshot saw it. */
 export const unchanged = (snapshot) => ({ lastUpdateTime: snapshot.updateTime });
 
+/** Updates or creates a document, failing the commit if it was written since this snapshot. */
+export const saveIfUnchanged = (transaction, snapshot, fields) =>
+	snapshot.exists
+		? transaction.update(snapshot.ref, fields, unchanged(snapshot))
+		: transaction.create(snapshot.ref, fields);
+
 /**
  * Runs `decide`, which reads without locks and returns `{result, write?}`, and commits `write` in
- * one transaction. Where one of its preconditions fails, it decides again. Transactions that lock
- * what they read time out under a burst; this lets one caller win each round.
+ * one transaction. Where a precondition fails, or it returns `{stale: true}`, it decides again.
+ * Transactions that lock what they read time out under a burst; this lets one caller win each round.
  */
 export const commitOptimistically = async (db, decide) => {
 	for (let attempt = 0; attempt < ATTEMPTS; attempt += 1) {

@@ -1,5 +1,6 @@
 import { LANGUAGES, TARGET_LANGUAGES } from "../../functions/domain/codes.js";
 import { withDefaults } from "../../functions/domain/records.js";
+import { unitsOf } from "../../functions/domain/translation.js";
 import { editMenu } from "../../functions/menus/editMenu.js";
 import { uniqueId } from "./fixtures.js";
 
@@ -34,6 +35,21 @@ export const aDish = ({ originalName = `Plat ${uniqueId()}`, ...fields } = {}) =
 		translationStatus: statuses("done"),
 		...fields,
 	});
+
+/** An unstored menu of one section, holding `aDish(fields)` for each of `dishes`. */
+export const aMenu = (dishes, title = localized("Entrantes")) => ({
+	restaurant: withDefaults("restaurants", { id: "restaurant" }),
+	sections: [{ id: "section", title, position: 0 }],
+	dishes: dishes.map((fields, position) => aDish({ ...fields, sectionId: "section", position })),
+});
+
+/** Translations of all of an item's Spanish, as "<Spanish> [<language>]". */
+export const entriesFor = (kind, item, language) =>
+	unitsOf(kind, item, language).map(({ field, source }) => ({
+		field,
+		source,
+		target: `${source} [${language}]`,
+	}));
 
 /** Adds a section holding `aDish(fields)` for each of `dishes`, and returns the whole menu. */
 export const addSection = (

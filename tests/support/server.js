@@ -27,3 +27,18 @@ export const assertRefused = (promise, reason, details = {}) =>
 		assert.deepEqual({ ...error.details, ...details }, error.details);
 		return true;
 	});
+
+/** "ok", or the reason why the call was refused. Any other failure is thrown. */
+export const outcomeOf = (promise) =>
+	promise.then(
+		() => "ok",
+		(error) => error.reason ?? Promise.reject(error),
+	);
+
+/** Counts simultaneous calls by outcome, as in `{ok: 10, "slot-taken": 40}`. */
+export const tally = async (calls) => {
+	const counts = {};
+	for (const outcome of await Promise.all(calls.map(outcomeOf)))
+		counts[outcome] = (counts[outcome] ?? 0) + 1;
+	return counts;
+};
