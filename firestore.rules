@@ -106,12 +106,13 @@ service cloud.firestore {
 		}
 
 		match /favourites/{favouriteId} {
-			allow read: if isOwner(resource.data.userId);
+			// Whether a favourite is absent is as private as whether it is there.
+			allow get, delete: if resource == null && isOwner(favouriteId.split("_")[0]);
+			allow read, delete: if isOwner(resource.data.userId);
 			allow create: if isOwner(request.resource.data.userId)
 				&& isFavourite(request.resource.data, favouriteId);
 			allow update: if isOwner(resource.data.userId) && keeps("userId")
 				&& isFavourite(request.resource.data, favouriteId);
-			allow delete: if request.auth != null && (resource == null || isOwner(resource.data.userId));
 		}
 
 		match /restaurants/{restaurantId} {
@@ -128,6 +129,8 @@ service cloud.firestore {
 			allow update: if isManagerOf(stored("restaurants", resource.data.restaurantId))
 				&& keeps("restaurantId") && isSlot(request.resource.data, slotId);
 			allow delete: if isManagerOf(stored("restaurants", resource.data.restaurantId));
+			// A batch must not fail because a colleague, or its own first try, has deleted a slot.
+			allow delete: if resource == null && holdsRole("manager");
 		}
 
 		match /sections/{sectionId} {
