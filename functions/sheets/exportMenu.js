@@ -1,12 +1,12 @@
 import { boolean } from "yup";
 import { restaurantIdSchema } from "../domain/menuSchemas.js";
-import { parse } from "../domain/validate.js";
+import { omittable, parse } from "../domain/validate.js";
 import { readMenu } from "../menus/readMenu.js";
 import { isStaff, requireAccess } from "../server/access.js";
 import { download } from "./files/download.js";
 import { writeMenuFile } from "./menu/writeMenuFile.js";
 
-const schema = restaurantIdSchema.shape({ template: boolean().default(false) });
+const schema = restaurantIdSchema.shape({ template: omittable(boolean()).default(false) });
 
 export default async function exportMenu(context, caller, data) {
 	const { restaurantId, template } = parse(schema, data);

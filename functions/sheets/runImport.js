@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { boolean, string } from "yup";
 import { restaurantIdSchema } from "../domain/menuSchemas.js";
 import { Refusal } from "../domain/Refusal.js";
+import { omittable } from "../domain/validate.js";
 import { checkEdit } from "../menus/checkEdit.js";
 import { editMenuAs } from "../menus/editMenu.js";
 import { readMenu } from "../menus/readMenu.js";
@@ -10,9 +11,9 @@ import { openUpload } from "./files/upload.js";
 import { problemsFrom } from "./problems.js";
 
 export const importSchema = restaurantIdSchema.shape({
-	fileName: string(),
+	fileName: string().nullable(),
 	fileBase64: string().required("file-empty"),
-	dryRun: boolean().default(false),
+	dryRun: omittable(boolean()).default(false),
 	previewId: string().nullable(),
 });
 

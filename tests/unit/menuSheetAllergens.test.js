@@ -11,7 +11,7 @@ const ALL_FOURTEEN = [
 
 const planRow = (headings, cells, stored) =>
 	planOf(
-		`\ufeffPlato;Precio;${headings}\nSopa;9,50;${cells}`,
+		`Plato;Precio;${headings}\nSopa;9,50;${cells}`,
 		menuOf(stored && [{ originalName: "Sopa", ...stored }]),
 	);
 

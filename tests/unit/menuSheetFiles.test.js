@@ -83,6 +83,8 @@ describe("one menu gives the same dishes", () => {
 			["Postres"],
 			ROWS[2].with(0, ""),
 		]),
+		"with a section spelled two ways": csv(MENU.with(2, ROWS[1].with(0, "ENTRANTES."))),
+		"with a total": csv([...MENU, ["", "Total", "", "38,40"]]),
 		"as XLSX": workbookOf({ Hoja1: priced(12.5) }),
 		"as XLSX with a computed price": workbookOf({ Hoja1: priced(11.3636 * 1.1) }),
 		"as XLSX with a cover and a title": workbookOf({
@@ -106,12 +108,13 @@ describe("one menu gives the same dishes", () => {
 	}
 });
 
+const withSheet = async (edit, rows = MENU) => {
+	const parts = unzipSync(await workbookOf({ Carta: rows }));
+	const path = "xl/worksheets/sheet1.xml";
+	return Buffer.from(zipSync({ ...parts, [path]: strToU8(edit(strFromU8(parts[path]))) }));
+};
+
 describe("a file is refused with its cause", () => {
-	const withSheet = async (edit) => {
-		const parts = unzipSync(await workbookOf({ Carta: MENU }));
-		const path = "xl/worksheets/sheet1.xml";
-		return Buffer.from(zipSync({ ...parts, [path]: strToU8(edit(strFromU8(parts[path]))) }));
-	};
 	const HUGE = 30_000_000;
 	const huge = withSheet((xml) => xml.padEnd(HUGE));
 	const understated = async () => {
@@ -150,6 +153,27 @@ describe("a file is refused with its cause", () => {
 	];
 	for (const [name, file, reason] of FILES)
 		test(name, async () => assert.rejects(planOf(await file), { reason }));
+});
+
+test("a short file with few accents keeps them, in UTF-8 and in Windows-1252", async () => {
+	const text = `${HEADINGS.join(";")}\nEntrantes;Tortilla de patatas;De la casa;8;patata;huevo`;
+	for (const file of [text, windows1252(text)]) {
+		const [{ section, description, allergens }] = (await planOf(file)).dishes;
+		assert.deepEqual([section, description, allergens], ["Entrantes", "De la casa", ["eggs"]]);
+	}
+});
+
+test("a formula's error in a chart is a problem, not a blank", async () => {
+	const rows = [
+		["Plato", "Precio", "Gluten", "Leche"],
+		["Flan", 5, "X", 777],
+	];
+	const file = await withSheet(
+		(xml) => xml.replace(/<c r="D2".*?777/, '<c r="D2" t="e"><v>#N/A'),
+		rows,
+	);
+	const [{ reason, value }] = (await planOf(file)).problems;
+	assert.deepEqual([reason, value], ["allergen-mark-unknown", "#N/A"]);
 });
 
 test("problems carry the row number that a spreadsheet shows", async () => {

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { localized, statuses } from "../support/menus.js";
 import { menuOf, planOf } from "../support/sheets.js";
 
-const plan = (lines, stored) => planOf(`\ufeff${lines.join("\n")}`, stored);
+const plan = (lines, stored) => planOf(lines.join("\n"), stored);
 const problemsOf = async (...file) =>
 	(await plan(...file)).problems.map(({ row, reason }) => `${row} ${reason}`);
 const statusesOf = async (...file) => (await plan(...file)).dishes.map(({ status }) => status);

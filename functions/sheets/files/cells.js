@@ -13,7 +13,12 @@ export const tidy = (text) =>
 export const oneLine = (text) => tidy(text).replace(/\n+/g, " ");
 
 /** What two spellings of one name have in common. */
-export const keyOf = (text = "") => normalise(oneLine(text)).replace(/[’‘´`]/g, "'");
+export const keyOf = (text = "") =>
+	normalise(
+		oneLine(text)
+			.replace(/[’‘´`]/g, "'")
+			.normalize("NFKC"),
+	).replace(/(?<=\p{L})[.:]$/u, "");
 
 /** People put a dash where they have nothing to say. */
 export const isBlank = (cell = "") => /^[-–—]*$/.test(cell);

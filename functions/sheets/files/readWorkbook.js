@@ -1,4 +1,4 @@
-import { Unzip, UnzipInflate } from "fflate";
+import { Unzip, UnzipInflate, zipSync } from "fflate";
 import readExcelFile from "read-excel-file/node";
 import { invalid, Refusal } from "../../domain/Refusal.js";
 
@@ -12,7 +12,7 @@ const partsOf = (zip) => {
 	let size = 0;
 	const unzip = new Unzip((file) => {
 		const chunks = [];
-		parts.push(chunks);
+		parts.push([file.name, chunks]);
 		file.ondata = (error, chunk) => {
 			if (error) throw error;
 			size += chunk.length;
@@ -25,7 +25,7 @@ const partsOf = (zip) => {
 		unzip.push(zip.subarray(start, start + STEP_BYTES), start + STEP_BYTES >= zip.length);
 		if (size > MOST_UNPACKED_BYTES) throw invalid("workbook-too-large");
 	}
-	return parts.map((chunks) => Buffer.concat(chunks).toString("latin1"));
+	return parts.map(([name, chunks]) => [name, Buffer.concat(chunks).toString("latin1")]);
 };
 
 const columnNumber = (letters) =>
@@ -42,6 +42,13 @@ const cellsSpannedBy = (part) => {
 	return rows + rowsWithCells * columns;
 };
 
+// The reader takes "#N/A" for an empty cell, which would drop an allergen from a chart unseen.
+const withErrorsAsText = (parts) => {
+	const retyped = (part) => Buffer.from(part.replace(/ t="e"(?=[ >])/g, ' t="str"'), "latin1");
+	const files = Object.fromEntries(parts.map(([name, part]) => [name, retyped(part)]));
+	return Buffer.from(zipSync(files, { level: 0 }));
+};
+
 const textOf = (value) => {
 	if (value instanceof Date) return value.toISOString().slice(0, 10);
 	// A formula's result has more decimals than its cell shows.
@@ -51,9 +58,10 @@ const textOf = (value) => {
 /** An XLSX file's sheets as `{name, rows}`, with every cell as text. */
 export const readWorkbook = async (zip) => {
 	try {
-		const cells = partsOf(zip).reduce((sum, part) => sum + cellsSpannedBy(part), 0);
+		const parts = partsOf(zip);
+		const cells = parts.reduce((sum, [, part]) => sum + cellsSpannedBy(part), 0);
 		if (cells > MOST_CELLS) throw invalid("sheet-too-large");
-		return (await readExcelFile(zip)).map(({ sheet, data }) => ({
+		return (await readExcelFile(withErrorsAsText(parts))).map(({ sheet, data }) => ({
 			name: sheet,
 			rows: data.map((row) => row.map(textOf)),
 		}));

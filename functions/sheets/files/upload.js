@@ -1,14 +1,18 @@
-import chardet from "chardet";
 import iconv from "iconv-lite";
+import { detect } from "jschardet";
 import { LIMITS } from "../../domain/limits.js";
 import { invalid } from "../../domain/Refusal.js";
 
 const ZIP = "PK\x03\x04";
 const REFUSED = { "%PDF": "file-is-pdf", "\xd0\xcf\x11\xe0": "file-is-old-excel" };
 
+// What spreadsheet programs in Spain and translators' tools write.
+const ENCODINGS = ["UTF-8", "UTF-8-SIG", "UTF-16", "UTF-16LE", "windows-1252"];
+
 const textOf = (bytes) => {
 	try {
-		return iconv.decode(bytes, chardet.detect(bytes));
+		const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
+		return iconv.decode(bytes, encoding.replace(/-SIG$/i, ""));
 	} catch {
 		throw invalid("file-unreadable");
 	}

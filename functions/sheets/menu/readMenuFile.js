@@ -45,12 +45,16 @@ const columnsIn = ({ headings, rows }) => {
 	}));
 };
 
+const isTotal = (cells) =>
+	/^((sub)?total(e?s)?|suma?)$/.test(keyOf(cells.filter((cell) => /\p{L}/u.test(cell)).join()));
+
 /** `heading` is the section that a row stands under, where its own cell is blank or merged. */
 function* dishRowsOf({ rows, columns }, sheet) {
 	const repeatsHeadings = (cells) =>
 		columns.every(({ heading, index }) => keyOf(cells[index]) === keyOf(heading));
 	let heading = sheet;
-	for (const { row, cells } of rows.filter((each) => !repeatsHeadings(each.cells))) {
+	for (const { row, cells } of rows) {
+		if (repeatsHeadings(cells) || isTotal(cells)) continue;
 		const { isSectionTitle, ...read } = readRow(columns, cells);
 		heading = read.fields.section ?? heading;
 		if (!isSectionTitle) yield { ...read, heading, at: sheet ? { row, sheet } : { row } };

@@ -36,7 +36,7 @@ const READERS = {
 	description: (cell) => ({ description: valid("description", cell) }),
 	ingredients: (cell) => ({ ingredients: valid("ingredients", splitIngredients(cell)) }),
 	price: (cell) => {
-		const [, amount, unit] = /^(.+?)(?:\/| p[oe]r )(\D+)$/i.exec(cell) ?? [];
+		const [, amount, unit] = /^(.{1,20}?)(?:\/| p[oe]r )(\D+)$/i.exec(cell) ?? [];
 		const priceUnit = unit && unitOf(unit);
 		return priceUnit
 			? { priceCents: valid("priceCents", amount), priceUnit }
