@@ -48,7 +48,7 @@ export default async function changeBooking(context, caller, data) {
 			status: "pending",
 			changedBy: "guest",
 			managerNote: "",
-			remindedAt: null,
+			...(slotTime !== booking.slotTime && { remindedAt: null }),
 			rebookedAt: new Date(now),
 			updatedAt: new Date(now),
 		};

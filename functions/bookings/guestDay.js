@@ -1,6 +1,6 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { ensureProfile } from "../accounts/profile.js";
-import { LIVE_STATUSES } from "../domain/bookingStatus.js";
+import { isLive } from "../domain/bookingStatus.js";
 import { toRecord } from "../domain/records.js";
 import { liveUser, userRefOf } from "../server/access.js";
 import { unchanged } from "../server/optimistic.js";
@@ -18,8 +18,8 @@ export const readGuestDay = async (context, caller, { restaurantId, date }, now)
 		db
 			.collection("bookings")
 			.where("userId", "==", caller.uid)
-			.where("status", "in", LIVE_STATUSES)
 			.where("slotTime", ">", new Date(now))
+			.orderBy("slotTime", "desc")
 			.get(),
 	]);
 	const [profile] = day.others;
@@ -28,10 +28,11 @@ export const readGuestDay = async (context, caller, { restaurantId, date }, now)
 		return null;
 	}
 	liveUser(profile, caller);
+	// The two reads ran side by side, and a booking may have been made between them.
 	if (upcoming.readTime < profile.updateTime) return null;
 	return {
 		...day,
-		upcoming: upcoming.docs.map(toRecord),
+		upcoming: upcoming.docs.map(toRecord).filter(isLive),
 		claim: (transaction) =>
 			transaction.update(
 				profile.ref,

@@ -7,13 +7,15 @@ import {
 	dateRule,
 	idRule,
 	nameRule,
+	omittable,
 	timeRule,
+	typedRule,
 	wholeNumberRule,
 } from "./validate.js";
 
 const partySize = wholeNumberRule(1, LIMITS.partySize, "party-size-invalid").strict();
 
-export const noteRule = string().trim().ensure().max(LIMITS.noteLength, "note-too-long");
+export const noteRule = typedRule.ensure().max(LIMITS.noteLength, "note-too-long");
 
 export const tableSchema = object({ date: dateRule, partySize, time: timeRule });
 
@@ -37,7 +39,12 @@ export const decisionSchema = bookingIdSchema.shape({
 	seen: object({ slotTime: number().required(), partySize }).nullable().default(null),
 });
 
-export const availabilitySchema = object({ restaurantId: idRule, date: dateRule, partySize });
+export const availabilitySchema = object({
+	restaurantId: idRule,
+	date: dateRule,
+	partySize,
+	bookingId: omittable(idRule.optional()),
+});
 
 export const tablesSchema = tableSchema.shape({
 	restaurantIds: array(idRule).required().min(1).max(LIMITS.tablesPage),

@@ -1,4 +1,5 @@
-import { dishFacts } from "./publishedMenu.js";
+import { LANGUAGES } from "./codes.js";
+import { dishFacts, readsStale } from "./publishedMenu.js";
 import { wordsOf } from "./text.js";
 
 export const DISH_PAGE_SIZE = 24;
@@ -27,6 +28,7 @@ export const dishCardOf = (dish) => ({
 	...dishFacts(dish),
 	restaurantId: dish.restaurantId,
 	name: dish.name,
+	staleIn: LANGUAGES.filter((language) => readsStale("dish", dish, language)),
 	words: [...new Set(nameWordsOf(dish).flatMap(keysOf))].sort(),
 });
 

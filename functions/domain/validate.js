@@ -27,14 +27,19 @@ export const idRule = string()
 	.required()
 	.matches(/^(?!__)[\w-]{1,128}$/);
 
-export const nameRule = string()
-	.trim()
-	.required("name-required")
-	.max(LIMITS.nameLength, "name-too-long");
+// Half an emoji, as cutting a text short can leave, is no valid text to Firestore.
+const HALF_CHARACTERS = /[\ud800-\udfff]/gu;
 
-export const titleRule = string().trim().max(LIMITS.titleLength, "title-too-long");
+/** Text that a person typed. */
+export const typedRule = string()
+	.transform((text) => text && text.replace(HALF_CHARACTERS, ""))
+	.trim();
 
-export const textRule = string().trim().max(LIMITS.textLength, "text-too-long");
+export const nameRule = typedRule.required("name-required").max(LIMITS.nameLength, "name-too-long");
+
+export const titleRule = typedRule.max(LIMITS.titleLength, "title-too-long");
+
+export const textRule = typedRule.max(LIMITS.textLength, "text-too-long");
 
 export const emailRule = string()
 	.trim()

@@ -1,8 +1,15 @@
 import { LANGUAGES } from "../domain/codes.js";
 import { GAP_REASONS, hidingGapsOf, isShown } from "../domain/completeness.js";
 import { LIMITS } from "../domain/limits.js";
+import { findById } from "../domain/menu.js";
 import { menuIn } from "../domain/publishedMenu.js";
 import { Refusal } from "../domain/Refusal.js";
+import { changedFields, isPublished } from "./writeMenu.js";
+
+// Firestore takes 10 MiB in one commit. The rest is left for dish cards and document names.
+const COMMIT_BYTES = 8 * 1024 * 1024;
+
+const jsonBytes = (value) => Buffer.byteLength(JSON.stringify(value));
 
 // Hidden dishes count, while allergens and "sold out" do not, so neither is refused for size. All
 // fourteen on every dish add 55 KB, which still fits a document.
@@ -14,21 +21,24 @@ const bytesOf = (menu) => {
 		soldOutOn: null,
 	}));
 	return Math.max(
-		...LANGUAGES.map((language) =>
-			Buffer.byteLength(JSON.stringify(menuIn({ ...menu, dishes }, language, () => true))),
-		),
+		...LANGUAGES.map((language) => jsonBytes(menuIn({ ...menu, dishes }, language, () => true))),
 	);
 };
 
+const fitsOneCommit = (before, after, menuBytes) => {
+	const edits = after.dishes.map((dish) => changedFields(dish, findById(before.dishes, dish.id)));
+	const menus = isPublished(after) ? LANGUAGES.length : 0;
+	return jsonBytes(edits) + menus * Math.min(menuBytes, LIMITS.menuBytes) <= COMMIT_BYTES;
+};
+
 const checkLimits = (before, after) => {
-	const outgrows = (measure, limit) => {
-		const size = measure(after);
-		return size > limit && size > measure(before);
-	};
-	if (outgrows(({ dishes }) => dishes.length, LIMITS.dishes)) throw new Refusal("too-many-dishes");
-	if (outgrows(({ sections }) => sections.length, LIMITS.sections))
-		throw new Refusal("too-many-sections");
-	if (outgrows(bytesOf, LIMITS.menuBytes)) throw new Refusal("menu-too-large");
+	const outgrows = (part) => after[part].length > Math.max(LIMITS[part], before[part].length);
+	if (outgrows("dishes")) throw new Refusal("too-many-dishes");
+	if (outgrows("sections")) throw new Refusal("too-many-sections");
+	const bytes = bytesOf(after);
+	const goesPublic = isPublished(after) && !isPublished(before);
+	const passesLimit = bytes > LIMITS.menuBytes && (goesPublic || bytes > bytesOf(before));
+	if (passesLimit || !fitsOneCommit(before, after, bytes)) throw new Refusal("menu-too-large");
 };
 
 export const incompleteDish = (dish, gap) =>
@@ -37,7 +47,7 @@ export const incompleteDish = (dish, gap) =>
 /** Refuses an edit that passes a limit, or that would take a dish away from visitors unnoticed. */
 export const checkEdit = (before, after) => {
 	checkLimits(before, after);
-	if (before.restaurant.status !== "published") return;
+	if (!isPublished(before)) return;
 	const shown = new Set(before.dishes.filter(isShown).map(({ id }) => id));
 	const lost = after.dishes.find((dish) => shown.has(dish.id) && !isShown(dish));
 	if (lost) throw incompleteDish(lost, hidingGapsOf(lost)[0]);

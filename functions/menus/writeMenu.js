@@ -5,7 +5,14 @@ import { dishCardOf } from "../domain/dishSearch.js";
 import { menuIn, publishedMenuId } from "../domain/publishedMenu.js";
 import { saveIfUnchanged } from "../server/optimistic.js";
 
-const isPublished = (menu) => menu.restaurant.status === "published";
+export const isPublished = (menu) => menu.restaurant.status === "published";
+
+export const changedFields = (item, old) =>
+	Object.fromEntries(
+		Object.entries(item).filter(
+			([name, value]) => name !== "id" && !isDeepStrictEqual(value, old?.[name]),
+		),
+	);
 
 /** Calls `write(ref, item, old)` for each new or changed item and deletes the ones that are gone. */
 const writeDifferences = (transaction, collection, before, after, write) => {
@@ -23,12 +30,8 @@ const writeDifferences = (transaction, collection, before, after, write) => {
  * commit fails if the restaurant has been written since `snapshot`, as it is by every edit.
  */
 export const writeSources = (transaction, { db, clock }, snapshot, before, after) => {
-	const changesOf = (item, old) => {
-		const fields = Object.entries(item).filter(
-			([name, value]) => name !== "id" && !isDeepStrictEqual(value, old?.[name]),
-		);
-		return { ...Object.fromEntries(fields), updatedAt: new Date(clock.now()) };
-	};
+	const updatedAt = new Date(clock.now());
+	const changesOf = (item, old) => ({ ...changedFields(item, old), updatedAt });
 	const { menuRevision } = before.restaurant;
 	saveIfUnchanged(
 		transaction,

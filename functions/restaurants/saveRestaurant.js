@@ -6,10 +6,15 @@ import { parse } from "../domain/validate.js";
 import { editMenuAs } from "../menus/editMenu.js";
 import { isEditor, isStaff } from "../server/access.js";
 
+// For any other field, null is how a callable sends `undefined`, and must not erase anything.
+const NULLABLE = ["phone", "placeRef"];
+
 /** Saves the fields that were sent and keeps the rest. A field beyond the caller's role refuses all. */
 export default async function saveRestaurant(context, caller, data) {
 	const { restaurantId } = parse(restaurantIdSchema, data);
-	const sent = Object.keys(data).filter((name) => name !== "restaurantId");
+	const sent = Object.keys(data).filter(
+		(name) => name !== "restaurantId" && (data[name] !== null || NULLABLE.includes(name)),
+	);
 	await editMenuAs(context, caller, { restaurantId, may: isStaff }, (menu, user) => {
 		const schema = isEditor(user) ? restaurantSchema : profileSchema;
 		if (sent.some((name) => !Object.hasOwn(schema.fields, name))) throw notAllowed();

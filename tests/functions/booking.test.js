@@ -17,7 +17,7 @@ describe("createBooking", () => {
 		const receipt = await venue.book(guest, {
 			guestName: " 김민지 ",
 			guestPhone: "+82 10-1234-5678",
-			note: "<b>Terrace</b>",
+			note: "<b>Terrace</b> 🎂\ud83c",
 			allergens: ["nuts"],
 			status: "confirmed",
 			userId: "someone-else",
@@ -30,7 +30,7 @@ describe("createBooking", () => {
 			userId: guest.uid,
 			restaurantName: "Can Prova",
 			slotTime: Date.parse(slotTime),
-			note: "<b>Terrace</b>",
+			note: "<b>Terrace</b> 🎂",
 			allergens: ["nuts"],
 			status: "pending",
 			changedBy: "guest",

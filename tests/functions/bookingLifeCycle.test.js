@@ -97,6 +97,27 @@ describe("changeBooking", () => {
 		assert.equal((await stored()).managerNote, "");
 	});
 
+	test("is offered the booking's own covers: only to its guest, there, that day, while live", async () => {
+		const { context, venue, guest, booking, cancel } = await booked();
+		const other = await addUser(context);
+		const elsewhere = await addVenue(context, { covers: 4, times: ["21:00", "22:00"] });
+		await elsewhere.book(other);
+		await venue.book(other, { date: "2027-05-15" });
+		const forFour = { partySize: 4, bookingId: booking.id };
+		assert.deepEqual(await venue.offered(forFour, guest), ["21:00", "22:00"]);
+		const offers = [
+			await venue.offered(forFour),
+			await venue.offered(forFour, other),
+			await venue.offered({ ...forFour, bookingId: "none" }, guest),
+			await venue.offered({ ...forFour, bookingId: null }, guest),
+			await venue.offered({ ...forFour, date: "2027-05-15" }, guest),
+			await elsewhere.offered(forFour, guest),
+		];
+		await cancel();
+		await venue.book(other);
+		assert.deepEqual([...offers, await venue.offered(forFour, guest)], Array(7).fill(["22:00"]));
+	});
+
 	test("moves the covers to another day", async () => {
 		const { venue, change } = await booked();
 		const { slotTime } = await change({ date: "2027-05-15", time: "22:00", partySize: 3 });
@@ -153,10 +174,13 @@ describe("sweepBookings", () => {
 		assert.equal((await sweptAt("2027-05-14T22:00Z")).status, "completed");
 	});
 
-	test("reminds anew of a booking that was moved to another day", async () => {
+	test("reminds anew of a booking that was moved, but not of one whose party changed", async () => {
 		const { venue, booking, change, sweptAt } = await booked();
 		await venue.decide(booking, "confirmed");
-		await sweptAt("2027-05-14T15:00Z");
+		const { remindedAt } = await sweptAt("2027-05-14T15:00Z");
+		await change({ partySize: 3 });
+		await venue.decide(booking, "confirmed");
+		assert.equal((await sweptAt("2027-05-14T15:10Z")).remindedAt, remindedAt);
 		await change({ date: "2027-05-15" });
 		await venue.decide(booking, "confirmed");
 		assert.equal((await sweptAt("2027-05-15T15:00Z")).remindedAt, Date.parse("2027-05-15T15:00Z"));

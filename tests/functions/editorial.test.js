@@ -139,7 +139,7 @@ describe("restaurants", () => {
 		const before = await read(context, `restaurants/${restaurantId}`);
 		const hours = [{ weekday: 5, open: "20:00", close: "01:00" }];
 		await call(saveRestaurant, manager, { phone: "+34 932 12 34 56", hours });
-		await call(saveRestaurant, editor, { moods: ["treat"] });
+		await call(saveRestaurant, editor, { moods: ["treat"], description: null });
 		await assertRefused(call(saveRestaurant, manager, { name: " " }), "name-required");
 		assert.deepEqual(await read(context, `restaurants/${restaurantId}`), {
 			...before,

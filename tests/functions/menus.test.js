@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 import { ALLERGENS, LANGUAGES } from "../../functions/domain/codes.js";
+import publishRestaurant from "../../functions/editorial/publishRestaurant.js";
 import deleteDish from "../../functions/menus/deleteDish.js";
 import deleteSection from "../../functions/menus/deleteSection.js";
 import { editMenu } from "../../functions/menus/editMenu.js";
@@ -10,7 +11,7 @@ import saveSection from "../../functions/menus/saveSection.js";
 import setSoldOut from "../../functions/menus/setSoldOut.js";
 import { read, uniqueId } from "../support/fixtures.js";
 import { addKitchen } from "../support/kitchen.js";
-import { localized, statuses } from "../support/menus.js";
+import { addSection, localized, statuses } from "../support/menus.js";
 import { assertRefused, createTestContext, tally } from "../support/server.js";
 
 const context = createTestContext();
@@ -161,11 +162,11 @@ describe("limits", () => {
 				...Array.from({ length: 38 }, () => ({ ...menu.sections[0], id: uniqueId() })),
 			],
 		}));
-		const addSection = (sectionId) =>
+		const newSection = (sectionId) =>
 			kitchen.call(saveSection, kitchen.manager, { sectionId, title: "Más" });
 		const addDish = () => kitchen.save(kitchen.dishes[0], asNew({ sectionId: "z-fortieth" }));
-		await addSection("z-fortieth");
-		await assertRefused(addSection(uniqueId()), "too-many-sections");
+		await newSection("z-fortieth");
+		await assertRefused(newSection(uniqueId()), "too-many-sections");
 		await addDish();
 		await assertRefused(addDish(), "too-many-dishes");
 	});
@@ -187,5 +188,20 @@ describe("limits", () => {
 			soldOut: true,
 		});
 		assert.deepEqual((await kitchen.shown("ko"))[0].allergens, ALLERGENS);
+	});
+
+	test("one edit too large for a single commit is refused, with nothing written", async () => {
+		const { restaurantId, shown } = await addKitchen(context);
+		const dishes = Array(350).fill({ description: localized("x".repeat(1700)) });
+		await assertRefused(addSection(context, restaurantId, dishes), "menu-too-large");
+		assert.equal((await shown()).length, 1);
+	});
+
+	test("a draft that is past 800 KB is not published", async () => {
+		const { dishes, call, editor } = await addKitchen(context, [{}], { status: "draft" });
+		await context.db
+			.doc(`dishes/${dishes[0].id}`)
+			.update({ "description.ko": "문".repeat(280_000) });
+		await assertRefused(call(publishRestaurant, editor), "menu-too-large");
 	});
 });

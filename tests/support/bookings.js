@@ -35,8 +35,8 @@ export const addVenue = async (context, { times, covers, ...fields } = {}) => {
 		book: (guest, changes) => createBooking(context, guest, request(changes)),
 		decide: ({ id }, status, more) =>
 			setBookingStatus(context, manager, { bookingId: id, status, ...more }),
-		offered: async (changes) =>
-			(await getAvailability(context, null, request(changes))).times.map(({ time }) => time),
+		offered: async (changes, caller = null) =>
+			(await getAvailability(context, caller, request(changes))).times.map(({ time }) => time),
 		taken: async (date = FRIDAY) =>
 			(await read(context, `ledgers/${restaurantId}_${date}`))?.taken ?? {},
 		bookings: async () =>

@@ -50,6 +50,7 @@ describe("the published menu", () => {
 			["en", "de", "fr", "es"].filter((language) => read(dish, language).stale),
 			["en", "de"],
 		);
+		assert.deepEqual(dishCardOf(aDish(dish)).staleIn, ["en", "de"]);
 	});
 
 	test("gives the longer note only for a local speciality", () => {
