@@ -1,0 +1,44 @@
+import { StyleSheet } from "react-native";
+import layout from "../../utils/styles/layout";
+import { colors, sizes, space } from "../../utils/styles/theme";
+import AppText from "./AppText";
+import Icon from "./Icon";
+import Touchable from "./Touchable";
+
+/** A checkbox that fills when `selected`; without that prop, a plain button. */
+const Chip = ({ label, icon, selected, style, ...props }) => (
+	<Touchable
+		role={selected === undefined ? "button" : "checkbox"}
+		aria-checked={selected}
+		style={[styles.chip, selected && styles.selected, style]}
+		{...props}
+	>
+		{icon && <Icon of={icon} size={16} color={selected ? colors.onPrimary : colors.primary} />}
+		<AppText
+			variant="label"
+			color={selected ? colors.onPrimary : colors.text}
+			style={layout.shrink}
+		>
+			{label}
+		</AppText>
+	</Touchable>
+);
+
+const styles = StyleSheet.create({
+	chip: {
+		minHeight: sizes.target,
+		minWidth: sizes.target,
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "center",
+		gap: 6,
+		paddingHorizontal: space.m,
+		borderRadius: sizes.round,
+		borderWidth: 1,
+		borderColor: colors.border,
+		backgroundColor: colors.card,
+	},
+	selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+});
+
+export default Chip;

@@ -1,0 +1,61 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Info from "lucide-react-native/icons/info";
+import { StyleSheet, View } from "react-native";
+import layout from "../../utils/styles/layout";
+import { sizes, space, tones } from "../../utils/styles/theme";
+import AppText from "./AppText";
+import Icon from "./Icon";
+import Touchable from "./Touchable";
+
+/** A tinted message, with an optional `action`, `{label, onPress}`, at its end. */
+const Notice = ({
+	tone = "info",
+	icon = tone === "alert" ? CircleAlert : Info,
+	title,
+	message,
+	action,
+	style,
+}) => {
+	const { color, ground } = tones[tone];
+	return (
+		<View
+			role={tone === "alert" ? "alert" : "status"}
+			aria-live="polite"
+			style={[layout.row, styles.notice, { backgroundColor: ground }, style]}
+		>
+			<Icon of={icon} size={18} color={color} />
+			<View style={styles.texts}>
+				{Boolean(title) && (
+					<AppText variant="label" color={color}>
+						{title}
+					</AppText>
+				)}
+				{Boolean(message) && (
+					<AppText variant="small" color={color}>
+						{message}
+					</AppText>
+				)}
+			</View>
+			{action && (
+				<Touchable onPress={action.onPress} style={styles.action}>
+					<AppText variant="label" color={color} center>
+						{action.label}
+					</AppText>
+				</Touchable>
+			)}
+		</View>
+	);
+};
+
+const styles = StyleSheet.create({
+	notice: { paddingHorizontal: space.m, borderRadius: sizes.radius },
+	texts: { flex: 1, paddingVertical: 10 },
+	action: {
+		minHeight: sizes.target,
+		minWidth: sizes.target,
+		maxWidth: "40%",
+		justifyContent: "center",
+	},
+});
+
+export default Notice;

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from "react-native";
+import layout from "../../utils/styles/layout";
+import AppButton from "./AppButton";
+import AppText from "./AppText";
+
+/** A titled part of a page. Beside the title stands an `aside` view or an `action`'s text button. */
+const Section = ({ title, hint, aside, action, variant = "heading", headerStyle, children }) => (
+	<View style={styles.section}>
+		<View style={[layout.row, headerStyle]}>
+			<View style={layout.fill}>
+				<AppText role="heading" variant={variant}>
+					{title}
+				</AppText>
+				{Boolean(hint) && <AppText variant="small">{hint}</AppText>}
+			</View>
+			{aside}
+			{action && <AppButton variant="text" compact style={styles.action} {...action} />}
+		</View>
+		{children}
+	</View>
+);
+
+const styles = StyleSheet.create({
+	section: { gap: 10 },
+	action: { marginVertical: -10 },
+});
+
+export default Section;

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from "react-native";
+import { TextInput } from "react-native-paper";
+import layout from "../../utils/styles/layout";
+import { colors, sizes, space } from "../../utils/styles/theme";
+import AppText from "./AppText";
+import FieldError from "./FieldError";
+
+/** A labelled input. `error` is a reason code. With `limit`, it counts characters and cuts none. */
+const TextField = ({ label, error, hint, limit, style, ...props }) => (
+	<View style={[styles.field, style]}>
+		<TextInput
+			mode="outlined"
+			label={label}
+			aria-label={label}
+			aria-invalid={Boolean(error)}
+			error={Boolean(error)}
+			outlineStyle={styles.outline}
+			placeholderTextColor={colors.muted}
+			{...props}
+		/>
+		{Boolean(error || hint || limit) && (
+			<View style={layout.row}>
+				<View style={layout.fill}>
+					{error ? <FieldError error={error} /> : <AppText variant="small">{hint}</AppText>}
+				</View>
+				{limit && (
+					<AppText
+						variant="small"
+						color={props.value.length > limit ? colors.accentText : colors.muted}
+					>{`${props.value.length}/${limit}`}</AppText>
+				)}
+			</View>
+		)}
+	</View>
+);
+
+const styles = StyleSheet.create({
+	field: { gap: space.xs },
+	outline: { borderRadius: sizes.radius },
+});
+
+export default TextField;

@@ -1,0 +1,12 @@
+import Loadable from "./Loadable";
+import Screen from "./Screen";
+import ScreenHeader from "./ScreenHeader";
+
+/** Stands in for a screen whose `source` has no data: loading, failed or not found. */
+const WaitingScreen = ({ source, missing, ...header }) => (
+	<Screen header={<ScreenHeader {...header} />}>
+		<Loadable source={source} missing={missing} />
+	</Screen>
+);
+
+export default WaitingScreen;

@@ -1,0 +1,106 @@
+import { useNavigation } from "@react-navigation/native";
+import { FormikProvider } from "formik";
+import { useEffect, useEffectEvent } from "react";
+import { useTranslation } from "react-i18next";
+import { bookingSchema } from "../../../functions/domain/bookingSchemas.js";
+import { useAllergens, useServices, useSession } from "../../context/AppContext";
+import useDiscardGuard from "../../hooks/useDiscardGuard";
+import useFormat from "../../hooks/useFormat";
+import useMyBookings from "../../hooks/useMyBookings";
+import useTableForm from "../../hooks/useTableForm";
+import { dotted } from "../../utils/formats";
+import { neighbourhoodLabel } from "../../utils/neighbourhoods";
+import Card from "../global/Card";
+import CheckRow from "../global/CheckRow";
+import GuestFields from "../global/GuestFields";
+import Screen from "../global/Screen";
+import ScreenHeader from "../global/ScreenHeader";
+import Section from "../global/Section";
+import TableFields from "../global/TableFields";
+import BookingFooter from "./BookingFooter";
+
+/** Signed out, it leads through sign-in and waits underneath with its input. */
+const BookingForm = ({ restaurant, table }) => {
+	const { t } = useTranslation("booking");
+	const format = useFormat();
+	const navigation = useNavigation();
+	const { bookings } = useServices();
+	const { user, profile } = useSession();
+	const chosen = useAllergens((state) => state.chosen);
+	const lastPhone = useMyBookings().data?.find(({ guestPhone }) => guestPhone)?.guestPhone;
+	const known = {
+		guestName: profile?.displayName ?? "",
+		guestPhone: profile?.phone ?? lastPhone ?? "",
+	};
+
+	const form = useTableForm({
+		restaurantId: restaurant.id,
+		initialValues: {
+			restaurantId: restaurant.id,
+			...table,
+			...known,
+			note: "",
+			sharesAllergens: false,
+		},
+		validationSchema: bookingSchema,
+		onSubmit: async ({ sharesAllergens, ...values }) => {
+			const { id } = await bookings.createBooking({
+				...values,
+				allergens: sharesAllergens ? chosen : [],
+			});
+			navigation.replace("BookingDetail", { bookingId: id, sent: "true" });
+		},
+	});
+
+	const fillBlanks = useEffectEvent(() => {
+		for (const [name, value] of Object.entries(known))
+			if (value && !form.values[name]) form.setFieldValue(name, value);
+	});
+	useEffect(() => fillBlanks(), [known.guestName, known.guestPhone]);
+
+	const hasTyped = Object.entries({ ...known, note: "" }).some(
+		([name, value]) => form.values[name] && form.values[name] !== value,
+	);
+	useDiscardGuard(hasTyped && !form.isSubmitting);
+
+	return (
+		<FormikProvider value={form}>
+			<Screen
+				white
+				header={
+					<ScreenHeader
+						title={t("title")}
+						subtitle={dotted(restaurant.name, neighbourhoodLabel(restaurant.neighbourhood))}
+					/>
+				}
+				footer={
+					user ? (
+						<BookingFooter label={t("submit")} />
+					) : (
+						<BookingFooter
+							label={t("signInToBook")}
+							onPress={() => navigation.navigate("SignIn")}
+						/>
+					)
+				}
+			>
+				<TableFields restaurant={restaurant} />
+				<Section title={t("yourDetails")}>
+					<GuestFields />
+					{chosen.length > 0 && (
+						<Card flush>
+							<CheckRow
+								title={t("shareAllergens")}
+								subtitle={format.allergens(chosen)}
+								checked={form.values.sharesAllergens}
+								onPress={() => form.setFieldValue("sharesAllergens", !form.values.sharesAllergens)}
+							/>
+						</Card>
+					)}
+				</Section>
+			</Screen>
+		</FormikProvider>
+	);
+};
+
+export default BookingForm;

@@ -1,0 +1,99 @@
+import Ban from "lucide-react-native/icons/ban";
+import BookOpen from "lucide-react-native/icons/book-open";
+import MapPin from "lucide-react-native/icons/map-pin";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import useFormat from "../../hooks/useFormat";
+import layout from "../../utils/styles/layout";
+import { colors, sizes, space } from "../../utils/styles/theme";
+import AllergenPills from "../global/AllergenPills";
+import AppText from "../global/AppText";
+import IconText from "../global/IconText";
+import Pill from "../global/Pill";
+import Section from "../global/Section";
+import PriceDetails from "./PriceDetails";
+import StaleNote from "./StaleNote";
+
+/** All that a published menu says of a dish. `children` stand under its description. */
+const DishDetails = ({ dish, today, children }) => {
+	const { t } = useTranslation("menu");
+	const format = useFormat();
+	const soldOut = dish.soldOutOn === today;
+	return (
+		<>
+			<View style={layout.stack}>
+				{(dish.isLocalSpeciality || soldOut) && (
+					<View style={layout.wrap}>
+						{dish.isLocalSpeciality && (
+							<Pill tone="alert" icon={MapPin} label={t("localSpeciality")} />
+						)}
+						{soldOut && <Pill tone="urgent" icon={Ban} label={t("soldOut")} />}
+					</View>
+				)}
+				<View>
+					<View style={styles.top}>
+						<AppText role="heading" variant="display" style={styles.name}>
+							{dish.name}
+						</AppText>
+						<AppText variant="title" color={colors.primary}>
+							{format.price(dish.priceCents)}
+						</AppText>
+					</View>
+					{dish.originalName !== dish.name && (
+						<AppText color={colors.muted}>{dish.originalName}</AppText>
+					)}
+					<PriceDetails dish={dish} variant="label" />
+				</View>
+				{Boolean(dish.description) && <AppText>{dish.description}</AppText>}
+				{dish.stale && <StaleNote />}
+			</View>
+			{children}
+			<Section title={t("allergensTitle")}>
+				<AllergenPills
+					large
+					allergens={dish.allergens}
+					traces={dish.traces}
+					declared={!dish.undeclared}
+				/>
+				<AppText variant="small">{t("declaredByRestaurant")}</AppText>
+			</Section>
+			<Section title={t("ingredientsTitle")}>
+				<View role="list" style={[layout.wrap, styles.ingredients]}>
+					{dish.ingredients.map((ingredient, index) => (
+						<AppText key={index} role="listitem" style={styles.ingredient}>
+							{ingredient}
+						</AppText>
+					))}
+				</View>
+			</Section>
+			{Boolean(dish.localNote) && (
+				<View style={styles.about}>
+					<IconText
+						icon={BookOpen}
+						iconSize={18}
+						variant="heading"
+						color={colors.primary}
+						text={t("about")}
+					/>
+					<AppText>{dish.localNote}</AppText>
+				</View>
+			)}
+		</>
+	);
+};
+
+const styles = StyleSheet.create({
+	top: { flexDirection: "row", alignItems: "baseline", gap: space.m },
+	name: { flex: 1, fontSize: 24, lineHeight: 31 },
+	ingredients: { gap: 6 },
+	ingredient: {
+		paddingHorizontal: 10,
+		paddingVertical: space.xs,
+		borderRadius: space.s,
+		overflow: "hidden",
+		backgroundColor: colors.neutral,
+	},
+	about: { gap: 6, padding: 14, borderRadius: sizes.radius, backgroundColor: colors.tint },
+});
+
+export default DishDetails;

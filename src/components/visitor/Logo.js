@@ -1,0 +1,6 @@
+import { Image } from "expo-image";
+import logo from "../../../assets/splash.png";
+
+const Logo = ({ size }) => <Image source={logo} alt="" style={{ width: size, height: size }} />;
+
+export default Logo;

@@ -1,0 +1,75 @@
+import { useFocusEffect } from "@react-navigation/native";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Navigation from "lucide-react-native/icons/navigation";
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, AppState, View } from "react-native";
+import { NEAR, NO_FILTERS } from "../../../functions/domain/finder.js";
+import { usePlace } from "../../context/AppContext";
+import useFormat from "../../hooks/useFormat";
+import useNearMe from "../../hooks/useNearMe";
+import layout from "../../utils/styles/layout";
+import { colors } from "../../utils/styles/theme";
+import ListRow from "../global/ListRow";
+import RowGroup from "../global/RowGroup";
+import PlaceChip from "./PlaceChip";
+import PlaceModal from "./PlaceModal";
+import Rail from "./Rail";
+
+const NEAR_ME = { ...NO_FILTERS, near: true };
+
+/** An invitation until a place is known, and then the restaurants around it. */
+const NearMeRail = () => {
+	const { t } = useTranslation("guide");
+	const format = useFormat();
+	const { origin, refresh } = usePlace();
+	const nearMe = useNearMe();
+
+	useFocusEffect(
+		useCallback(() => {
+			refresh();
+			const subscription = AppState.addEventListener(
+				"change",
+				(state) => state === "active" && refresh(),
+			);
+			return () => subscription.remove();
+		}, [refresh]),
+	);
+
+	return (
+		<>
+			{origin ? (
+				<Rail
+					title={t("near.title")}
+					filters={NEAR_ME}
+					empty={t("near.none", { distance: format.distance(NEAR.widerMetres) })}
+				>
+					<View style={layout.gutter}>
+						<PlaceChip onPress={nearMe.choose} />
+					</View>
+				</Rail>
+			) : (
+				<View style={layout.gutter}>
+					<RowGroup>
+						<ListRow
+							icon={Navigation}
+							title={t("near.title")}
+							subtitle={t("near.invite")}
+							trailing={nearMe.locating ? <ActivityIndicator color={colors.primary} /> : undefined}
+							onPress={nearMe.locate}
+						/>
+						<ListRow
+							icon={MapPin}
+							title={t("neighbourhood.choose")}
+							subtitle={t("neighbourhood.search")}
+							onPress={nearMe.choose}
+						/>
+					</RowGroup>
+				</View>
+			)}
+			{nearMe.picker && <PlaceModal {...nearMe.picker} />}
+		</>
+	);
+};
+
+export default NearMeRail;

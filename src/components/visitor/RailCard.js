@@ -1,0 +1,59 @@
+import { useNavigation } from "@react-navigation/native";
+import { LinearGradient } from "expo-linear-gradient";
+import { StyleSheet } from "react-native";
+import useFormat from "../../hooks/useFormat";
+import { dotted, priceSigns } from "../../utils/formats";
+import { neighbourhoodLabel } from "../../utils/neighbourhoods";
+import { colors, sizes, space } from "../../utils/styles/theme";
+import AppText from "../global/AppText";
+import Photo from "../global/Photo";
+import Touchable from "../global/Touchable";
+
+const RailCard = ({ card, metres }) => {
+	const format = useFormat();
+	const navigation = useNavigation();
+	const where = metres === null ? neighbourhoodLabel(card.neighbourhood) : format.distance(metres);
+	return (
+		<Touchable
+			onPress={() => navigation.navigate("Restaurant", { restaurantId: card.id })}
+			style={styles.card}
+		>
+			<Photo url={card.photoUrl} style={StyleSheet.absoluteFill} />
+			<LinearGradient
+				colors={[colors.clear, colors.photoShade]}
+				locations={[0, 0.6]}
+				style={styles.caption}
+			>
+				<AppText
+					variant="strong"
+					color={colors.onPrimary}
+					numberOfLines={2}
+					maxFontSizeMultiplier={1.4}
+				>
+					{card.name}
+				</AppText>
+				<AppText
+					variant="tag"
+					color={colors.onPrimary}
+					numberOfLines={2}
+					maxFontSizeMultiplier={1.4}
+				>
+					{dotted(format.cuisines(card.cuisines.slice(0, 1)), priceSigns(card.priceLevel), where)}
+				</AppText>
+			</LinearGradient>
+		</Touchable>
+	);
+};
+
+const styles = StyleSheet.create({
+	card: {
+		flex: 1,
+		justifyContent: "flex-end",
+		marginRight: 10,
+		borderRadius: sizes.radius,
+		overflow: "hidden",
+	},
+	caption: { padding: space.m, paddingTop: 34 },
+});
+
+export default RailCard;

@@ -1,0 +1,46 @@
+import { useQuery } from "@tanstack/react-query";
+import { useOnline, useServices } from "../context/AppContext";
+
+const DINNER = "21:00";
+
+/**
+ * A day's free times for a party, and where there are none, the next days with room. With
+ * `bookingId`, the covers of that booking of the guest's count as free.
+ */
+const useAvailability = ({ restaurantId, date, partySize, time, bookingId }) => {
+	const { bookings } = useServices();
+	const online = useOnline();
+
+	const day = useQuery({
+		queryKey: ["availability", restaurantId, date, partySize, bookingId],
+		queryFn: async () =>
+			(await bookings.getAvailability({ restaurantId, date, partySize, bookingId })).times,
+		placeholderData: (earlier, query) => (query?.queryKey.includes(date) ? earlier : undefined),
+		enabled: online,
+	});
+
+	const later = useQuery({
+		queryKey: ["nextDays", restaurantId, date, partySize],
+		queryFn: async () =>
+			(
+				await bookings.findTables({
+					restaurantIds: [restaurantId],
+					date,
+					partySize,
+					time: time || DINNER,
+				})
+			).tables[restaurantId].nextDays,
+		enabled: online && day.data?.length === 0,
+	});
+
+	return {
+		times: day.data,
+		error: day.error,
+		refresh: () => day.refetch(),
+		nextDays: later.data ?? [],
+		/** The offer for the chosen time, while it is free. */
+		offer: day.data?.find((each) => each.time === time),
+	};
+};
+
+export default useAvailability;

@@ -1,0 +1,40 @@
+import { useEffect } from "react";
+import useAvailability from "./useAvailability";
+import useForm from "./useForm";
+
+/**
+ * `useForm` for a form with TableFields, plus its `availability`. A refusal refreshes the times,
+ * and a chosen time that is no longer among them is let go; the rest of the form stays.
+ */
+const useTableForm = ({ restaurantId, changing, onSubmit, ...options }) => {
+	const form = useForm({
+		...options,
+		onSubmit: async (values) => {
+			try {
+				await onSubmit(values);
+			} catch (error) {
+				// A request that got no answer may have taken the table, and sending it again finds that out.
+				if (error.reason !== "unreachable") availability.refresh();
+				throw error;
+			}
+		},
+	});
+	const { date, time, partySize } = form.values;
+	const availability = useAvailability({
+		restaurantId,
+		date,
+		time,
+		partySize,
+		bookingId: changing,
+	});
+
+	const { setFieldValue } = form;
+	const isTimeGone = Boolean(time && availability.times && !availability.offer);
+	useEffect(() => {
+		if (isTimeGone) setFieldValue("time", "");
+	}, [isTimeGone, setFieldValue]);
+
+	return { ...form, availability };
+};
+
+export default useTableForm;

@@ -1,0 +1,71 @@
+import SearchX from "lucide-react-native/icons/search-x";
+import { useTranslation } from "react-i18next";
+import { FlatList } from "react-native";
+import { Refusal } from "../../../functions/domain/Refusal.js";
+import AppButton from "../../components/global/AppButton";
+import EmptyState from "../../components/global/EmptyState";
+import Loadable from "../../components/global/Loadable";
+import Screen from "../../components/global/Screen";
+import ScreenHeader from "../../components/global/ScreenHeader";
+import FoundDishCard from "../../components/visitor/FoundDishCard";
+import HiddenDishesNotice from "../../components/visitor/HiddenDishesNotice";
+import { useAllergens, useOnline } from "../../context/AppContext";
+import useDishSearch from "../../hooks/useDishSearch";
+import { searchOf } from "../../utils/resultsParams";
+import layout from "../../utils/styles/layout";
+
+const DishResultsScreen = ({ route }) => {
+	const { t } = useTranslation("guide");
+	const online = useOnline();
+	const chosen = useAllergens((state) => state.chosen);
+	const { filters } = searchOf(route.params);
+	const { key, query, dishes, hiddenCount } = useDishSearch(filters);
+	const source = {
+		data: key ? dishes : [],
+		error: online ? query.error : new Refusal("unreachable"),
+		retry: query.refetch,
+	};
+
+	const more = (
+		<AppButton
+			variant="tonal"
+			label={query.isFetchNextPageError ? t("retry") : t("dishSearch.more")}
+			busy={query.isFetchingNextPage}
+			disabled={!online}
+			onPress={() => query.fetchNextPage()}
+		/>
+	);
+
+	return (
+		<Screen
+			scroll={false}
+			header={
+				<ScreenHeader
+					title={t("dishSearch.title")}
+					subtitle={t("results.text", { text: filters.text })}
+				/>
+			}
+		>
+			<Loadable source={source}>
+				{(found) => (
+					<FlatList
+						data={found}
+						renderItem={({ item }) => <FoundDishCard dish={item} />}
+						contentContainerStyle={layout.list}
+						ListHeaderComponent={
+							hiddenCount > 0 ? <HiddenDishesNotice count={hiddenCount} allergens={chosen} /> : null
+						}
+						ListEmptyComponent={
+							query.hasNextPage ? null : (
+								<EmptyState icon={SearchX} title={t("nothingFound", { text: filters.text })} />
+							)
+						}
+						ListFooterComponent={query.hasNextPage ? more : null}
+					/>
+				)}
+			</Loadable>
+		</Screen>
+	);
+};
+
+export default DishResultsScreen;

@@ -1,0 +1,62 @@
+import Heart from "lucide-react-native/icons/heart";
+import { useTranslation } from "react-i18next";
+import { FlatList } from "react-native";
+import { metresBetween } from "../../../functions/domain/geo.js";
+import EmptyState from "../../components/global/EmptyState";
+import Loadable from "../../components/global/Loadable";
+import Screen from "../../components/global/Screen";
+import ScreenHeader from "../../components/global/ScreenHeader";
+import SignInPrompt from "../../components/global/SignInPrompt";
+import RestaurantCard from "../../components/visitor/RestaurantCard";
+import { usePlace, useUserId } from "../../context/AppContext";
+import useFavourites from "../../hooks/useFavourites";
+import { useGuide } from "../../hooks/useGuide";
+import { together } from "../../hooks/useLive";
+import layout from "../../utils/styles/layout";
+
+const FavouritesScreen = () => {
+	const { t } = useTranslation("guide");
+	const uid = useUserId();
+	const origin = usePlace((place) => place.origin);
+	const favourites = useFavourites();
+	const guide = useGuide();
+
+	const newestFirst = [...(favourites.data ?? [])].sort((a, b) => b.createdAt - a.createdAt);
+	const source = together(
+		[favourites, guide],
+		newestFirst.map(({ restaurantId }) => guide.data?.byId.get(restaurantId)).filter(Boolean),
+	);
+
+	return (
+		<Screen
+			scroll={false}
+			savedAt={source.savedAt}
+			header={<ScreenHeader title={t("favourites.title")} />}
+		>
+			{uid ? (
+				<Loadable source={source}>
+					{(cards) => (
+						<FlatList
+							data={cards}
+							renderItem={({ item }) => (
+								<RestaurantCard card={item} metres={origin && metresBetween(origin, item)} />
+							)}
+							contentContainerStyle={layout.list}
+							ListEmptyComponent={
+								<EmptyState
+									icon={Heart}
+									title={t("favourites.empty")}
+									message={t("favourites.hint")}
+								/>
+							}
+						/>
+					)}
+				</Loadable>
+			) : (
+				<SignInPrompt icon={Heart} title={t("favourites.signIn")} message={t("favourites.hint")} />
+			)}
+		</Screen>
+	);
+};
+
+export default FavouritesScreen;

@@ -1,0 +1,98 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { CUISINES, MOODS } from "../../../functions/domain/codes.js";
+import { filterCards } from "../../../functions/domain/finder.js";
+import AppButton from "../../components/global/AppButton";
+import ChipGroup from "../../components/global/ChipGroup";
+import Screen from "../../components/global/Screen";
+import ScreenHeader from "../../components/global/ScreenHeader";
+import SearchField from "../../components/global/SearchField";
+import Section from "../../components/global/Section";
+import FoundDishes from "../../components/visitor/FoundDishes";
+import PriceRange from "../../components/visitor/PriceRange";
+import TableFilter from "../../components/visitor/TableFilter";
+import { useFinder } from "../../context/AppContext";
+import useDishSearch from "../../hooks/useDishSearch";
+import { useGuide } from "../../hooks/useGuide";
+import useNow from "../../hooks/useNow";
+import { toggled } from "../../utils/lists";
+import { paramsOf } from "../../utils/resultsParams";
+
+const FIRST_CUISINES = 9;
+
+const FinderScreen = ({ navigation }) => {
+	const { t } = useTranslation("guide");
+	const { filters, filter, table, reset } = useFinder();
+	const { data: catalogue, savedAt } = useGuide();
+	const now = useNow();
+	const dishSearch = useDishSearch(filters);
+	const [allCuisines, setAllCuisines] = useState(false);
+
+	// Made before the first keystroke needs it.
+	useEffect(() => void catalogue?.prepareSearch(), [catalogue]);
+
+	const count = catalogue && filterCards(catalogue, filters, now).length;
+	const onlyDishes = count === 0 && dishSearch.dishes?.length > 0;
+	const show = () =>
+		navigation.navigate(onlyDishes ? "DishResults" : "Results", paramsOf(filters, table));
+	const showRestaurants = catalogue ? t("finder.show", { count }) : t("finder.showAll");
+
+	return (
+		<Screen
+			savedAt={savedAt}
+			header={
+				<ScreenHeader
+					eyebrow={t("tabs.FinderTab")}
+					title={t("finder.title")}
+					action={<AppButton variant="text" compact label={t("finder.reset")} onPress={reset} />}
+				>
+					<SearchField
+						label={t("finder.search")}
+						value={filters.text}
+						onChangeText={(text) => filter({ text })}
+					/>
+				</ScreenHeader>
+			}
+			footer={
+				<AppButton
+					aria-live="polite"
+					label={onlyDishes ? t("finder.showDishes") : showRestaurants}
+					onPress={show}
+				/>
+			}
+		>
+			<FoundDishes search={dishSearch} filters={filters} />
+			<TableFilter />
+			<PriceRange minPrice={filters.minPrice} maxPrice={filters.maxPrice} onChange={filter} />
+			<Section
+				title={t("finder.cuisines")}
+				action={{
+					label: allCuisines ? t("seeFewer") : t("seeAll"),
+					onPress: () => setAllCuisines(!allCuisines),
+				}}
+			>
+				<ChipGroup
+					kind="cuisines"
+					label={t("finder.cuisines")}
+					codes={CUISINES.filter(
+						(code, index) =>
+							allCuisines || index < FIRST_CUISINES || filters.cuisines.includes(code),
+					)}
+					selected={filters.cuisines}
+					onPress={(code) => filter({ cuisines: toggled(filters.cuisines, code) })}
+				/>
+			</Section>
+			<Section title={t("finder.mood")}>
+				<ChipGroup
+					kind="moods"
+					label={t("finder.mood")}
+					codes={MOODS}
+					selected={[filters.mood]}
+					onPress={(mood) => filter({ mood: mood === filters.mood ? null : mood })}
+				/>
+			</Section>
+		</Screen>
+	);
+};
+
+export default FinderScreen;

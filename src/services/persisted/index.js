@@ -1,0 +1,14 @@
+import { createSavedCopies, PERSONAL } from "./savedCopies";
+import { createSettings } from "./settings";
+import { createStorage } from "./storage";
+
+/** All that Taula keeps on the phone. If the store fails, the app carries on from memory. */
+export const createPersisted = (store, clock, migrations) => {
+	const storage = createStorage(store, clock, migrations);
+	const copies = createSavedCopies(storage, clock);
+	return {
+		settings: createSettings(storage),
+		copies,
+		forgetPersonal: () => copies.forget((key) => key.startsWith(PERSONAL)),
+	};
+};

@@ -1,0 +1,36 @@
+import { array, boolean, object, string } from "yup";
+import { LANGUAGES } from "../../../functions/domain/codes.js";
+import { allergensRule } from "../../../functions/domain/validate.js";
+
+export const SETTINGS_KEY = "settings";
+
+const SCHEMA = {
+	language: string().oneOf(LANGUAGES).nullable().default(null),
+	allergens: allergensRule.default([]),
+	neighbourhood: string().nullable().default(null),
+	usesLocation: boolean().default(false),
+	picks: array(
+		object({ restaurantId: string().required(), quantities: object().required() }),
+	).default([]),
+};
+
+export const createSettings = (storage) => {
+	let current = {};
+	return {
+		/** A damaged setting takes its default, and costs none of the others. */
+		load: async () => {
+			const stored = (await storage.read(SETTINGS_KEY))?.data ?? {};
+			current = Object.fromEntries(
+				Object.entries(SCHEMA).map(([name, rule]) => [
+					name,
+					rule.cast(rule.isValidSync(stored[name]) ? stored[name] : undefined),
+				]),
+			);
+			return current;
+		},
+		save: (changes) => {
+			current = { ...current, ...changes };
+			return storage.write(SETTINGS_KEY, storage.encode(current));
+		},
+	};
+};

@@ -1,0 +1,32 @@
+import { Refusal } from "../../functions/domain/Refusal.js";
+
+const REASONS = {
+	"permission-denied": "not-allowed",
+	unauthenticated: "sign-in-required",
+	unavailable: "unreachable",
+	"deadline-exceeded": "unreachable",
+	// A callable that never reached the server fails as "internal" too.
+	internal: "unreachable",
+	"network-request-failed": "unreachable",
+};
+
+/** Every failure leaves the services as a Refusal, whose reason the app can translate. */
+export const toRefusal = (error) => {
+	if (error instanceof Refusal) return error;
+	const reason = error.details?.reason ?? REASONS[String(error.code).split("/").at(-1)];
+	return Object.assign(new Refusal(reason ?? "unknown", error.details), { cause: error });
+};
+
+export const rethrowAsRefusal = (error) => {
+	throw toRefusal(error);
+};
+
+/** The promise's outcome, or a refusal for this reason once the time is up. */
+export const within = (milliseconds, promise, reason = "unreachable") =>
+	new Promise((resolve, reject) => {
+		const timer = setTimeout(() => reject(new Refusal(reason)), milliseconds);
+		promise
+			.catch(rethrowAsRefusal)
+			.then(resolve, reject)
+			.finally(() => clearTimeout(timer));
+	});
