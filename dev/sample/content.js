@@ -1,0 +1,11 @@
+import { readdirSync, readFileSync } from "node:fs";
+
+const read = (path) => JSON.parse(readFileSync(new URL(path, import.meta.url), "utf8"));
+
+export const RESTAURANTS = read("restaurants.json");
+export const SECTIONS = read("sections.json");
+export const INGREDIENTS = read("ingredients.json");
+export const DISHES = Object.assign(
+	{},
+	...readdirSync(new URL("dishes", import.meta.url)).map((file) => read(`dishes/${file}`)),
+);
