@@ -1,0 +1,75 @@
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import Clock from "lucide-react-native/icons/clock";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import Inbox from "lucide-react-native/icons/inbox";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import Utensils from "lucide-react-native/icons/utensils";
+import { useTranslation } from "react-i18next";
+import { usePendingCount } from "../../hooks/useInbox";
+import { useStaffPart } from "../../hooks/useStaffData";
+import { pageCount } from "../../utils/inbox";
+import { isOutsideHours, plannedSlots } from "../../utils/slotPlan";
+import ListRow from "../global/ListRow";
+import RowGroup from "../global/RowGroup";
+import Section from "../global/Section";
+
+/** What keeps guests waiting or away, each one tap from the screen that mends it. */
+const AttentionList = ({ restaurant, onOpen }) => {
+	const { t } = useTranslation("manage");
+	const { hours, menuSummary, status } = restaurant;
+	const pending = usePendingCount(restaurant);
+	const slots = useStaffPart("slots", restaurant.id).data;
+	const outside = plannedSlots(slots ?? []).filter((slot) => isOutsideHours(hours, slot));
+	const isPublished = status === "published";
+
+	const items = [
+		pending > 0 && {
+			icon: Inbox,
+			tone: "alert",
+			title: t("attention.pending", { count: pending, number: pageCount(pending) }),
+			onPress: () => onOpen("Inbox"),
+		},
+		hours.length === 0 && {
+			icon: Clock,
+			title: t("attention.noHours"),
+			onPress: () => onOpen("RestaurantProfile"),
+		},
+		slots?.length === 0 && {
+			icon: CalendarClock,
+			title: t("attention.noSlots"),
+			onPress: () => onOpen("Slots"),
+		},
+		hours.length > 0 &&
+			outside.length > 0 && {
+				icon: TriangleAlert,
+				title: t("attention.outsideHours", { count: outside.length }),
+				onPress: () => onOpen("Slots", { weekday: String(outside[0].weekday) }),
+			},
+		!isPublished &&
+			menuSummary.dishCount === 0 && {
+				icon: Utensils,
+				title: t("attention.noDishes"),
+				onPress: () => onOpen("MenuEditor"),
+			},
+		menuSummary.hiddenCount > 0 && {
+			icon: EyeOff,
+			title: t(isPublished ? "attention.hidden" : "attention.incomplete", {
+				count: menuSummary.hiddenCount,
+			}),
+			onPress: () => onOpen("MenuEditor"),
+		},
+	].filter(Boolean);
+
+	if (items.length === 0) return null;
+	return (
+		<Section variant="eyebrow" title={t("attention.title")}>
+			<RowGroup>
+				{items.map((item) => (
+					<ListRow key={item.title} tone="warning" {...item} />
+				))}
+			</RowGroup>
+		</Section>
+	);
+};
+
+export default AttentionList;

@@ -1,0 +1,87 @@
+import Inbox from "lucide-react-native/icons/inbox";
+import SearchX from "lucide-react-native/icons/search-x";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, SectionList, StyleSheet } from "react-native";
+import useInbox from "../../hooks/useInbox";
+import { useRestaurantBooking } from "../../hooks/useRestaurantBookings";
+import { groupsOf } from "../../utils/lists";
+import layout from "../../utils/styles/layout";
+import { colors, space } from "../../utils/styles/theme";
+import EmptyState from "../global/EmptyState";
+import Loadable from "../global/Loadable";
+import Notice from "../global/Notice";
+import DayHeading from "./DayHeading";
+import InboxCard from "./InboxCard";
+import LinkedBooking from "./LinkedBooking";
+
+/** The bookings of a `view`, `{tab, date, search}`, by service day. */
+const InboxList = ({ restaurant, view, linkedId, onPickDate, onTurnDown }) => {
+	const { t } = useTranslation("manage");
+	const { tab, date, search } = view;
+	const inbox = useInbox(restaurant, view);
+	const linked = useRestaurantBooking(restaurant, linkedId);
+	const sections = useMemo(
+		() =>
+			groupsOf(inbox.data?.filter(({ id }) => id !== linkedId) ?? [], (each) => each.date).map(
+				([key, data]) => ({ key, data }),
+			),
+		[inbox.data, linkedId],
+	);
+
+	const empty = search ? (
+		<EmptyState icon={SearchX} tone="neutral" title={t("nothingFound", { text: search })} />
+	) : (
+		<EmptyState
+			icon={Inbox}
+			title={t(`inbox.empty.${tab}.title`)}
+			message={t(date ? "inbox.emptyDay" : `inbox.empty.${tab}.message`)}
+		/>
+	);
+
+	const footer = () => {
+		if (inbox.more || inbox.isGrowing)
+			return <ActivityIndicator aria-label={t("loading")} color={colors.primary} />;
+		return inbox.isCut ? <Notice message={t(date ? "inbox.dayCut" : "inbox.listCut")} /> : null;
+	};
+
+	return (
+		<Loadable source={inbox}>
+			{() => (
+				<SectionList
+					sections={sections}
+					renderSectionHeader={({ section }) => (
+						<DayHeading
+							restaurant={restaurant}
+							date={section.key}
+							withCovers={Boolean(date) || tab !== "past"}
+							onPress={date ? undefined : () => onPickDate(section.key)}
+						/>
+					)}
+					renderItem={({ item }) => (
+						<InboxCard restaurant={restaurant} booking={item} onTurnDown={onTurnDown} />
+					)}
+					ListHeaderComponent={
+						linkedId ? (
+							<LinkedBooking restaurant={restaurant} source={linked} onTurnDown={onTurnDown} />
+						) : null
+					}
+					ListEmptyComponent={linkedId ? null : empty}
+					ListFooterComponent={footer()}
+					onEndReached={inbox.more}
+					initialNumToRender={8}
+					windowSize={5}
+					stickySectionHeadersEnabled={false}
+					keyboardShouldPersistTaps="handled"
+					contentContainerStyle={[layout.list, styles.list]}
+				/>
+			)}
+		</Loadable>
+	);
+};
+
+const styles = StyleSheet.create({
+	list: { paddingTop: space.xs },
+});
+
+export default InboxList;

@@ -1,0 +1,31 @@
+import { BOOKING_STATUSES, isLive } from "../../functions/domain/bookingStatus.js";
+import { normalise } from "../../functions/domain/text.js";
+
+export const INBOX_PAGE = 100;
+
+export const INBOX_TABS = {
+	pending: { statuses: ["pending"] },
+	confirmed: { statuses: ["confirmed"] },
+	past: { statuses: BOOKING_STATUSES.filter((status) => !isLive({ status })), newestFirst: true },
+};
+
+/** A count of bookings of which only the first page was read. */
+export const pageCount = (count) => (count < INBOX_PAGE ? count : `${INBOX_PAGE - 1}+`);
+
+/** The bookings whose guest's name or phone number holds every word of a text. */
+export const withGuest = (bookings, text) => {
+	// A number is said with the 0 that its international form drops.
+	const words = normalise(text).trim().replace(/^0+/, "").split(/\s+/);
+	return bookings.filter(({ guestName, guestPhone }) => {
+		const guest = `${normalise(guestName)} ${guestPhone}`;
+		return words.every((word) => guest.includes(word));
+	});
+};
+
+/** A decision, which holds only for the time and the party that the manager was looking at. */
+export const decisionOn = ({ id, slotTime, partySize }, status, reason) => ({
+	bookingId: id,
+	status,
+	reason,
+	seen: { slotTime, partySize },
+});
