@@ -1,0 +1,67 @@
+import Ban from "lucide-react-native/icons/ban";
+import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { hasAllergenDeclaration } from "../../../functions/domain/completeness.js";
+import { useOnline } from "../../context/AppContext";
+import useFormat from "../../hooks/useFormat";
+import layout from "../../utils/styles/layout";
+import { colors, space } from "../../utils/styles/theme";
+import AllergenPills from "../global/AllergenPills";
+import AppText from "../global/AppText";
+import Card from "../global/Card";
+import IconButton from "../global/IconButton";
+import Photo from "../global/Photo";
+import Pill from "../global/Pill";
+import Touchable from "../global/Touchable";
+import PriceDetails from "../visitor/PriceDetails";
+import DishGaps from "./DishGaps";
+
+/** A dish in the menu editor. Both handlers get its id and should keep their identity. */
+const StaffDishCard = ({ dish, today, isPublished, onOpen, onOptions }) => {
+	const { t } = useTranslation("menuEditor");
+	const format = useFormat();
+	const online = useOnline();
+	return (
+		<Card flush>
+			<View style={styles.top}>
+				<Touchable onPress={() => onOpen(dish.id)} style={styles.dish}>
+					<Photo url={dish.photoUrl} size={72} />
+					<View style={styles.texts}>
+						<AppText variant="strong">{dish.originalName}</AppText>
+						<View style={[layout.wrap, styles.prices]}>
+							<AppText variant="label" color={colors.primary}>
+								{format.price(dish.priceCents)}
+							</AppText>
+							<PriceDetails dish={dish} variant="small" />
+							{dish.soldOutOn === today && <Pill tone="urgent" icon={Ban} label={t("soldOut")} />}
+						</View>
+						<AllergenPills
+							allergens={dish.allergens}
+							traces={dish.traces}
+							declared={hasAllergenDeclaration(dish)}
+						/>
+					</View>
+				</Touchable>
+				<IconButton
+					icon={EllipsisVertical}
+					label={t("dish.options", { name: dish.originalName })}
+					color={colors.muted}
+					disabled={!online}
+					onPress={() => onOptions(dish.id)}
+				/>
+			</View>
+			<DishGaps dish={dish} isPublished={isPublished} />
+		</Card>
+	);
+};
+
+const styles = StyleSheet.create({
+	top: { flexDirection: "row" },
+	dish: { flex: 1, flexDirection: "row", gap: space.m, padding: space.s, paddingRight: 0 },
+	texts: { flex: 1, gap: space.xs },
+	prices: { rowGap: 2 },
+});
+
+export default memo(StaffDishCard);
