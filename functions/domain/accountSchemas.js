@@ -2,6 +2,7 @@ import { object, string } from "yup";
 import { LANGUAGES } from "./codes.js";
 import { LIMITS } from "./limits.js";
 import { restaurantIdSchema } from "./menuSchemas.js";
+import { optionalPhoneRule } from "./phone.js";
 import { emailRule, idRule, nameRule, omittable } from "./validate.js";
 
 export const CODE_LENGTH = 8;
@@ -25,14 +26,11 @@ const codeRule = string()
 
 export const emailSchema = object({ email: emailRule });
 
-export const displayNameSchema = object({ displayName: nameRule });
+export const detailsSchema = object({ displayName: nameRule, phone: optionalPhoneRule });
 
 export const signInSchema = emailSchema.shape({ password: string().required("password-required") });
 
-export const signUpSchema = displayNameSchema.shape({
-	email: emailRule,
-	password: newPasswordRule,
-});
+export const signUpSchema = emailSchema.shape({ displayName: nameRule, password: newPasswordRule });
 
 export const newProfileSchema = object({
 	displayName: string().trim().ensure().max(LIMITS.nameLength, "name-too-long"),

@@ -19,6 +19,7 @@ export const useLanguage = hookFor("language");
 export const useLiveStore = hookFor("live");
 export const usePicks = hookFor("picks");
 export const usePlace = hookFor("place");
+export const usePush = hookFor("push");
 export const useSession = hookFor("session");
 
 export const useOnline = () => useConnection((state) => state.online);

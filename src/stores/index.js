@@ -1,3 +1,4 @@
+import { PERSONAL } from "../services/persisted/savedCopies";
 import { createAllergensStore } from "./allergensStore";
 import { createConnectionStore } from "./connectionStore";
 import { createFeedbackStore } from "./feedbackStore";
@@ -7,6 +8,7 @@ import { createLanguageStore } from "./languageStore";
 import { createLiveStore } from "./liveStore";
 import { createPicksStore } from "./picksStore";
 import { createPlaceStore } from "./placeStore";
+import { createPushStore } from "./pushStore";
 import { createSessionStore } from "./sessionStore";
 
 /**
@@ -17,17 +19,25 @@ export const createStores = async (services) => {
 	const settings = await services.persisted.settings.load();
 	const language = await createLanguageStore(services, settings);
 	const connection = createConnectionStore(services);
-	const session = await createSessionStore(services, { language, connection });
+	const feedback = createFeedbackStore();
+	// The rules turn away the listeners that start before their user has a profile.
+	const onProfileCreated = () => {
+		const { entries, retry } = live.getState();
+		for (const key of Object.keys(entries)) if (key.startsWith(PERSONAL)) retry(key);
+	};
+	const session = await createSessionStore(services, { language, feedback, onProfileCreated });
+	const live = createLiveStore(services, session);
 	return {
 		language,
 		connection,
 		session,
 		allergens: createAllergensStore(services, settings, session),
-		feedback: createFeedbackStore(),
+		feedback,
 		finder: createFinderStore(),
 		guide: createGuideStore(services),
-		live: createLiveStore(services, session),
+		live,
 		picks: createPicksStore(services, settings),
 		place: createPlaceStore(services, settings),
+		push: createPushStore(services, settings, { session, connection, language }),
 	};
 };

@@ -1,19 +1,24 @@
 import { createStore } from "zustand";
+import { followProfile } from "./followProfile";
 
 const SAVED_KEY = "user/session";
 const SIGNED_OUT = { user: null, roles: [], profile: null, profileError: null };
 
-const sameRoles = (a, b) => a.length === b.length && a.every((role) => b.includes(role));
+const hasAnswer = ({ user, profile, profileError }) => !user || profile || profileError;
 
 /**
  * Who is signed in. It starts from the phone's own copy, because on a bad connection Firebase takes
  * long to say; `settled` tells that it has.
  */
-export const createSessionStore = async ({ account, persisted }) => {
+export const createSessionStore = async (
+	{ account, persisted },
+	{ language, feedback, onProfileCreated },
+) => {
 	const saved = (await persisted.copies.read(SAVED_KEY))?.data;
 
-	return createStore((set, get) => {
+	return createStore((set, get, { subscribe }) => {
 		let stopProfile;
+		let newcomer;
 
 		const update = (uid, changes) => {
 			if (get().user?.uid !== uid) return;
@@ -22,33 +27,73 @@ export const createSessionStore = async ({ account, persisted }) => {
 			persisted.copies.save(SAVED_KEY, { user, roles, profile });
 		};
 
-		const syncRoles = async (uid, granted) => {
-			const held = await account.readRoles(false);
-			update(uid, { roles: sameRoles(held, granted) ? held : await account.readRoles(true) });
+		const unfollow = () => {
+			stopProfile?.();
+			stopProfile = null;
 		};
 
-		const followProfile = (uid) =>
-			account.watchProfile(uid, {
-				next: (profile) => {
-					update(uid, { profile, profileError: null });
-					if (profile)
-						syncRoles(uid, profile.roles).catch((profileError) => update(uid, { profileError }));
+		const follow = ({ uid, email }) => {
+			stopProfile ??= followProfile(
+				{ account, language },
+				{ uid, displayName: newcomer?.email === email ? newcomer.displayName : "" },
+				{
+					onChange: (changes) => update(uid, changes),
+					onCreated: onProfileCreated,
+					onEnded: () => get().user?.uid === uid && account.signOut(),
 				},
-				error: (profileError) => update(uid, { profileError }),
-			});
+			);
+		};
 
 		const onUser = (user) => {
-			if (user?.uid !== get().user?.uid) {
-				stopProfile?.();
-				stopProfile = null;
+			const before = get();
+			if (user?.uid !== before.user?.uid) {
+				unfollow();
 				set({ ...SIGNED_OUT, user });
 				set({ leaving: false });
 				persisted.forgetPersonal();
+				if (!user && !before.leaving)
+					feedback.getState().toast(language.getState().i18n.t("account:signInEnded"));
 			}
 			set({ settled: true });
 			if (!user) return;
 			update(user.uid, { user });
-			stopProfile ??= followProfile(user.uid);
+			follow(user);
+		};
+
+		const profileAnswered = () =>
+			new Promise((resolve) => {
+				const stop = subscribe((state) => {
+					if (!hasAnswer(state)) return;
+					stop();
+					resolve();
+				});
+			});
+
+		const whileBusy = async (busy, work) => {
+			set({ busy });
+			try {
+				await work();
+			} finally {
+				set({ busy: null });
+			}
+		};
+
+		// The rules admit nothing without the profile, so the screen underneath waits for it.
+		const enterBy = (method) => (form) =>
+			whileBusy("signingIn", async () => {
+				onUser(await account[method](form));
+				if (!hasAnswer(get())) await profileAnswered();
+			});
+
+		const leaveAfter = async (step) => {
+			set({ leaving: true });
+			try {
+				await step?.();
+				await account.signOut();
+				onUser(null);
+			} finally {
+				set({ leaving: false });
+			}
 		};
 
 		return {
@@ -57,20 +102,31 @@ export const createSessionStore = async ({ account, persisted }) => {
 			settled: false,
 			/** True while the user is signing out by their own choice. */
 			leaving: false,
+			/** "signingIn" or "deleting", while the user has to wait for it. */
+			busy: null,
 
 			start: () => {
 				const stopUser = account.watchUser(onUser);
 				return () => {
 					stopUser();
-					stopProfile?.();
-					stopProfile = null;
+					unfollow();
 				};
 			},
 
-			signOut: async () => {
-				set({ leaving: true });
-				await account.signOut();
+			retryProfile: () => {
+				unfollow();
+				follow(get().user);
 			},
+
+			signIn: enterBy("signIn"),
+			recover: enterBy("recover"),
+			signUp: ({ displayName, email, password }) => {
+				newcomer = { displayName, email };
+				return enterBy("signUp")({ email, password });
+			},
+
+			signOut: () => leaveAfter(),
+			deleteAccount: () => whileBusy("deleting", () => leaveAfter(account.deleteAccount)),
 		};
 	});
 };
