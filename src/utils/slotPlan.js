@@ -74,3 +74,7 @@ export const suggestedRange = (hours, slots, weekday) => {
 	const { start, end } = spanOf(shift);
 	return { from: shift.open, to: timeOfMinutes(Math.max(start, end - LAST_TABLE_BEFORE_CLOSE)) };
 };
+
+/** The edits that were made while the `saved` ones were on their way. */
+export const withoutSaved = (edits, saved) =>
+	Object.fromEntries(Object.entries(edits).filter(([key, edit]) => edit !== saved[key]));

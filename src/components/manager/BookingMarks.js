@@ -9,11 +9,11 @@ import { whyShut } from "../../utils/serviceDay";
 import layout from "../../utils/styles/layout";
 import Pill from "../global/Pill";
 
-/** What a booking's status does not tell its manager. */
+/** What a booking's status does not tell. Given the `restaurant`, also that it is shut by now. */
 const BookingMarks = ({ restaurant, booking }) => {
 	const { t } = useTranslation("manage");
 	const { status, changedBy, byPhone, rebookedAt } = booking;
-	const shut = isLive(booking) && whyShut(restaurant, booking);
+	const shut = restaurant && isLive(booking) && whyShut(restaurant, booking);
 	const marks = [
 		shut && { icon: TriangleAlert, tone: "alert", label: t(`conflicts.${shut}`) },
 		isLive(booking) && rebookedAt && { icon: RefreshCw, tone: "info", label: t("marks.changed") },
