@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
+import { TARGET_LANGUAGES } from "../../functions/domain/codes.js";
 import { whereClausesOf } from "../../functions/domain/finder.js";
 import { TEXT_FIELDS } from "../../functions/domain/translation.js";
 import { sourceQueries } from "../support/sourceQueries.js";
@@ -10,10 +11,11 @@ const { indexes, fieldOverrides } = JSON.parse(
 	readFileSync(new URL("../../firestore.indexes.json", import.meta.url)),
 );
 
+// These three are put together at run time, so the source does not show all their clauses.
 const FINDER = [{}, { cuisines: ["tapas"] }, { mood: "cosy" }, { collection: "locals" }].flatMap(
 	(filter) =>
 		[2, 4].map((maxPrice) => ({
-			origin: "Finder",
+			file: "src/services/guide.js",
 			collection: "restaurants",
 			clauses: [
 				...whereClausesOf({ minPrice: 1, maxPrice, cuisines: [], ...filter }),
@@ -24,13 +26,22 @@ const FINDER = [{}, { cuisines: ["tapas"] }, { mood: "cosy" }, { collection: "lo
 
 const INBOX = [[], [["status", "=="]]].flatMap((status) =>
 	["asc", "desc"].map((direction) => ({
-		origin: "the inbox",
+		file: "src/services/manage.js",
 		collection: "bookings",
 		clauses: [["restaurantId", "=="], ...status, ["slotTime", ">="], ["slotTime", direction]],
 	})),
 );
 
-const QUERIES = [...FINDER, ...INBOX, ...["functions", "src/services"].flatMap(sourceQueries)];
+const QUEUE = TARGET_LANGUAGES.map((language) => ({
+	file: "src/services/editorial.js",
+	collection: "restaurants",
+	clauses: [">", "desc"].map((mode) => [`menuSummary.untranslated.${language}`, mode]),
+}));
+
+const LISTED = [...FINDER, ...INBOX, ...QUEUE];
+const FOUND = ["functions", "src/services"].flatMap(sourceQueries);
+const isLegible = ({ clauses }) => clauses.every(([field]) => field);
+const QUERIES = [...LISTED, ...FOUND.filter(isLegible)];
 
 const FILTERS = {
 	"==": "ASCENDING",
@@ -81,6 +92,14 @@ test("every compound query has its index", () => {
 	);
 });
 
+test("a file that computes a field's name has its queries listed here", () => {
+	const isListed = (query) => LISTED.some(({ file }) => file === query.file);
+	assert.deepEqual(
+		FOUND.filter((query) => !isLegible(query) && !isListed(query)),
+		[],
+	);
+});
+
 test("every index has its query", () => {
 	assert.deepEqual(
 		indexes.filter((index) => !COMPOUND.some((query) => serves(index, query))),
@@ -91,7 +110,7 @@ test("every index has its query", () => {
 test("no query names a field that is exempt from indexing", () => {
 	const names = (query, override) =>
 		isOn(override, query) &&
-		query.clauses.some(([field]) => field.split(".")[0] === override.fieldPath);
+		query.clauses.some(([field]) => `${field}.`.startsWith(`${override.fieldPath}.`));
 	assert.deepEqual(
 		QUERIES.filter((query) => fieldOverrides.some((override) => names(query, override))),
 		[],
@@ -100,7 +119,7 @@ test("no query names a field that is exempt from indexing", () => {
 
 test("translations, JSON strings and bytes are exempt", () => {
 	const bulky = {
-		restaurants: [...TEXT_FIELDS.restaurant, "translatedFrom", "menuSummary"],
+		restaurants: [...TEXT_FIELDS.restaurant, "translatedFrom", "menuSummary.allergenMasks"],
 		sections: [...TEXT_FIELDS.section, "translatedFrom"],
 		dishes: [...TEXT_FIELDS.dish, "translatedFrom", "ingredients"],
 		dishCards: ["name"],
