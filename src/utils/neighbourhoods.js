@@ -19,12 +19,17 @@ export const neighbourhoodLabel = (name) => byName.get(name)?.label ?? name;
 /** Every name that a search may know a neighbourhood by. */
 export const neighbourhoodNames = (name) => (byName.has(name) ? namesOf(byName.get(name)) : [name]);
 
-const isWellKnown = ({ aliases }) => aliases.length > 0;
+const WELL_KNOWN_FIRST = [...NEIGHBOURHOODS].sort(
+	(a, b) => Math.sign(b.aliases.length) - Math.sign(a.aliases.length),
+);
 
-let index;
+let indexes;
 
-/** The neighbourhoods that a text names, those that visitors know first. */
+/** The neighbourhoods that a text names: those called so first, then those that visitors know. */
 export const searchNeighbourhoods = (text) => {
-	index ??= createTextIndex(NEIGHBOURHOODS, namesOf);
-	return [...index(text)].sort((a, b) => isWellKnown(b) - isWellKnown(a));
+	indexes ??= [({ label }) => [label], namesOf].map((textsOf) =>
+		createTextIndex(WELL_KNOWN_FIRST, textsOf),
+	);
+	const [byLabel, byAnyName] = indexes.map((search) => search(text));
+	return [...byAnyName].sort((a, b) => byLabel.includes(b) - byLabel.includes(a));
 };

@@ -13,7 +13,7 @@ import RailCard from "./RailCard";
 import SideCarousel from "./SideCarousel";
 
 const MOST_CARDS = 8;
-const HEIGHT = 184;
+const HEIGHT = 200;
 const CARD_WIDTH = 172;
 
 const renderItem = ({ item }) => <RailCard card={item.card} metres={item.metres} />;

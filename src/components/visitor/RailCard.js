@@ -32,14 +32,20 @@ const RailCard = ({ card, metres }) => {
 				>
 					{card.name}
 				</AppText>
-				<AppText
-					variant="tag"
-					color={colors.onPrimary}
-					numberOfLines={2}
-					maxFontSizeMultiplier={1.4}
-				>
-					{dotted(format.cuisines(card.cuisines.slice(0, 1)), priceSigns(card.priceLevel), where)}
-				</AppText>
+				{[
+					dotted(format.cuisines(card.cuisines.slice(0, 1)), priceSigns(card.priceLevel)),
+					where,
+				].map((fact) => (
+					<AppText
+						key={fact}
+						variant="tag"
+						color={colors.onPrimary}
+						numberOfLines={1}
+						maxFontSizeMultiplier={1.4}
+					>
+						{fact}
+					</AppText>
+				))}
 			</LinearGradient>
 		</Touchable>
 	);

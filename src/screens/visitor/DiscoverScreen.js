@@ -17,6 +17,8 @@ const RAILS = COLLECTIONS.map((collection) => ({ ...NO_FILTERS, collection }));
 const DiscoverScreen = ({ navigation }) => {
 	const { t } = useTranslation("guide");
 	const guide = useGuide();
+	// Shortest first, which fills the fewest rows.
+	const byLength = [...MOODS].sort((a, b) => t(`moods.${a}`).length - t(`moods.${b}`).length);
 	return (
 		<Screen
 			scroll={false}
@@ -35,7 +37,7 @@ const DiscoverScreen = ({ navigation }) => {
 					<ChipGroup
 						kind="moods"
 						label={t("finder.mood")}
-						codes={MOODS}
+						codes={byLength}
 						chipStyle={styles.mood}
 						onPress={(mood) => navigation.navigate("Results", { mood })}
 					/>

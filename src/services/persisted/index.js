@@ -1,6 +1,6 @@
-import { createSavedCopies, PERSONAL } from "./savedCopies";
-import { createSettings } from "./settings";
-import { createStorage } from "./storage";
+import { createSavedCopies, PERSONAL } from "./savedCopies.js";
+import { createSettings } from "./settings.js";
+import { createStorage } from "./storage.js";
 
 /** All that Taula keeps on the phone. If the store fails, the app carries on from memory. */
 export const createPersisted = (store, clock, migrations) => {

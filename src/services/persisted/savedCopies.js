@@ -1,4 +1,5 @@
-import { SETTINGS_KEY } from "./settings";
+import { SETTINGS_KEY } from "./settings.js";
+import { hasItsShape } from "./shapes.js";
 
 // Android gives an app 6 MB, which the sign-in and the settings share.
 export const MOST_BYTES = 3_900_000;
@@ -49,7 +50,10 @@ export const createSavedCopies = (storage, clock) => {
 
 	return {
 		/** `{savedAt, data}` or null. */
-		read: storage.read,
+		read: async (key) => {
+			const entry = await storage.read(key);
+			return entry && hasItsShape(key, entry.data) ? entry : null;
+		},
 
 		save: (key, data) =>
 			inTurn(async (sizes) => {

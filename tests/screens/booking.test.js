@@ -1,0 +1,138 @@
+import { act, screen, within } from "@testing-library/react-native";
+import { withDefaults } from "../../functions/domain/records.js";
+import { Refusal } from "../../functions/domain/Refusal.js";
+import { feed } from "./fakeServices";
+import { aRestaurant, guideOf } from "./guideData";
+import { press, renderApp, type } from "./renderApp";
+
+const OFFERS = [
+	{ time: "14:00", slotTime: "2027-05-14T12:00:00.000Z" },
+	{ time: "21:00", slotTime: "2027-05-14T19:00:00.000Z" },
+	{ time: "00:30", slotTime: "2027-05-14T22:30:00.000Z" },
+];
+
+const aBooking = ({ slotTime, ...fields }) =>
+	withDefaults("bookings", {
+		id: "table",
+		restaurantId: "remei",
+		date: "2027-05-14",
+		partySize: 2,
+		status: "confirmed",
+		guestName: "Test Guest",
+		slotTime: Date.parse(slotTime),
+		...fields,
+	});
+
+const open = (path, bookings) =>
+	renderApp({
+		path,
+		user: {},
+		settings: { allergens: ["milk"] },
+		services: {
+			guide: guideOf([aRestaurant()]),
+			bookings: { getAvailability: jest.fn(async () => ({ times: OFFERS })), ...bookings },
+		},
+	});
+
+const fillIn = async () => {
+	await press("21:00", "radio");
+	await press(/^Country code/);
+	await type("Country or code", "france");
+	await press(/^France/, "radio");
+	await type("Phone", "06 12 34 56 78");
+	await type("Note (optional)", "By the window");
+};
+
+test("a number typed the French way is sent as E.164, and allergens go only when ticked", async () => {
+	const createBooking = jest.fn().mockRejectedValue(new Refusal("unreachable"));
+	await open("restaurants/remei/book", { createBooking });
+	await fillIn();
+	await press("Request booking");
+	expect(await screen.findByText(/couldn't reach Taula/)).toBeOnTheScreen();
+	await press(/Tell the restaurant my allergens/, "checkbox");
+	await press("Request booking");
+
+	const sent = {
+		restaurantId: "remei",
+		date: "2027-05-14",
+		time: "21:00",
+		partySize: 2,
+		guestName: "Test Guest",
+		guestPhone: "+33612345678",
+		note: "By the window",
+	};
+	expect(createBooking.mock.calls).toEqual([
+		[{ ...sent, allergens: [] }],
+		[{ ...sent, allergens: ["milk"] }],
+	]);
+});
+
+test("faulty fields are named and nothing is sent; offline, only the button is disabled", async () => {
+	const { bookings, device } = await open("restaurants/remei/book");
+	await type("Name", "x".repeat(61));
+	await type("Note (optional)", "x".repeat(201));
+	await press("Request booking");
+	for (const message of [
+		"Choose a time.",
+		"A name can have up to 60 characters.",
+		"A note can have up to 200 characters.",
+		/valid phone number/,
+	]) {
+		expect(await screen.findByText(message)).toBeOnTheScreen();
+	}
+	expect(bookings.createBooking).not.toHaveBeenCalled();
+
+	await act(() => device.watchConnection.next(false));
+	expect(screen.getByText("You are offline")).toBeOnTheScreen();
+	expect(screen.getByRole("button", { name: "Request booking" })).toBeDisabled();
+	expect(screen.getByLabelText("Name")).toBeEnabled();
+});
+
+test("the form warns of a time that could not be cancelled, and explains one after midnight", async () => {
+	await open("restaurants/remei/book");
+	await press("14:00", "radio");
+	expect(screen.getByText(/won't be able to change or cancel/)).toBeOnTheScreen();
+	await press("00:30", "radio");
+	expect(screen.queryByText(/won't be able to change or cancel/)).toBeNull();
+	expect(screen.getByText(/^00:30 is after midnight, on Saturday,? 15 May/)).toBeOnTheScreen();
+	expect(within(screen.getByLabelText("Dinner")).getAllByRole("radio")).toHaveLength(2);
+});
+
+test("a full day offers the next days with room", async () => {
+	const sunday = { time: "21:00", slotTime: "2027-05-16T19:00:00.000Z" };
+	await open("restaurants/remei/book", {
+		getAvailability: async ({ date }) => ({ times: date === "2027-05-16" ? [sunday] : [] }),
+		findTables: async () => ({
+			tables: { remei: { times: [], nextDays: [{ date: "2027-05-16", ...sunday }] } },
+		}),
+	});
+	await press(/^Sun,? 16 May/);
+	expect(await screen.findByRole("radio", { name: "21:00" })).toBeChecked();
+});
+
+test("a booking goes to the calendar at its true instant, and a restaurant's reason reaches the guest", async () => {
+	const watchMine = feed([aBooking(OFFERS[2])]);
+	const { calendar } = await open("bookings", { watchMine });
+	await press(/Ca la Remei/);
+	await press("Add to calendar");
+	expect(calendar.add).toHaveBeenCalledWith(
+		expect.objectContaining({
+			title: "Table at Ca la Remei",
+			start: Date.parse("2027-05-14T22:30Z"),
+			location: "Carrer de la Prova, 1, Barcelona",
+		}),
+	);
+
+	await act(() =>
+		watchMine.next([
+			aBooking({
+				...OFFERS[2],
+				status: "cancelled",
+				changedBy: "manager",
+				managerNote: "A pipe burst",
+			}),
+		]),
+	);
+	expect(screen.getByText("The restaurant cancelled this booking")).toBeOnTheScreen();
+	expect(screen.getByText("A pipe burst")).toBeOnTheScreen();
+});
