@@ -1,9 +1,4 @@
-import { readdirSync, readFileSync } from "node:fs";
-import { Linter } from "eslint";
-
-const ROOT = new URL("../../", import.meta.url);
-
-const nameOf = ({ callee }) => callee?.name ?? callee?.property?.name;
+import { nameOf, scanSource } from "./scanSource.js";
 
 /** The `query(…)` call that a clause is part of, or the end of its chain of methods. */
 const queryOf = (clause) => {
@@ -16,9 +11,13 @@ const queryOf = (clause) => {
 	return node ?? clause.parent;
 };
 
-const queriesIn = (file, text) => {
+/**
+ * The Firestore queries written in a folder's code. A clause is a field with its operator or its
+ * direction; a computed field is undefined. `partial` marks a query given more clauses at run time.
+ */
+export const sourceQueries = (folder) => {
 	const queries = new Map();
-	const create = ({ sourceCode }) => ({
+	scanSource(folder, /\b(where|orderBy)\(/, (file, sourceCode) => ({
 		"CallExpression:exit": (node) => {
 			const [field, mode = "asc"] = node.arguments.map(({ value }) => value);
 			if (!["where", "orderBy"].includes(nameOf(node))) return;
@@ -32,26 +31,6 @@ const queriesIn = (file, text) => {
 				clauses: [...(queries.get(whole)?.clauses ?? []), [field, mode]],
 			});
 		},
-	});
-	const [fault] = new Linter()
-		.verify(text, {
-			languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
-			plugins: { scan: { rules: { queries: { create } } } },
-			rules: { "scan/queries": "error" },
-		})
-		.filter(({ fatal }) => fatal);
-	if (fault) throw new Error(`${file}: ${fault.message}`);
+	}));
 	return [...queries.values()];
 };
-
-/**
- * The Firestore queries written in a folder's code. A clause is a field with its operator or its
- * direction; a computed field is undefined. `partial` marks a query given more clauses at run time.
- */
-export const sourceQueries = (folder) =>
-	readdirSync(new URL(folder, ROOT), { recursive: true })
-		.filter((file) => file.endsWith(".js") && !file.includes("node_modules"))
-		.flatMap((file) => {
-			const text = readFileSync(new URL(`${folder}/${file}`, ROOT), "utf8");
-			return /\b(where|orderBy)\(/.test(text) ? queriesIn(`${folder}/${file}`, text) : [];
-		});
