@@ -1,0 +1,76 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { colors, sizes, space } from "../../utils/styles/theme";
+import AppText from "../global/AppText";
+import Card from "../global/Card";
+import Progress from "../global/Progress";
+
+/** A choice of `languages`, each `{language, done, total}`. */
+const LanguageProgress = ({ languages, value, onChange }) => {
+	const { t } = useTranslation("editorial");
+	return (
+		<View role="radiogroup" aria-label={t("language")} style={styles.grid}>
+			{languages.map(({ language, done, total }) => {
+				const [name, chosen] = [t(`languages.${language}`), language === value];
+				return (
+					<Card
+						key={language}
+						role="radio"
+						aria-checked={chosen}
+						aria-label={t("queue.progress", { language: name, done, total })}
+						onPress={() => onChange(language)}
+						style={[styles.tile, chosen && styles.chosen]}
+					>
+						<View style={styles.figures}>
+							<AppText variant="tag">{name}</AppText>
+							<AppText
+								variant="small"
+								color={chosen ? colors.primary : colors.muted}
+								style={styles.count}
+							>
+								{`${done}/${total}`}
+							</AppText>
+						</View>
+						<Progress done={done} total={total} />
+					</Card>
+				);
+			})}
+		</View>
+	);
+};
+
+const styles = StyleSheet.create({
+	grid: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		gap: space.s,
+		paddingHorizontal: sizes.gutter,
+		paddingTop: space.xs,
+		paddingBottom: space.m,
+		backgroundColor: colors.card,
+		borderBottomWidth: 1,
+		borderBottomColor: colors.border,
+	},
+	tile: {
+		flexBasis: "30%",
+		flexGrow: 1,
+		justifyContent: "space-between",
+		padding: space.s,
+		gap: 6,
+	},
+	chosen: {
+		backgroundColor: colors.tint,
+		borderColor: colors.primary,
+		boxShadow: `0 0 0 1px ${colors.primary}`,
+	},
+	figures: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "space-between",
+		columnGap: space.xs,
+	},
+	count: { fontSize: 12 },
+});
+
+export default LanguageProgress;

@@ -1,0 +1,91 @@
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import { useCallback, useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+import { findById } from "../../../functions/domain/menu.js";
+import { dotted } from "../../utils/formats";
+import layout from "../../utils/styles/layout";
+import { space } from "../../utils/styles/theme";
+import AppText from "../global/AppText";
+import EmptyState from "../global/EmptyState";
+import TranslationCard from "./TranslationCard";
+
+/** The `tasks` left in one language, under a `header` that scrolls away to leave room for typing. */
+const TranslationList = ({ menu, language, tasks, drafts, header, whenDone }) => {
+	const { t } = useTranslation("editorial");
+	const list = useRef(null);
+	const [nextKey, setNextKey] = useState(null);
+
+	const shown = useRef(tasks);
+	useEffect(() => void (shown.current = tasks));
+	// The next card moves up into the saved one's place.
+	const goOn = useCallback((saved) => {
+		const index = shown.current.findIndex(({ key }) => key === saved.key);
+		if (index < 0 || shown.current.length === 1) return;
+		const following = shown.current[index + 1];
+		setNextKey((following ?? shown.current[0]).key);
+		list.current?.scrollToIndex({ index: following ? index : 0, animated: false });
+	}, []);
+
+	const counts = ["stale", "missing"].map((status) => {
+		const count = tasks.filter((task) => task.status === status).length;
+		return count > 0 && t(`queue.${status}`, { number: count });
+	});
+	const name = t(`languages.${language}`);
+
+	return (
+		<FlatList
+			ref={list}
+			data={tasks}
+			renderItem={({ item: task }) => (
+				<View style={[layout.gutter, styles.spaced]}>
+					<TranslationCard
+						restaurantId={menu.restaurant.id}
+						task={task}
+						sectionTitle={findById(menu.sections, task.item.sectionId)?.title.es}
+						drafts={drafts}
+						isNext={task.key === nextKey}
+						onSaved={goOn}
+					/>
+				</View>
+			)}
+			initialNumToRender={4}
+			windowSize={5}
+			removeClippedSubviews={false}
+			keyboardShouldPersistTaps="handled"
+			// A card that scrolls back into view must not take the cursor a second time.
+			onFocus={() => setNextKey(null)}
+			onScrollToIndexFailed={() => list.current.scrollToOffset({ offset: 0 })}
+			contentContainerStyle={styles.content}
+			ListHeaderComponent={
+				<>
+					{header}
+					{tasks.length > 0 && (
+						<View style={[layout.tightWrap, layout.gutter, styles.spaced, styles.summary]}>
+							<AppText role="heading" variant="eyebrow" aria-live="polite">
+								{dotted(name, t("toDo", { number: tasks.length }))}
+							</AppText>
+							<AppText variant="small">{dotted(...counts)}</AppText>
+						</View>
+					)}
+				</>
+			}
+			ListEmptyComponent={
+				<EmptyState
+					icon={CircleCheck}
+					title={t("queue.allDone", { language: name })}
+					message={t("queue.allDoneHint")}
+					action={whenDone}
+				/>
+			}
+		/>
+	);
+};
+
+const styles = StyleSheet.create({
+	content: { flexGrow: 1, paddingBottom: space.xl },
+	spaced: { paddingTop: space.m },
+	summary: { justifyContent: "space-between" },
+});
+
+export default TranslationList;
