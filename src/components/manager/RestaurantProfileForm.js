@@ -1,4 +1,5 @@
 import { FormikProvider } from "formik";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { profileSchema } from "../../../functions/domain/restaurantSchemas.js";
 import { useConfirm, useServices, useToast } from "../../context/AppContext";
@@ -19,6 +20,8 @@ const RestaurantProfileForm = ({ restaurant }) => {
 	const { staff } = useServices();
 	const confirm = useConfirm();
 	const toast = useToast();
+	// Kept apart from Formik, whose reset would lose what is typed while a save is under way.
+	const [saved, setSaved] = useState(() => profileOf(restaurant));
 
 	const mayOverwrite = (names) =>
 		names.length === 0 ||
@@ -32,19 +35,15 @@ const RestaurantProfileForm = ({ restaurant }) => {
 		});
 
 	const form = useForm({
-		initialValues: profileOf(restaurant),
+		initialValues: saved,
 		validationSchema: profileSchema,
 		onSubmit: async (values) => {
-			if (!(await mayOverwrite(clashes(form.initialValues, values, profileOf(restaurant))))) return;
-			const changes = differences(form.initialValues, values).map((name) => [name, values[name]]);
+			if (!(await mayOverwrite(clashes(saved, values, profileOf(restaurant))))) return;
+			const changes = differences(saved, values).map((name) => [name, values[name]]);
 			await picker.attach(values.photoUrls, () =>
 				staff.saveRestaurant({ restaurantId: restaurant.id, ...Object.fromEntries(changes) }),
 			);
-			// What was typed while the save was under way stays, as a change.
-			await form.setValues((current) => {
-				form.resetForm({ values });
-				return current;
-			});
+			setSaved(values);
 			toast(t("saved"));
 		},
 	});
@@ -54,14 +53,15 @@ const RestaurantProfileForm = ({ restaurant }) => {
 			photoUrls: [...new Set([...values.photoUrls, url])],
 		})),
 	);
-	useDiscardGuard(form.dirty || picker.busy);
+	const isChanged = differences(saved, form.values).length > 0;
+	useDiscardGuard(isChanged || picker.busy);
 
 	return (
 		<FormikProvider value={form}>
 			<Screen
 				white
 				header={<ScreenHeader title={t("profile.title")} subtitle={restaurant.name} />}
-				footer={<FormSubmit label={t("save")} disabled={!form.dirty || picker.busy} />}
+				footer={<FormSubmit label={t("save")} disabled={!isChanged || picker.busy} />}
 			>
 				<RestaurantPhotos
 					urls={form.values.photoUrls}
