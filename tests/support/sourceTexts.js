@@ -1,3 +1,4 @@
+import { reasonOf } from "../../functions/domain/validate.js";
 import { nameOf, scanSource } from "./scanSource.js";
 
 /** The strings that an expression can come to, as far as they are written out in it. */
@@ -43,13 +44,14 @@ const reasonArgumentOf = (call) => {
 	return REASON_LAST.includes(name) || YUP_RULES.test(name) ? call.arguments.at(-1) : null;
 };
 
-const isHyphenated = (text) => /^[a-z]+(-[a-z]+)+$/.test(text);
+const isCode = (text) => reasonOf(text) === text;
+const isHyphenated = (text) => isCode(text) && text.includes("-");
 
 /** Every reason that the server or the app can refuse with, mapped to a file that does. */
 export const sourceReasons = () => {
 	const reasons = new Map();
 	const visitorsOf = (file) => {
-		const add = (node, counts = Boolean) => {
+		const add = (node, counts = isCode) => {
 			for (const reason of stringsOf(node).filter(counts)) reasons.set(reason, file);
 		};
 		// The server's guards, such as `whyNot`, return the reason that their caller refuses with.
