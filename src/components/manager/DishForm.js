@@ -2,22 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { FormikProvider } from "formik";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { useOnline, useToast } from "../../context/AppContext";
 import useDishForm from "../../hooks/useDishForm";
-import { sizes, space } from "../../utils/styles/theme";
+import { sizes } from "../../utils/styles/theme";
 import AppButton from "../global/AppButton";
 import Screen from "../global/Screen";
 import ScreenHeader from "../global/ScreenHeader";
-import DishAllergenFields from "./DishAllergenFields";
+import DishFields from "./DishFields";
 import DishFormFooter from "./DishFormFooter";
 import DishGaps from "./DishGaps";
-import DishPhotoField from "./DishPhotoField";
-import DishPriceFields from "./DishPriceFields";
-import DishSectionField from "./DishSectionField";
-import DishTextFields from "./DishTextFields";
-import IngredientsField from "./IngredientsField";
-import SpecialityFields from "./SpecialityFields";
 
 /** Saving goes back, or with "add another" calls `onAnother(sectionId)`. */
 const DishForm = ({ menu, dishId, sectionId, onAnother }) => {
@@ -26,6 +20,7 @@ const DishForm = ({ menu, dishId, sectionId, onAnother }) => {
 	const online = useOnline();
 	const toast = useToast();
 	const isPublished = menu.restaurant.status === "published";
+	const page = useRef(null);
 	const wantsAnother = useRef(false);
 
 	const dishForm = useDishForm({
@@ -51,6 +46,7 @@ const DishForm = ({ menu, dishId, sectionId, onAnother }) => {
 		<FormikProvider value={form}>
 			<Screen
 				white
+				scrollRef={page}
 				header={
 					<ScreenHeader
 						title={dishId ? t("dish.edit") : t("dish.new")}
@@ -61,36 +57,25 @@ const DishForm = ({ menu, dishId, sectionId, onAnother }) => {
 					<DishFormFooter dishForm={dishForm} sections={menu.sections} onSave={() => save(false)} />
 				}
 			>
-				<View style={[styles.fields, form.isSubmitting && styles.sent]}>
-					{dishId && stored && (
-						<DishGaps dish={stored} isPublished={isPublished} style={styles.gaps} />
-					)}
-					<DishPhotoField picker={picker} />
-					<DishSectionField menu={menu} />
-					<DishTextFields namesFollow={!dishId} />
-					<DishPriceFields />
-					<IngredientsField />
-					<DishAllergenFields />
-					{isEditor && <SpecialityFields />}
-					{!dishId && (
-						<AppButton
-							variant="outline"
-							label={t("dish.saveAndAdd")}
-							disabled={!online || picker.busy || form.isSubmitting}
-							onPress={() => save(true)}
-						/>
-					)}
-				</View>
+				{dishId && stored && (
+					<DishGaps dish={stored} isPublished={isPublished} style={styles.gaps} />
+				)}
+				<DishFields menu={menu} picker={picker} isNew={!dishId} isEditor={isEditor} page={page} />
+				{!dishId && (
+					<AppButton
+						variant="outline"
+						label={t("dish.saveAndAdd")}
+						disabled={!online || picker.busy || form.isSubmitting}
+						onPress={() => save(true)}
+					/>
+				)}
 			</Screen>
 		</FormikProvider>
 	);
 };
 
 const styles = StyleSheet.create({
-	fields: { gap: space.xl },
-	// An allergen ticked while the save is on its way would look saved and not be.
-	sent: { pointerEvents: "none", opacity: 0.6 },
-	gaps: { borderRadius: sizes.radius, marginBottom: -space.m },
+	gaps: { borderRadius: sizes.radius },
 });
 
 export default DishForm;
