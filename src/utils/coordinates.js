@@ -32,7 +32,7 @@ const pairInText = (text) => {
 	const pattern = /\d\.\d/.test(text) ? /-?\d+(\.\d+)?/g : /-?\d+(,\d+)?/g;
 	const numbers = (text.match(pattern) ?? []).map((number) => Number(number.replace(",", ".")));
 	if (![2, 4, 6].includes(numbers.length)) return undefined;
-	const words = text.toUpperCase().split(/[^A-Z]+/);
+	const words = text.toUpperCase().match(/[A-Z]+(['’][A-Z]+)?/g) ?? [];
 	const half = numbers.length / 2;
 	return [
 		angleOf(numbers.slice(0, half)) * (words.includes("S") ? -1 : 1),
@@ -46,7 +46,9 @@ const pairInText = (text) => {
  */
 export const parseCoordinates = (text) => {
 	if (text.length > LONGEST) return null;
-	const pair = /geo:|\.[a-z]{2,}\//i.test(text) ? pairInLink(text) : pairInText(text);
+	const pair = /geo:|\.[a-z]{2,}\//i.test(text)
+		? pairInLink(text)
+		: pairInText(text.replaceAll("\u2212", "-"));
 	if (!pair?.every(Number.isFinite)) return null;
 	const [lat, lng] = pair;
 	// Some tools put the longitude first, which in Barcelona cannot be mistaken.
