@@ -1,11 +1,11 @@
 import { PORTIONS } from "../../domain/codes.js";
+import { splitIngredients } from "../../domain/ingredients.js";
 import { dishFieldsSchema, sectionTitleSchema } from "../../domain/menuSchemas.js";
 import { invalid } from "../../domain/Refusal.js";
 import { wordsOf } from "../../domain/text.js";
 import { parse } from "../../domain/validate.js";
 import { isBlank, isGarbled, oneLine, vocabulary } from "../files/cells.js";
 import { cellProblem, problemsFrom } from "../problems.js";
-import { splitIngredients } from "./ingredients.js";
 import { readAllergens } from "./rowAllergens.js";
 
 // The most that a spreadsheet program keeps in a cell.

@@ -1,8 +1,8 @@
 import { PORTIONS } from "../../domain/codes.js";
+import { joinIngredients } from "../../domain/ingredients.js";
 import { findById } from "../../domain/menu.js";
 import { numberCell, textCell, writeWorkbook } from "../files/download.js";
 import { headingOf } from "./columns.js";
-import { joinIngredients } from "./ingredients.js";
 import { INSTRUCTIONS, INSTRUCTIONS_SHEET, NOTES } from "./instructions.js";
 
 const ALLERGEN_NAMES = {
