@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import CrashBoundary from "./src/components/global/CrashBoundary";
 import FeedbackHost from "./src/components/global/FeedbackHost";
+import SessionHost from "./src/components/global/SessionHost";
 import ThemeProvider from "./src/components/global/ThemeProvider";
 import AppProvider from "./src/context/AppProvider";
 import AppNavigator from "./src/navigation/AppNavigator";
@@ -20,6 +21,7 @@ const App = ({ services }) => (
 						</CrashBoundary>
 					</ActionSheetProvider>
 					<FeedbackHost />
+					<SessionHost />
 				</ThemeProvider>
 			</AppProvider>
 		</SafeAreaProvider>

@@ -3,6 +3,7 @@ import { availabilitySchema } from "../domain/bookingSchemas.js";
 import { isLive } from "../domain/bookingStatus.js";
 import { toRecord } from "../domain/records.js";
 import { parse } from "../domain/validate.js";
+import { manages, requireAccess } from "../server/access.js";
 import { commitOptimistically } from "../server/optimistic.js";
 import { readDay, requirePublished } from "./readDay.js";
 import { offerOf } from "./records.js";
@@ -16,12 +17,13 @@ const takenBesides = ({ restaurant, date, taken }, booking, caller) => {
 };
 
 export default async function getAvailability({ db, clock }, caller, data) {
-	const { restaurantId, date, partySize, bookingId } = parse(availabilitySchema, data);
+	const { restaurantId, date, partySize, bookingId, byPhone } = parse(availabilitySchema, data);
+	if (byPhone) await requireAccess({ db }, caller, restaurantId, manages);
 	const bookingRefs = bookingId ? [db.doc(`bookings/${bookingId}`)] : [];
 	return commitOptimistically(db, async () => {
 		const day = await readDay(db, restaurantId, date, ...bookingRefs);
-		requirePublished(day.restaurant);
-		const request = { partySize, now: clock.now() };
+		if (!byPhone) requirePublished(day.restaurant);
+		const request = { partySize, now: clock.now(), ...(byPhone && { lead: 0 }) };
 		const taken = takenBesides(day, day.others.map(toRecord)[0], caller);
 		// A ledger that had to be counted is kept, but only for a day that can be booked.
 		const keep = !day.ledger.exists && freeSittings({ ...day, taken: {} }, request).length > 0;

@@ -1,4 +1,4 @@
-import { array, number, object, string } from "yup";
+import { array, boolean, number, object, string } from "yup";
 import { BOOKING_STATUSES } from "./bookingStatus.js";
 import { LIMITS } from "./limits.js";
 import { phoneRule } from "./phone.js";
@@ -44,6 +44,7 @@ export const availabilitySchema = object({
 	date: dateRule,
 	partySize,
 	bookingId: omittable(idRule.optional()),
+	byPhone: omittable(boolean()),
 });
 
 export const tablesSchema = tableSchema.shape({

@@ -5,16 +5,17 @@ const DINNER = "21:00";
 
 /**
  * A day's free times for a party, and where there are none, the next days with room. With
- * `bookingId`, the covers of that booking of the guest's count as free.
+ * `bookingId`, the covers of that booking of the guest's count as free. With `byPhone`, they are
+ * the times that a manager may give a caller.
  */
-const useAvailability = ({ restaurantId, date, partySize, time, bookingId }) => {
+const useAvailability = ({ restaurantId, date, partySize, time, bookingId, byPhone }) => {
 	const { bookings } = useServices();
 	const online = useOnline();
 
 	const day = useQuery({
-		queryKey: ["availability", restaurantId, date, partySize, bookingId],
+		queryKey: ["availability", restaurantId, date, partySize, bookingId, byPhone],
 		queryFn: async () =>
-			(await bookings.getAvailability({ restaurantId, date, partySize, bookingId })).times,
+			(await bookings.getAvailability({ restaurantId, date, partySize, bookingId, byPhone })).times,
 		placeholderData: (earlier, query) => (query?.queryKey.includes(date) ? earlier : undefined),
 		enabled: online,
 	});
@@ -30,7 +31,7 @@ const useAvailability = ({ restaurantId, date, partySize, time, bookingId }) => 
 					time: time || DINNER,
 				})
 			).tables[restaurantId].nextDays,
-		enabled: online && day.data?.length === 0,
+		enabled: online && !byPhone && day.data?.length === 0,
 	});
 
 	return {

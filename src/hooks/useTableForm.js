@@ -6,7 +6,7 @@ import useForm from "./useForm";
  * `useForm` for a form with TableFields, plus its `availability`. A refusal refreshes the times,
  * and a chosen time that is no longer among them is let go; the rest of the form stays.
  */
-const useTableForm = ({ restaurantId, changing, onSubmit, ...options }) => {
+const useTableForm = ({ restaurantId, changing, byPhone, onSubmit, ...options }) => {
 	const form = useForm({
 		...options,
 		onSubmit: async (values) => {
@@ -26,6 +26,7 @@ const useTableForm = ({ restaurantId, changing, onSubmit, ...options }) => {
 		time,
 		partySize,
 		bookingId: changing,
+		byPhone,
 	});
 
 	const { setFieldValue } = form;

@@ -215,3 +215,14 @@ test("findTables gives the nearest free times, or the next days with room", asyn
 		],
 	);
 });
+
+test("only its manager is offered a restaurant's times for a caller, which need no lead time", async () => {
+	const context = createTestContext("2027-05-14T18:45:00Z");
+	const venue = await addVenue(context);
+	assert.deepEqual(await venue.offered(), []);
+	assert.deepEqual(await venue.offered({ byPhone: true }, venue.manager), ["21:00"]);
+	await assertRefused(
+		venue.offered({ byPhone: true }, (await addVenue(context)).manager),
+		"not-allowed",
+	);
+});

@@ -17,6 +17,8 @@ test("what version 1 stored opens whole", async () => {
 		allergens: ["nuts"],
 		neighbourhood: "04",
 		usesLocation: false,
+		askedForPush: true,
+		pushRegistration: { token: "t", uid: "u" },
 		picks: [{ restaurantId: "remei", quantities: { flan: 2, "bravas:tapa": 1 } }],
 	};
 	const copies = {

@@ -36,7 +36,7 @@ const TabStrip = ({ tabs, value, onChange }) => {
 					<AppText variant="strong" color={tab.value === value ? colors.primary : colors.muted}>
 						{tab.label}
 					</AppText>
-					{tab.badge > 0 && <Pill tone="urgent" label={String(tab.badge)} />}
+					{Boolean(tab.badge) && <Pill tone="urgent" label={String(tab.badge)} />}
 				</Touchable>
 			))}
 		</ScrollView>

@@ -9,6 +9,10 @@ const SCHEMA = {
 	allergens: allergensRule.default([]),
 	neighbourhood: string().nullable().default(null),
 	usesLocation: boolean().default(false),
+	askedForPush: boolean().default(false),
+	pushRegistration: object({ token: string().required(), uid: string().required() })
+		.nullable()
+		.default(null),
 	picks: array(
 		object({ restaurantId: string().required(), quantities: object().required() }),
 	).default([]),
