@@ -12,14 +12,15 @@ export const INBOX_TABS = {
 /** A count of bookings of which only the first page was read. */
 export const pageCount = (count) => (count < INBOX_PAGE ? count : `${INBOX_PAGE - 1}+`);
 
-/** The bookings whose guest's name or phone number holds every word of a text. */
+/** The bookings whose guest's name holds every word of a text, or whose phone number holds it. */
 export const withGuest = (bookings, text) => {
+	const words = normalise(text).trim().split(/\s+/);
 	// A number is said with the 0 that its international form drops.
-	const words = normalise(text).trim().replace(/^0+/, "").split(/\s+/);
-	return bookings.filter(({ guestName, guestPhone }) => {
-		const guest = `${normalise(guestName)} ${guestPhone}`;
-		return words.every((word) => guest.includes(word));
-	});
+	const number = text.replace(/[\s.()-]/g, "").replace(/^0+/, "");
+	return bookings.filter(
+		({ guestName, guestPhone }) =>
+			guestPhone.includes(number) || words.every((word) => normalise(guestName).includes(word)),
+	);
 };
 
 /** A decision, which holds only for the time and the party that the manager was looking at. */

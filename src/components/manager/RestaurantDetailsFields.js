@@ -1,19 +1,12 @@
-import { useFormikContext } from "formik";
 import { useTranslation } from "react-i18next";
-import { CUISINES, PRICE_LEVELS } from "../../../functions/domain/codes.js";
 import { LIMITS } from "../../../functions/domain/limits.js";
-import { priceSigns } from "../../utils/formats";
-import { toggled } from "../../utils/lists";
-import ChipGroup from "../global/ChipGroup";
-import FieldError from "../global/FieldError";
 import FormField from "../global/FormField";
 import PhoneField from "../global/PhoneField";
+import PriceAndCuisineFields from "../global/PriceAndCuisineFields";
 import Section from "../global/Section";
-import Segmented from "../global/Segmented";
 
 const RestaurantDetailsFields = () => {
 	const { t } = useTranslation("manage");
-	const { values, errors, setFieldValue } = useFormikContext();
 	return (
 		<>
 			<Section title={t("profile.details")}>
@@ -29,24 +22,7 @@ const RestaurantDetailsFields = () => {
 					numberOfLines={6}
 				/>
 			</Section>
-			<Section title={t("profile.priceLevel")}>
-				<Segmented
-					label={t("profile.priceLevel")}
-					options={PRICE_LEVELS.map((value) => ({ value, label: priceSigns(value) }))}
-					value={values.priceLevel}
-					onChange={(level) => setFieldValue("priceLevel", level)}
-				/>
-			</Section>
-			<Section title={t("profile.cuisines")}>
-				<ChipGroup
-					kind="cuisines"
-					label={t("profile.cuisines")}
-					codes={CUISINES}
-					selected={values.cuisines}
-					onPress={(code) => setFieldValue("cuisines", toggled(values.cuisines, code))}
-				/>
-				<FieldError error={errors.cuisines} />
-			</Section>
+			<PriceAndCuisineFields />
 		</>
 	);
 };

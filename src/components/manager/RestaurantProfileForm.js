@@ -14,6 +14,8 @@ import HoursEditor from "./HoursEditor";
 import RestaurantDetailsFields from "./RestaurantDetailsFields";
 import RestaurantPhotos from "./RestaurantPhotos";
 
+const schema = profileSchema.omit(["closures"]);
+
 /** Sends only what was changed, and asks before replacing what someone else saved meanwhile. */
 const RestaurantProfileForm = ({ restaurant }) => {
 	const { t } = useTranslation("manage");
@@ -36,7 +38,7 @@ const RestaurantProfileForm = ({ restaurant }) => {
 
 	const form = useForm({
 		initialValues: saved,
-		validationSchema: profileSchema,
+		validationSchema: schema,
 		onSubmit: async (values) => {
 			if (!(await mayOverwrite(clashes(saved, values, profileOf(restaurant))))) return;
 			const changes = differences(saved, values).map((name) => [name, values[name]]);
