@@ -1,15 +1,12 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { LIVE_STATUSES } from "../../../functions/domain/bookingStatus.js";
+import useAffectedBookings from "../../hooks/useAffectedBookings";
 import useFormat from "../../hooks/useFormat";
-import useNow from "../../hooks/useNow";
-import useRestaurantBookings from "../../hooks/useRestaurantBookings";
 import { dotted } from "../../utils/formats";
-import { inConflict } from "../../utils/serviceDay";
 import layout from "../../utils/styles/layout";
 import { colors, space } from "../../utils/styles/theme";
 import AppButton from "../global/AppButton";
@@ -23,27 +20,14 @@ import TurnDownModal from "./TurnDownModal";
 const FIRST_ROWS = 5;
 const MORE_ROWS = 25;
 
-/**
- * The coming bookings that have one of the `conflicts` with a `restaurant` and its `slots`, which
- * need not be saved yet. `from` and `to` narrow the dates.
- */
-const AffectedBookings = ({ restaurant, slots, conflicts, from, to }) => {
+/** Lists what `useAffectedBookings` finds. Each row unfolds into its card from the inbox. */
+const AffectedBookings = (plan) => {
 	const { t } = useTranslation("manage");
 	const format = useFormat();
-	const now = useNow();
 	const [rows, setRows] = useState(FIRST_ROWS);
 	const [openId, setOpenId] = useState(null);
 	const [turningDown, setTurningDown] = useState(null);
-	const { data, error, retry, isCut } = useRestaurantBookings(restaurant, {
-		statuses: LIVE_STATUSES,
-		from,
-		to,
-	});
-	const affected = useMemo(
-		() => inConflict(restaurant, slots ?? [], data ?? []),
-		[restaurant, slots, data],
-	).filter(({ conflict, slotTime }) => conflicts.includes(conflict) && slotTime > now);
-	const lastChecked = isCut && data.at(-1);
+	const { affected, cutAt, failed, retry } = useAffectedBookings(plan);
 
 	const rowOf = (booking) => {
 		const isOpen = booking.id === openId;
@@ -63,7 +47,7 @@ const AffectedBookings = ({ restaurant, slots, conflicts, from, to }) => {
 
 	return (
 		<>
-			{!data && error && (
+			{failed && (
 				<Notice
 					tone="neutral"
 					message={t("affected.unchecked")}
@@ -91,11 +75,8 @@ const AffectedBookings = ({ restaurant, slots, conflicts, from, to }) => {
 					</RowGroup>
 				</View>
 			)}
-			{lastChecked && (
-				<Notice
-					tone="neutral"
-					message={t("affected.cut", { date: format.date(lastChecked.date, "day") })}
-				/>
+			{cutAt && (
+				<Notice tone="neutral" message={t("affected.cut", { date: format.date(cutAt, "day") })} />
 			)}
 			{turningDown && <TurnDownModal {...turningDown} onClose={() => setTurningDown(null)} />}
 		</>

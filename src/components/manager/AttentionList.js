@@ -32,7 +32,7 @@ const AttentionList = ({ restaurant, onOpen }) => {
 		hours.length === 0 && {
 			icon: Clock,
 			title: t("attention.noHours"),
-			onPress: () => onOpen("RestaurantProfile"),
+			onPress: () => onOpen("RestaurantProfile", { at: "hours" }),
 		},
 		slots?.length === 0 && {
 			icon: CalendarClock,

@@ -59,7 +59,12 @@ const CoversCard = ({ restaurant, date, onPress }) => {
 								{t(`meals.${meal}`)}
 							</AppText>
 							<AppText variant="small" color={colors.onPrimary}>
-								{t("covers.part", { booked: format.number(booked), total: format.number(covers) })}
+								{covers > 0
+									? t("covers.part", {
+											booked: format.number(booked),
+											total: format.number(covers),
+										})
+									: format.number(booked)}
 							</AppText>
 						</View>
 						<Progress inverse done={booked} total={covers} />

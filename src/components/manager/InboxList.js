@@ -40,6 +40,14 @@ const InboxList = ({ restaurant, view, linkedId, onPickDate, onTurnDown }) => {
 	);
 
 	const footer = () => {
+		if (inbox.isGrowing && inbox.error)
+			return (
+				<Notice
+					tone="neutral"
+					message={t("loadFailed")}
+					action={{ label: t("retry"), onPress: inbox.retry }}
+				/>
+			);
 		if (inbox.more || inbox.isGrowing)
 			return <ActivityIndicator aria-label={t("loading")} color={colors.primary} />;
 		return inbox.isCut ? <Notice message={t(date ? "inbox.dayCut" : "inbox.listCut")} /> : null;

@@ -17,7 +17,7 @@ import RestaurantPhotos from "./RestaurantPhotos";
 const schema = profileSchema.omit(["closures"]);
 
 /** Sends only what was changed, and asks before replacing what someone else saved meanwhile. */
-const RestaurantProfileForm = ({ restaurant }) => {
+const RestaurantProfileForm = ({ restaurant, hoursFirst }) => {
 	const { t } = useTranslation("manage");
 	const { staff } = useServices();
 	const confirm = useConfirm();
@@ -58,6 +58,14 @@ const RestaurantProfileForm = ({ restaurant }) => {
 	const isChanged = differences(saved, form.values).length > 0;
 	useDiscardGuard(isChanged || picker.busy);
 
+	const hoursEditor = (
+		<HoursEditor
+			restaurant={restaurant}
+			hours={form.values.hours}
+			onChange={(hours) => form.setFieldValue("hours", hours)}
+		/>
+	);
+
 	return (
 		<FormikProvider value={form}>
 			<Screen
@@ -65,17 +73,14 @@ const RestaurantProfileForm = ({ restaurant }) => {
 				header={<ScreenHeader title={t("profile.title")} subtitle={restaurant.name} />}
 				footer={<FormSubmit label={t("save")} disabled={!isChanged || picker.busy} />}
 			>
+				{hoursFirst && hoursEditor}
 				<RestaurantPhotos
 					urls={form.values.photoUrls}
 					picker={picker}
 					onChange={(urls) => form.setFieldValue("photoUrls", urls)}
 				/>
 				<RestaurantDetailsFields />
-				<HoursEditor
-					restaurant={restaurant}
-					hours={form.values.hours}
-					onChange={(hours) => form.setFieldValue("hours", hours)}
-				/>
+				{!hoursFirst && hoursEditor}
 			</Screen>
 		</FormikProvider>
 	);

@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { FormikProvider } from "formik";
 import Clock from "lucide-react-native/icons/clock";
-import { useMemo, useState } from "react";
+import { useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { weekdayOf } from "../../../functions/domain/time.js";
 import { useServices, useToast } from "../../context/AppContext";
+import useAffectedBookings from "../../hooks/useAffectedBookings";
 import useDiscardGuard from "../../hooks/useDiscardGuard";
 import useForm from "../../hooks/useForm";
 import useServiceDate from "../../hooks/useServiceDate";
@@ -41,6 +42,9 @@ const SlotEditor = ({ restaurant, firstWeekday }) => {
 		},
 	});
 	const slots = useMemo(() => stored && plannedSlots(stored, form.values), [stored, form.values]);
+	const plan = { restaurant, slots, conflicts: ["noSlot", "overCovers"] };
+	const { affected } = useAffectedBookings(plan);
+	const page = useRef(null);
 	useDiscardGuard(form.dirty);
 
 	const titles = { title: t("slots.title"), subtitle: restaurant.name };
@@ -56,7 +60,19 @@ const SlotEditor = ({ restaurant, firstWeekday }) => {
 						tabs={<SlotWeek hours={hours} slots={slots} value={weekday} onChange={setWeekday} />}
 					/>
 				}
-				footer={<FormSubmit label={t("save")} disabled={!form.dirty} />}
+				scrollRef={page}
+				footer={
+					<>
+						{affected.length > 0 && (
+							<Notice
+								tone="warning"
+								title={t("affected.title", { count: affected.length })}
+								action={{ label: t("affected.show"), onPress: () => page.current.scrollToEnd() }}
+							/>
+						)}
+						<FormSubmit label={t("save")} disabled={!form.dirty} />
+					</>
+				}
 			>
 				<Notice
 					tone="neutral"
@@ -64,7 +80,7 @@ const SlotEditor = ({ restaurant, firstWeekday }) => {
 					message={shifts ? t("slots.open", { shifts }) : t("slots.closed")}
 					action={{
 						label: t("slots.editHours"),
-						onPress: () => navigation.navigate("RestaurantProfile", { restaurantId }),
+						onPress: () => navigation.navigate("RestaurantProfile", { restaurantId, at: "hours" }),
 					}}
 				/>
 				<SlotDay
@@ -75,11 +91,7 @@ const SlotEditor = ({ restaurant, firstWeekday }) => {
 						form.setValues((edits) => withChanges(stored, edits, changes, newId))
 					}
 				/>
-				<AffectedBookings
-					restaurant={restaurant}
-					slots={slots}
-					conflicts={["noSlot", "overCovers"]}
-				/>
+				<AffectedBookings {...plan} />
 			</Screen>
 		</FormikProvider>
 	);

@@ -43,7 +43,7 @@ const SlotWeek = ({ hours, slots, value, onChange }) => {
 					icon={outside > 0 ? TriangleAlert : null}
 					iconSize={12}
 					color={outside > 0 ? colors.accentText : colors.muted}
-					text={ofDay.length || "–"}
+					text={outside || ofDay.length || "–"}
 				/>
 			</Touchable>
 		);

@@ -6,7 +6,9 @@ const RestaurantProfileScreen = ({ route: { params } }) => {
 	const { t } = useTranslation("manage");
 	return (
 		<ManagedRestaurant editorsToo restaurantId={params.restaurantId} title={t("profile.title")}>
-			{(restaurant) => <RestaurantProfileForm restaurant={restaurant} />}
+			{(restaurant) => (
+				<RestaurantProfileForm restaurant={restaurant} hoursFirst={params.at === "hours"} />
+			)}
 		</ManagedRestaurant>
 	);
 };
