@@ -53,6 +53,8 @@ test("a menu goes from the template into the app, out again and back unchanged",
 
 	await upload(page, "carta.pdf", "%PDF-1.7");
 	await expect(text(page, "This is a PDF")).toBeVisible();
+	await button(page, "Back").click();
+	await expect(heading(page, "Import menu")).toBeVisible();
 
 	await upload(page, "carta.xlsx", filledIn("s/m", "marisco"));
 	await expect(text(page, "2 problems to fix")).toBeVisible();

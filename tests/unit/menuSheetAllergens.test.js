@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 import { ALLERGENS } from "../../functions/domain/codes.js";
-import { menuOf, planOf } from "../support/sheets.js";
+import { menuOf, planOf, workbookOf } from "../support/sheets.js";
 
 const ALL_FOURTEEN = [
 	"Gluten;Crustáceos;Huevos;Pescado;Cacahuetes;Soja;Lácteos;Frutos de cáscara;Apio;Mostaza;Granos de sésamo;Dióxido de azufre y sulfitos;Altramuces;Moluscos",
@@ -119,6 +119,20 @@ describe("a chart", () => {
 	test("that lacks some allergens says which", async () => {
 		const { missingFromChart } = await planRow(ALL_FOURTEEN[2].replace(";Lupin;Molluscs", ""), "X");
 		assert.deepEqual(missingFromChart, ["lupin", "molluscs"]);
+	});
+
+	test("whose mark is merged across two dishes gives it to both", async () => {
+		const rows = [
+			["Plato", "Precio", "Gluten", "Leche"],
+			["Pan", 2, { value: "X", rowSpan: 2 }],
+			["Croquetas", 9, null, "X"],
+			["Flan", 5, null, "X"],
+		];
+		const { dishes } = await planOf(await workbookOf({ Portada: [["Can Pep"]], Alérgenos: rows }));
+		assert.deepEqual(
+			dishes.map(({ allergens }) => allergens),
+			[["gluten"], ["gluten", "milk"], ["milk"]],
+		);
 	});
 
 	test("with its names on a second row of headings", async () => {

@@ -1,6 +1,7 @@
 import { Unzip, UnzipInflate, zipSync } from "fflate";
 import readExcelFile from "read-excel-file/node";
 import { invalid, Refusal } from "../../domain/Refusal.js";
+import { columnNumber, withMergedCells } from "./mergedCells.js";
 
 const MOST_UNPACKED_BYTES = 20 * 1024 * 1024;
 const MOST_CELLS = 5_000_000;
@@ -27,9 +28,6 @@ const partsOf = (zip) => {
 	}
 	return parts.map(([name, chunks]) => [name, Buffer.concat(chunks).toString("latin1")]);
 };
-
-const columnNumber = (letters) =>
-	[...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
 
 // The reader fills in every cell up to the farthest one, so a stray cell could exhaust the memory.
 const cellsSpannedBy = (part) => {
@@ -61,10 +59,11 @@ export const readWorkbook = async (zip) => {
 		const parts = partsOf(zip);
 		const cells = parts.reduce((sum, [, part]) => sum + cellsSpannedBy(part), 0);
 		if (cells > MOST_CELLS) throw invalid("sheet-too-large");
-		return (await readExcelFile(withErrorsAsText(parts))).map(({ sheet, data }) => ({
+		const sheets = (await readExcelFile(withErrorsAsText(parts))).map(({ sheet, data }) => ({
 			name: sheet,
 			rows: data.map((row) => row.map(textOf)),
 		}));
+		return withMergedCells(sheets, new Map(parts));
 	} catch (error) {
 		throw error instanceof Refusal ? error : invalid("file-unreadable");
 	}

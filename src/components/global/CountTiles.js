@@ -18,7 +18,7 @@ const CountTiles = ({ counts }) => (
 					<AppText variant="display" color={color}>
 						{count}
 					</AppText>
-					<AppText variant="tag" color={color}>
+					<AppText variant="tag" color={color} center>
 						{label}
 					</AppText>
 				</View>
@@ -28,12 +28,12 @@ const CountTiles = ({ counts }) => (
 );
 
 const styles = StyleSheet.create({
-	tiles: { alignSelf: "stretch", flexDirection: "row", flexWrap: "wrap", gap: space.s },
+	tiles: { flexDirection: "row", gap: space.s },
 	tile: {
-		flexGrow: 1,
-		minWidth: 72,
+		flex: 1,
+
 		alignItems: "center",
-		padding: space.s,
+		paddingVertical: space.s,
 		borderRadius: sizes.radius,
 	},
 });

@@ -56,23 +56,28 @@ const MenuImportReview = ({ upload }) => {
 				})),
 			]}
 		>
-			{problems.length > 0 && (
+			{problems.length > 0 ? (
 				<Notice
 					tone="alert"
 					title={t("menu.problemCount", { count: problems.length })}
 					message={t("menu.fixFirst")}
 				/>
+			) : (
+				<>
+					<ImportedDishCounts dishes={dishes} />
+					{count === 0 && <Notice icon={CircleCheck} message={t("nothingNew")} />}
+					{missingFromChart.length > 0 && (
+						<Notice
+							tone="warning"
+							message={t("menu.missingFromChart", {
+								allergens: format.allergens(missingFromChart),
+							})}
+						/>
+					)}
+					{unread("menu.ignoredColumns", ignoredColumns)}
+					{unread("menu.ignoredSheets", ignoredSheets)}
+				</>
 			)}
-			<ImportedDishCounts dishes={dishes} />
-			{problems.length + count === 0 && <Notice icon={CircleCheck} message={t("nothingNew")} />}
-			{missingFromChart.length > 0 && (
-				<Notice
-					tone="warning"
-					message={t("menu.missingFromChart", { allergens: format.allergens(missingFromChart) })}
-				/>
-			)}
-			{unread("menu.ignoredColumns", ignoredColumns)}
-			{unread("menu.ignoredSheets", ignoredSheets)}
 		</ImportReview>
 	);
 };

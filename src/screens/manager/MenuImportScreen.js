@@ -51,7 +51,9 @@ const MenuImportScreen = ({ route, navigation }) => {
 					title={t("menu.imported")}
 					message={dishes.some(({ status }) => status === "added") && t("menu.next")}
 				>
-					<ImportedDishCounts dishes={dishes} />
+					<View style={styles.counts}>
+						<ImportedDishCounts dishes={dishes} />
+					</View>
 				</EmptyState>
 			</Screen>
 		);
@@ -76,6 +78,7 @@ const MenuImportScreen = ({ route, navigation }) => {
 };
 
 const styles = StyleSheet.create({
+	counts: { alignSelf: "stretch", marginTop: space.m, marginHorizontal: -space.l },
 	tip: { flexDirection: "row", gap: space.s },
 });
 
