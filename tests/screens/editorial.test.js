@@ -55,6 +55,21 @@ test("3,000 restaurants are read a page at a time, and searched without reading 
 	]);
 });
 
+test("a draft is found while nothing is published, also past the drafts that are read at once", async () => {
+	const draft = (name) => aRestaurant({ id: name, name, status: "draft" });
+	await open("", {
+		editorial: {
+			readRestaurants: async () => [],
+			watchUnlisted: feed(range(300).map((index) => draft(`Bodega Núria ${index}`))),
+			readNamesStarting: async (prefix) => (prefix === "Zona" ? [draft("Zona Alta")] : []),
+		},
+	});
+	await type("Name, neighbourhood or cuisine", "nuria 299");
+	await expectText("Bodega Núria 299");
+	await type("Name, neighbourhood or cuisine", "zona");
+	await expectText("Zona Alta");
+});
+
 test("without a map, a restaurant is created from pasted coordinates, once however often it is sent", async () => {
 	const createRestaurant = refusing("unreachable");
 	await open("/new", {

@@ -13,16 +13,17 @@ import Card from "../global/Card";
 import IconTile from "../global/IconTile";
 import Photo from "../global/Photo";
 
+/** The screen, with its params, on which a dish's gap is mended. */
+export const fixFor = (gap, restaurantId, dishId) =>
+	gap === "english"
+		? ["TranslationQueue", { restaurantId, language: "en", itemId: dishId }]
+		: ["DishForm", { restaurantId, dishId }];
+
 /** A dish that is not ready, with a button for each of its `gaps` that leads to the fix. */
 const FailingDishCard = ({ menu, dish, gaps = gapsOf(dish), variant = "tonal" }) => {
 	const { t } = useTranslation("editorial");
 	const format = useFormat();
 	const navigation = useNavigation();
-	const restaurantId = menu.restaurant.id;
-	const fix = (gap) =>
-		gap === "english"
-			? navigation.navigate("TranslationQueue", { restaurantId, language: "en", itemId: dish.id })
-			: navigation.navigate("DishForm", { restaurantId, dishId: dish.id });
 
 	return (
 		<Card style={layout.wrap}>
@@ -50,7 +51,7 @@ const FailingDishCard = ({ menu, dish, gaps = gapsOf(dish), variant = "tonal" })
 						variant={variant}
 						label={t(`publish.fixes.${gap}`)}
 						aria-label={dotted(t(`publish.fixes.${gap}`), dish.originalName)}
-						onPress={() => fix(gap)}
+						onPress={() => navigation.navigate(...fixFor(gap, menu.restaurant.id, dish.id))}
 						style={styles.fix}
 					/>
 				))}

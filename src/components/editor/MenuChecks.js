@@ -10,6 +10,7 @@ import ListRow from "../global/ListRow";
 import Progress from "../global/Progress";
 import RowGroup from "../global/RowGroup";
 import Section from "../global/Section";
+import { fixFor } from "./FailingDishCard";
 
 const MARKS = {
 	failed: { icon: X, tone: "urgent" },
@@ -25,9 +26,11 @@ const MenuChecks = ({ menu: { restaurant, dishes } }) => {
 
 	const dishCheck = (gap) => {
 		if (count === 0) return { name: gap, state: "waiting" };
-		const done = dishes.filter((dish) => !gapsOf(dish).includes(gap)).length;
-		const subtitle = t("publish.dishesPassing", { done, count });
-		return { name: gap, state: done === count ? "passed" : "failed", subtitle };
+		const failing = dishes.filter((dish) => gapsOf(dish).includes(gap));
+		const subtitle = t("publish.dishesPassing", { done: count - failing.length, count });
+		if (failing.length === 0) return { name: gap, state: "passed", subtitle };
+		const onPress = () => navigation.navigate(...fixFor(gap, restaurant.id, failing[0].id));
+		return { name: gap, state: "failed", subtitle, onPress };
 	};
 	const menuCheck =
 		count > 0

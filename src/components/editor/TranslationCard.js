@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { FormikProvider } from "formik";
-import BookA from "lucide-react-native/icons/book-a";
 import Check from "lucide-react-native/icons/check";
 import Pencil from "lucide-react-native/icons/pencil";
+import Plus from "lucide-react-native/icons/plus";
 import { memo, useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import useTranslationForm from "../../hooks/useTranslationForm";
 import layout from "../../utils/styles/layout";
 import { colors, sizes, space } from "../../utils/styles/theme";
 import { isOpen, needsWork, rowKeyOf } from "../../utils/translationQueue";
-import useTranslationForm from "../../hooks/useTranslationForm";
 import AppButton from "../global/AppButton";
 import AppText from "../global/AppText";
 import Card from "../global/Card";
@@ -76,8 +76,8 @@ const TranslationCard = ({ sectionTitle, isNext, ...props }) => {
 			{entries.filter(offerFor).length > 1 && (
 				<AppButton
 					compact
-					variant="outline"
-					icon={BookA}
+					variant="tonal"
+					icon={Plus}
 					label={t("queue.useOffers")}
 					onPress={takeOffers}
 				/>

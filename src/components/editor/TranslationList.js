@@ -63,7 +63,7 @@ const TranslationList = ({ menu, language, tasks, drafts, header, whenDone }) =>
 					{tasks.length > 0 && (
 						<View style={[layout.tightWrap, layout.gutter, styles.spaced, styles.summary]}>
 							<AppText role="heading" variant="eyebrow" aria-live="polite">
-								{dotted(name, t("toDo", { number: tasks.length }))}
+								{dotted(name, t("queue.toDo", { number: tasks.length }))}
 							</AppText>
 							<AppText variant="small">{dotted(...counts)}</AppText>
 						</View>

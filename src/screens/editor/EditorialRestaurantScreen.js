@@ -45,7 +45,7 @@ const EditorialRestaurantScreen = ({ navigation, route }) => {
 			icon: Languages,
 			title: t("queue.title"),
 			subtitle: t("tiles.queueHint"),
-			badge: left > 0 && t("toDo", { number: left }),
+			badge: left > 0 && String(left),
 			onPress: open("TranslationQueue"),
 		},
 		{
@@ -56,7 +56,7 @@ const EditorialRestaurantScreen = ({ navigation, route }) => {
 		},
 		{
 			icon: Store,
-			title: t("tiles.profile"),
+			title: t("manage:profile.title"),
 			subtitle: t("tiles.profileHint"),
 			onPress: open("RestaurantProfile"),
 		},

@@ -53,7 +53,6 @@ const TranslationQueueScreen = ({ navigation, route }) => {
 			scroll={false}
 			header={
 				<ScreenHeader
-					open={tasks.length > 0}
 					title={t("queue.title")}
 					subtitle={dotted(menu.restaurant.name, t("dishes", { count: menu.dishes.length }))}
 					action={
