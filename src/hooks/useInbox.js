@@ -10,7 +10,7 @@ export const usePendingCount = (restaurant) =>
 
 /**
  * A tab of the inbox. Across all days it is read by pages, and `more` is set while another can be
- * had. One `date` is read whole, so that its guests can be searched.
+ * had. One `date` is read whole, and a `search` finds its guests whichever tab they are in.
  */
 const useInbox = (restaurant, { tab, date, search }) => {
 	const [{ most, earlier }, setPage] = useState({ most: INBOX_PAGE });
@@ -23,7 +23,9 @@ const useInbox = (restaurant, { tab, date, search }) => {
 	const data = useMemo(
 		() =>
 			bookings &&
-			withGuest(bookings, search).filter(({ status }) => INBOX_TABS[tab].statuses.includes(status)),
+			(search
+				? withGuest(bookings, search)
+				: bookings.filter(({ status }) => INBOX_TABS[tab].statuses.includes(status))),
 		[bookings, search, tab],
 	);
 

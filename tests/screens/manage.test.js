@@ -101,6 +101,7 @@ test("of 1,000 bookings on a day few are drawn, and a link or a search leads to 
 	await screen.findByText("Guest 999");
 	expect(screen.queryAllByText("Confirm").length).toBeLessThan(50);
 	await press(/2,000 of 20 covers/);
+	await press("Past", "tab");
 	await type("Name or phone", "guest 870");
 	await screen.findByText("Guest 870");
 	expect(buttons("Confirm")).toHaveLength(1);

@@ -7,6 +7,7 @@ import useAction from "../../hooks/useAction";
 import useDecide from "../../hooks/useDecide";
 import useNow from "../../hooks/useNow";
 import layout from "../../utils/styles/layout";
+import { space } from "../../utils/styles/theme";
 import AppButton from "../global/AppButton";
 
 /** The moves that a manager can make on a booking now. Those that take a reason go to `onTurnDown`. */
@@ -56,7 +57,7 @@ const InboxActions = ({ booking, onTurnDown }) => {
 };
 
 const styles = StyleSheet.create({
-	button: { flexGrow: 1, minWidth: "46%" },
+	button: { flexGrow: 1, minWidth: "46%", paddingHorizontal: space.xs },
 });
 
 export default InboxActions;

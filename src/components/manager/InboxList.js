@@ -29,6 +29,8 @@ const InboxList = ({ restaurant, view, linkedId, onPickDate, onTurnDown }) => {
 		[inbox.data, linkedId],
 	);
 
+	const continuesLinkedDay = ({ key }) => key === sections[0].key && key === linked.data?.date;
+
 	const empty = search ? (
 		<EmptyState icon={SearchX} tone="neutral" title={t("nothingFound", { text: search })} />
 	) : (
@@ -58,20 +60,27 @@ const InboxList = ({ restaurant, view, linkedId, onPickDate, onTurnDown }) => {
 			{() => (
 				<SectionList
 					sections={sections}
-					renderSectionHeader={({ section }) => (
-						<DayHeading
-							restaurant={restaurant}
-							date={section.key}
-							withCovers={Boolean(date) || tab !== "past"}
-							onPress={date ? undefined : () => onPickDate(section.key)}
-						/>
-					)}
+					renderSectionHeader={({ section }) =>
+						!continuesLinkedDay(section) && (
+							<DayHeading
+								restaurant={restaurant}
+								date={section.key}
+								withCovers={Boolean(date) || tab !== "past"}
+								onPress={date ? undefined : () => onPickDate(section.key)}
+							/>
+						)
+					}
 					renderItem={({ item }) => (
 						<InboxCard restaurant={restaurant} booking={item} onTurnDown={onTurnDown} />
 					)}
 					ListHeaderComponent={
 						linkedId ? (
-							<LinkedBooking restaurant={restaurant} source={linked} onTurnDown={onTurnDown} />
+							<LinkedBooking
+								restaurant={restaurant}
+								source={linked}
+								onPickDate={onPickDate}
+								onTurnDown={onTurnDown}
+							/>
 						) : null
 					}
 					ListEmptyComponent={linkedId ? null : empty}

@@ -8,14 +8,19 @@ import DayHeading from "./DayHeading";
 import InboxCard from "./InboxCard";
 
 /** The booking that a notification led to. It stands above the list, however far down it belongs. */
-const LinkedBooking = ({ restaurant, source, onTurnDown }) => {
+const LinkedBooking = ({ restaurant, source, onPickDate, onTurnDown }) => {
 	const { t } = useTranslation("manage");
 	if (source.data === null) return <Notice tone="neutral" message={t("inbox.linkedMissing")} />;
 	return (
 		<Loadable source={source}>
 			{(booking) => (
 				<View style={layout.stack}>
-					<DayHeading withCovers restaurant={restaurant} date={booking.date} />
+					<DayHeading
+						withCovers
+						restaurant={restaurant}
+						date={booking.date}
+						onPress={() => onPickDate(booking.date)}
+					/>
 					<InboxCard
 						restaurant={restaurant}
 						booking={booking}
