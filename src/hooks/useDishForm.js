@@ -20,8 +20,11 @@ const useDishForm = ({ menu, dishId, sectionId, onSaved }) => {
 
 	const [id] = useState(() => dishId ?? newId());
 	const stored = findById(menu.dishes, id);
-	const theirs = stored && valuesOf(stored, amount);
-	const [base, setBase] = useState(() => theirs ?? valuesOf({ sectionId }, amount));
+	const [lastHeard, setLastHeard] = useState(stored);
+	if (stored && stored !== lastHeard) setLastHeard(stored);
+	const isDeleted = Boolean(lastHeard) && !stored;
+	const [base, setBase] = useState(() => valuesOf(stored ?? { sectionId }, amount));
+	const theirs = lastHeard && valuesOf(stored ?? { ...lastHeard, photoUrl: base.photoUrl }, amount);
 	const [saved, setSaved] = useState(null);
 
 	const form = useForm({
@@ -43,8 +46,7 @@ const useDishForm = ({ menu, dishId, sectionId, onSaved }) => {
 	// A manager's form neither shows nor sends the speciality, so it is whatever is stored.
 	const { isLocalSpeciality, localNote } = (!isEditor && theirs) || form.values;
 	const mine = { ...form.values, isLocalSpeciality, localNote };
-	const changes = stored ? theirChanges(base, mine, theirs) : [];
-	const isDeleted = Boolean(dishId) && !stored;
+	const changes = theirs ? theirChanges(base, mine, theirs) : [];
 
 	// A dish's photo is deleted with it.
 	const forgetPhoto = useEffectEvent(() => {
@@ -62,6 +64,7 @@ const useDishForm = ({ menu, dishId, sectionId, onSaved }) => {
 		form,
 		picker,
 		stored,
+		revision: lastHeard?.revision,
 		isEditor,
 		isDeleted,
 		stales: Boolean(stored) && changes.length === 0 && stalesTranslations(stored, mine),

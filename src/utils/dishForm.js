@@ -6,6 +6,7 @@ import { dishFieldsSchema } from "../../functions/domain/menuSchemas.js";
 import { withDefaults } from "../../functions/domain/records.js";
 import { statusOf, withSpanish } from "../../functions/domain/translation.js";
 import { parse } from "../../functions/domain/validate.js";
+import { groupsOf } from "./lists.js";
 
 /** The form's values for a dish, or for the few fields of a new one. `amount` writes a price. */
 export const valuesOf = (fields, amount) => {
@@ -33,10 +34,11 @@ export const valuesOf = (fields, amount) => {
 	};
 };
 
-/** The listed ingredients and those still in the input, each once. */
-export const ingredientsOf = ({ ingredients, typedIngredients = "" }) => [
-	...new Set([...ingredients, ...splitIngredients(typedIngredients)]),
-];
+/** The listed ingredients and those still in the input, each once whatever its case. */
+export const ingredientsOf = ({ ingredients, typedIngredients = "" }) =>
+	groupsOf([...ingredients, ...splitIngredients(typedIngredients)], (name) =>
+		name.toLowerCase(),
+	).map(([, [first]]) => first);
 
 /** A declaration that agrees with itself: what a dish contains is no mere trace, and is not "none". */
 export const declarationOf = ({ allergens, traces, noListedAllergens }) => ({

@@ -23,7 +23,7 @@ describe("what the dish form sends", () => {
 	});
 
 	test("ingredients still in the input are sent, each once", () => {
-		const typedIngredients = "almendra, leche 3,5%; romesco (ñora, avellana)\r\n sal. ";
+		const typedIngredients = "Almendra, leche 3,5%; romesco (ñora, avellana)\r\n sal. ";
 		assert.deepEqual(fieldsOf(edited({ typedIngredients })).ingredients, [
 			"almendra",
 			"leche 3,5%",

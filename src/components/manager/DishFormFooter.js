@@ -10,7 +10,7 @@ import StaleWarning from "./StaleWarning";
 /** A `useDishForm`'s Save, which gives way to a review while someone else's changes are unseen. */
 const DishFormFooter = ({ dishForm, sections, onSave }) => {
 	const { t } = useTranslation("menuEditor");
-	const { picker, stored, isDeleted, stales, changes, merge } = dishForm;
+	const { picker, revision, isDeleted, stales, changes, merge } = dishForm;
 	// Choices hold for one revision: a further edit closes the review.
 	const [reviewed, setReviewed] = useState(null);
 
@@ -23,8 +23,8 @@ const DishFormFooter = ({ dishForm, sections, onSave }) => {
 					title={t("conflict.title")}
 					message={t("conflict.pending")}
 				/>
-				<AppButton label={t("conflict.review")} onPress={() => setReviewed(stored.revision)} />
-				{reviewed === stored.revision && (
+				<AppButton label={t("conflict.review")} onPress={() => setReviewed(revision)} />
+				{reviewed === revision && (
 					<DishMergeModal
 						changes={changes}
 						sections={sections}

@@ -1,6 +1,6 @@
 import { useFormikContext } from "formik";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { PORTIONS, PRICE_UNITS } from "../../../functions/domain/codes.js";
 import { LIMITS } from "../../../functions/domain/limits.js";
 import { capitalised } from "../../utils/formats";
@@ -33,6 +33,7 @@ const DishPriceFields = () => {
 							role="radio"
 							label={capitalised(t(`priceUnits.${unit}`))}
 							selected={unit === priceUnit}
+							style={styles.unit}
 							onPress={() => setFieldValue("priceUnit", unit)}
 						/>
 					))}
@@ -68,5 +69,9 @@ const DishPriceFields = () => {
 		</>
 	);
 };
+
+const styles = StyleSheet.create({
+	unit: { flexGrow: 1, flexBasis: "40%" },
+});
 
 export default DishPriceFields;

@@ -7,7 +7,7 @@ import { hasAllergenDeclaration } from "../../../functions/domain/completeness.j
 import { useOnline } from "../../context/AppContext";
 import useFormat from "../../hooks/useFormat";
 import layout from "../../utils/styles/layout";
-import { colors, space } from "../../utils/styles/theme";
+import { colors, sizes, space } from "../../utils/styles/theme";
 import AllergenPills from "../global/AllergenPills";
 import AppText from "../global/AppText";
 import Card from "../global/Card";
@@ -25,43 +25,45 @@ const StaffDishCard = ({ dish, today, isPublished, onOpen, onOptions }) => {
 	const online = useOnline();
 	return (
 		<Card flush>
-			<View style={styles.top}>
-				<Touchable onPress={() => onOpen(dish.id)} style={styles.dish}>
-					<Photo url={dish.photoUrl} size={72} />
-					<View style={styles.texts}>
-						<AppText variant="strong">{dish.originalName}</AppText>
-						<View style={[layout.wrap, styles.prices]}>
-							<AppText variant="label" color={colors.primary}>
-								{format.price(dish.priceCents)}
-							</AppText>
-							<PriceDetails dish={dish} variant="small" />
-							{dish.soldOutOn === today && <Pill tone="urgent" icon={Ban} label={t("soldOut")} />}
-						</View>
-						<AllergenPills
-							allergens={dish.allergens}
-							traces={dish.traces}
-							declared={hasAllergenDeclaration(dish)}
-						/>
+			<Touchable onPress={() => onOpen(dish.id)} style={styles.dish}>
+				<Photo url={dish.photoUrl} size={72} />
+				<View style={styles.texts}>
+					<AppText variant="strong" style={styles.besideOptions}>
+						{dish.originalName}
+					</AppText>
+					<View style={[layout.wrap, styles.prices]}>
+						<AppText variant="label" color={colors.primary}>
+							{format.price(dish.priceCents)}
+						</AppText>
+						<PriceDetails dish={dish} variant="small" />
+						{dish.soldOutOn === today && <Pill tone="urgent" icon={Ban} label={t("soldOut")} />}
 					</View>
-				</Touchable>
-				<IconButton
-					icon={EllipsisVertical}
-					label={t("dish.options", { name: dish.originalName })}
-					color={colors.muted}
-					disabled={!online}
-					onPress={() => onOptions(dish.id)}
-				/>
-			</View>
+					<AllergenPills
+						allergens={dish.allergens}
+						traces={dish.traces}
+						declared={hasAllergenDeclaration(dish)}
+					/>
+				</View>
+			</Touchable>
+			<IconButton
+				icon={EllipsisVertical}
+				label={t("dish.options", { name: dish.originalName })}
+				color={colors.muted}
+				disabled={!online}
+				onPress={() => onOptions(dish.id)}
+				style={styles.options}
+			/>
 			<DishGaps dish={dish} isPublished={isPublished} />
 		</Card>
 	);
 };
 
 const styles = StyleSheet.create({
-	top: { flexDirection: "row" },
-	dish: { flex: 1, flexDirection: "row", gap: space.m, padding: space.s, paddingRight: 0 },
+	dish: { flexDirection: "row", gap: space.m, padding: space.s },
 	texts: { flex: 1, gap: space.xs },
 	prices: { rowGap: 2 },
+	options: { position: "absolute", top: 0, right: 0 },
+	besideOptions: { marginRight: sizes.target - space.s },
 });
 
 export default memo(StaffDishCard);
