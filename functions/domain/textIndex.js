@@ -33,8 +33,8 @@ const nearlyStartingWith = (typed) => {
 
 /**
  * Makes `search(text)`, which lists, in their own order, the items that have a word starting with
- * each word of the text. Case and accents do not count. Where that finds nothing, `fillers` such as
- * "restaurant" are left out, and after that each word may have one typo.
+ * each word of the text. Case, accents and `fillers` such as "restaurant" do not count. Where that
+ * finds nothing, each word may have one typo.
  */
 export const createTextIndex = (items, textsOf, fillers = []) => {
 	const holders = new Map();
@@ -64,10 +64,9 @@ export const createTextIndex = (items, textsOf, fillers = []) => {
 
 	return (text) => {
 		const typed = wordsOf(text);
-		const exact = passingAll(typed.map(startingWith));
 		const meant = typed.filter((word) => !fillers.includes(word));
-		if (exact.length > 0) return exact;
-		const plain = meant.length < typed.length ? passingAll(meant.map(startingWith)) : exact;
-		return plain.length > 0 ? plain : passingAll(meant.map(nearlyStartingWith));
+		// Alone, a filler may be the start of a name.
+		const exact = passingAll((meant.length > 0 ? meant : typed).map(startingWith));
+		return exact.length > 0 ? exact : passingAll(meant.map(nearlyStartingWith));
 	};
 };

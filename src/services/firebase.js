@@ -1,15 +1,25 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { initializeApp } from "firebase/app";
 import { getReactNativePersistence, initializeAuth } from "firebase/auth";
-import { getFirestore } from "firebase/firestore";
+import { disableNetwork, enableNetwork, getFirestore } from "firebase/firestore";
 import { getFunctions, httpsCallableFromURL } from "firebase/functions";
 import { REGION } from "../../functions/domain/codes.js";
+import { device } from "./device";
 import { rethrowAsRefusal } from "./refusals";
 
 const CALL_TIMEOUT_MS = 45_000;
 
 // The SDK would send an undefined field as null.
 const withoutUndefined = (data = {}) => JSON.parse(JSON.stringify(data));
+
+// Left alone, Firestore waits up to a minute before it tries a connection that has come back.
+const reconnectWithThePhone = (db) => {
+	let wasOnline = true;
+	device.watchConnection((online) => {
+		if (online && !wasOnline) disableNetwork(db).then(() => enableNetwork(db));
+		wasOnline = online;
+	});
+};
 
 /** Keeps the user signed in across restarts on a phone. */
 export const phonePersistence = () => getReactNativePersistence(AsyncStorage);
@@ -20,6 +30,8 @@ export const connectFirebase = (
 ) => {
 	const app = initializeApp(config);
 	const auth = initializeAuth(app, { persistence });
+	const db = getFirestore(app);
+	reconnectWithThePhone(db);
 	const functions = getFunctions(app, REGION);
 	const call = (name, data) =>
 		httpsCallableFromURL(functions, `${functionsUrl}/${name}`, { timeout: CALL_TIMEOUT_MS })(
@@ -27,7 +39,7 @@ export const connectFirebase = (
 		).then((response) => response.data, rethrowAsRefusal);
 	return {
 		auth,
-		db: getFirestore(app),
+		db,
 		functionsUrl,
 		call,
 		/** A method for each named function. */

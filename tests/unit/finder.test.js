@@ -136,3 +136,10 @@ test("any one typo in a word of five letters or more still finds it", () => {
 		{ seed: 3, numRuns: 1000 },
 	);
 });
+
+test("a filler loses no result, also where some name holds it", () => {
+	const search = createTextIndex(["Restaurant Kai sushi", "Umi sushi"], (name) => [name], [
+		"restaurant",
+	]);
+	assert.equal(search("sushi restaurant").length, 2);
+});

@@ -8,7 +8,7 @@ import IconTile from "./IconTile";
 import Touchable from "./Touchable";
 
 /** A row with an `icon` or any `leading` view. One that can be tapped ends in a chevron by default. */
-const ListRow = ({ icon, tone, leading, title, subtitle, trailing, style, ...props }) => {
+const ListRow = ({ icon, tone, leading, title, subtitle, trailing, style, children, ...props }) => {
 	const Frame = props.onPress ? Touchable : View;
 	return (
 		<Frame style={[layout.wideRow, styles.row, style]} {...props}>
@@ -16,6 +16,7 @@ const ListRow = ({ icon, tone, leading, title, subtitle, trailing, style, ...pro
 			<View style={layout.fill}>
 				<AppText variant="strong">{title}</AppText>
 				{Boolean(subtitle) && <AppText variant="small">{subtitle}</AppText>}
+				{children}
 			</View>
 			{trailing === undefined && props.onPress ? (
 				<Icon of={ChevronRight} color={colors.muted} />

@@ -1,18 +1,21 @@
 import { StyleSheet, View } from "react-native";
 import { colors, sizes, space } from "../../utils/styles/theme";
+import Icon from "./Icon";
 import IconText from "./IconText";
 import Touchable from "./Touchable";
 
 /** One choice of a few `options`, `{value, label, icon?}`: a full-width bar, or a small `pill`. */
-const Segmented = ({ label, options, value, onChange, pill, style }) => (
+const Segmented = ({ label, options, value, onChange, pill, iconsOnly, style }) => (
 	<View role="radiogroup" aria-label={label} style={[pill ? styles.pill : styles.bar, style]}>
 		{options.map((option, index) => {
 			const chosen = option.value === value;
 			const resting = pill ? colors.primary : colors.text;
+			const color = chosen ? colors.onPrimary : resting;
 			return (
 				<Touchable
 					key={option.value}
 					role="radio"
+					aria-label={option.label}
 					aria-checked={chosen}
 					onPress={() => onChange(option.value)}
 					style={[
@@ -22,13 +25,17 @@ const Segmented = ({ label, options, value, onChange, pill, style }) => (
 						chosen && styles.chosen,
 					]}
 				>
-					<IconText
-						icon={option.icon}
-						iconSize={16}
-						text={option.label}
-						variant="label"
-						color={chosen ? colors.onPrimary : resting}
-					/>
+					{iconsOnly ? (
+						<Icon of={option.icon} color={color} />
+					) : (
+						<IconText
+							icon={option.icon}
+							iconSize={16}
+							text={option.label}
+							variant="label"
+							color={color}
+						/>
+					)}
 				</Touchable>
 			);
 		})}
@@ -46,7 +53,7 @@ const styles = StyleSheet.create({
 	},
 	pill: { flexDirection: "row", borderRadius: sizes.round, backgroundColor: colors.tint },
 	segment: { minHeight: sizes.target, alignItems: "center", justifyContent: "center" },
-	barSegment: { flexGrow: 1, flexShrink: 1, minWidth: 64, paddingHorizontal: space.s },
+	barSegment: { flexGrow: 1, flexShrink: 1, minWidth: sizes.target, paddingHorizontal: space.s },
 	pillSegment: { paddingHorizontal: space.m, borderRadius: sizes.round },
 	divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
 	chosen: { backgroundColor: colors.primary },

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import useFormat from "../../hooks/useFormat";
 import { useCard } from "../../hooks/useGuide";
+import { dotted } from "../../utils/formats";
 import layout from "../../utils/styles/layout";
 import AppText from "../global/AppText";
 import BookingStatusPill from "../global/BookingStatusPill";
@@ -21,7 +22,10 @@ const BookingCard = ({ booking }) => {
 			title={card?.name ?? booking.restaurantName ?? t("restaurant")}
 			onPress={() => navigation.navigate("BookingDetail", { bookingId: booking.id })}
 		>
-			<AppText>{format.table(booking)}</AppText>
+			<View>
+				<AppText>{dotted(format.date(booking.date), booking.time)}</AppText>
+				<AppText variant="small">{t("guests", { count: booking.partySize })}</AppText>
+			</View>
 			<View style={layout.tightWrap}>
 				<BookingStatusPill status={booking.status} />
 				<TimeZonePill date={booking.date} tone="neutral" />

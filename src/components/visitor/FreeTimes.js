@@ -30,7 +30,7 @@ const FreeTimes = ({ restaurantId, table, offer }) => {
 					<AppButton
 						key={date + time}
 						compact
-						variant={isFull ? "tonal" : "primary"}
+						variant={!isFull && time === table.time ? "primary" : "tonal"}
 						label={isFull ? format.date(date) : time}
 						aria-label={t("tables.book", { date: format.date(date), time })}
 						onPress={() =>

@@ -4,16 +4,12 @@ import Clock from "lucide-react-native/icons/clock";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import {
-	nextShift,
-	runningShift,
-	serviceMoments,
-	shiftsOn,
-} from "../../../functions/domain/hours.js";
+import { nextShift, runningShift, serviceMoments } from "../../../functions/domain/hours.js";
 import { addDays, madridDate, weekdayOf } from "../../../functions/domain/time.js";
 import useFormat from "../../hooks/useFormat";
 import useNow from "../../hooks/useNow";
 import { capitalised, dotted, WEEK } from "../../utils/formats";
+import { shiftsText } from "../../utils/shiftsText";
 import layout from "../../utils/styles/layout";
 import { colors, space } from "../../utils/styles/theme";
 import AppText from "../global/AppText";
@@ -34,10 +30,6 @@ const OpeningHours = ({ restaurant }) => {
 	const shift = running ?? nextShift(restaurant, now);
 	if (!shift) return <ListRow icon={Clock} title={t("hours.unknown")} />;
 
-	const shiftsText = (weekday) =>
-		shiftsOn(restaurant.hours, weekday)
-			.map(({ open, close }) => `${open}–${close}`)
-			.join(", ");
 	const headline = () => {
 		if (running) return t("hours.openUntil", { time: shift.close });
 		if (shift.date === today) return t("hours.opensToday", { time: shift.open });
@@ -50,7 +42,10 @@ const OpeningHours = ({ restaurant }) => {
 			<ListRow
 				icon={Clock}
 				title={headline()}
-				subtitle={dotted(shiftsText(shift.weekday), isAwayOn(today) && t("barcelonaTime"))}
+				subtitle={dotted(
+					shiftsText(restaurant.hours, shift.weekday),
+					isAwayOn(today) && t("barcelonaTime"),
+				)}
 				aria-expanded={unfolded}
 				trailing={<Icon of={unfolded ? ChevronUp : ChevronDown} color={colors.text} />}
 				onPress={() => setUnfolded(!unfolded)}
@@ -63,7 +58,7 @@ const OpeningHours = ({ restaurant }) => {
 							<View key={weekday} style={styles.day}>
 								<AppText variant={variant}>{capitalised(format.weekday(weekday))}</AppText>
 								<AppText variant={variant} style={[layout.fill, styles.times]}>
-									{shiftsText(weekday) || t("hours.closed")}
+									{shiftsText(restaurant.hours, weekday) || t("hours.closed")}
 								</AppText>
 							</View>
 						);

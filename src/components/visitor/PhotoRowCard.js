@@ -1,5 +1,4 @@
 import { StyleSheet, View } from "react-native";
-import layout from "../../utils/styles/layout";
 import { colors, space } from "../../utils/styles/theme";
 import AppText from "../global/AppText";
 import Card from "../global/Card";
@@ -13,7 +12,7 @@ const PhotoRowCard = ({ photoUrl, title, price, priceLabel, footer, onPress, chi
 			<Photo url={photoUrl} size={94} />
 			<View style={styles.texts}>
 				<View style={styles.top}>
-					<AppText variant="heading" style={layout.fill}>
+					<AppText variant="heading" style={styles.title}>
 						{title}
 					</AppText>
 					<AppText variant="strong" color={colors.primary} aria-label={priceLabel}>
@@ -30,7 +29,9 @@ const PhotoRowCard = ({ photoUrl, title, price, priceLabel, footer, onPress, chi
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", gap: space.m, padding: space.s, paddingRight: space.m },
 	texts: { flex: 1, justifyContent: "center" },
-	top: { flexDirection: "row", alignItems: "flex-start", gap: space.s },
+	// Where the title would get too narrow for a long word, the price goes under it.
+	top: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start", columnGap: space.s },
+	title: { flexGrow: 1, flexShrink: 1, flexBasis: 116 },
 	details: { gap: 6, alignItems: "stretch" },
 });
 

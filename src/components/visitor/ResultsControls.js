@@ -4,6 +4,7 @@ import MapIcon from "lucide-react-native/icons/map";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { usePlace } from "../../context/AppContext";
+import useIsNarrow from "../../hooks/useIsNarrow";
 import useNearMe from "../../hooks/useNearMe";
 import layout from "../../utils/styles/layout";
 import Chip from "../global/Chip";
@@ -15,6 +16,7 @@ const ResultsControls = ({ sort, onSort, view, onView }) => {
 	const { t } = useTranslation("guide");
 	const hasOrigin = usePlace((place) => place.origin !== null);
 	const nearMe = useNearMe(() => onSort("distance"));
+	const narrow = useIsNarrow();
 	const other = sort === "distance" ? "relevance" : "distance";
 	const views = [
 		{ value: "list", label: t("results.list"), icon: List },
@@ -29,7 +31,14 @@ const ResultsControls = ({ sort, onSort, view, onView }) => {
 				disabled={nearMe.locating}
 				onPress={other === "distance" && !hasOrigin ? nearMe.locate : () => onSort(other)}
 			/>
-			<Segmented pill label={t("results.view")} options={views} value={view} onChange={onView} />
+			<Segmented
+				pill
+				iconsOnly={narrow}
+				label={t("results.view")}
+				options={views}
+				value={view}
+				onChange={onView}
+			/>
 			{nearMe.picker && <PlaceModal {...nearMe.picker} />}
 		</View>
 	);

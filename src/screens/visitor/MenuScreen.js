@@ -91,7 +91,7 @@ const MenuScreen = ({ navigation, route }) => {
 									label={searching ? t("closeSearch") : t("search")}
 									onPress={() => setText(searching ? null : "")}
 								/>
-								<BookButton compact restaurantId={restaurantId} />
+								<BookButton inHeader restaurantId={restaurantId} />
 							</>
 						)
 					}

@@ -64,9 +64,9 @@ const RestaurantScreen = ({ navigation, route }) => {
 						icon={BookOpen}
 						label={t("menu:title")}
 						onPress={() => navigation.navigate("Menu", { restaurantId })}
-						style={layout.fill}
+						style={layout.share}
 					/>
-					<BookButton restaurantId={restaurantId} icon={CalendarCheck} style={layout.fill} />
+					<BookButton restaurantId={restaurantId} icon={CalendarCheck} style={layout.share} />
 				</View>
 			}
 		>

@@ -3,6 +3,7 @@ import { colors, sizes, space } from "./theme";
 
 export default StyleSheet.create({
 	fill: { flex: 1 },
+	share: { flexGrow: 1, flexShrink: 1 },
 	shrink: { flexShrink: 1 },
 	row: { flexDirection: "row", alignItems: "center", gap: space.s },
 	wideRow: { flexDirection: "row", alignItems: "center", gap: space.m },
