@@ -82,7 +82,7 @@ test("each side reads its own language, with Madrid's time and a link", async ()
 	assert.match(body, /^Can Pere · 5월 14일.*21:00 · 4명\n/);
 	assert.deepEqual(confirmation, {
 		token: "guest",
-		title: "예약이 확정되었습니다",
+		title: "예약이 확정됐어요",
 		platform: "ios",
 		data: { url: "taula://bookings/dinner" },
 	});
@@ -95,12 +95,12 @@ for (const [steps, ...expected] of [
 	["request confirm change", "manager: El cliente ha cambiado su reserva"],
 	["request cancel", "manager: El cliente ha cancelado su reserva"],
 	["request leave", "manager: Reserva cancelada"],
-	["request decline", "guest: 예약 요청이 거절되었습니다"],
-	["request dinner", "guest: 예약 요청에 응답이 없었습니다"],
-	["request confirm withdraw", "guest: 레스토랑이 예약을 취소했습니다"],
-	["request confirm afternoon", "guest: 예약 시간이 다가옵니다"],
-	["request confirm dinner noShow", "guest: 노쇼로 처리되었습니다"],
-	["request confirm midnight", "guest: 이용이 완료되었습니다"],
+	["request decline", "guest: 예약 요청이 거절됐어요"],
+	["request dinner", "guest: 예약 요청에 응답이 없었어요"],
+	["request confirm withdraw", "guest: 레스토랑이 예약을 취소했어요"],
+	["request confirm afternoon", "guest: 예약 시간이 다가와요"],
+	["request confirm dinner noShow", "guest: 노쇼로 처리됐어요"],
+	["request confirm midnight", "guest: 이용이 완료됐어요"],
 	["request confirm afternoon midnight summer"],
 	["phone"],
 	["phone withdraw"],

@@ -1,10 +1,11 @@
 import Bell from "lucide-react-native/icons/bell";
 import BellOff from "lucide-react-native/icons/bell-off";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useOnline, usePush, useServices } from "../../context/AppContext";
 import useAction from "../../hooks/useAction";
 import { space } from "../../utils/styles/theme";
+import AppButton from "../global/AppButton";
 import Notice from "../global/Notice";
 import SwitchRow from "../global/SwitchRow";
 
@@ -34,20 +35,17 @@ const NotificationsRow = ({ profile }) => {
 				disabled={!online}
 			/>
 			{profile.notifications && remedy && (
-				<Notice
-					tone="warning"
-					icon={BellOff}
-					message={t("notifications.notAllowed")}
-					action={remedy}
-					style={styles.notice}
-				/>
+				<View style={styles.remedy}>
+					<Notice tone="warning" icon={BellOff} message={t("notifications.notAllowed")} />
+					<AppButton compact variant="tonal" {...remedy} />
+				</View>
 			)}
 		</>
 	);
 };
 
 const styles = StyleSheet.create({
-	notice: { margin: space.m, marginTop: 0 },
+	remedy: { margin: space.m, marginTop: 0, gap: space.s },
 });
 
 export default NotificationsRow;

@@ -19,6 +19,7 @@ const ProfileAllergensCard = ({ profile: { id, allergens: saved } }) => {
 
 	const save = useAction(() => account.saveAllergens(id, unsaved));
 	const withdraw = useAction(() => {
+		// The filter stays on: they move to this phone.
 		setOnDevice(chosen);
 		return account.removeAllergens(id, saved);
 	});
@@ -26,7 +27,18 @@ const ProfileAllergensCard = ({ profile: { id, allergens: saved } }) => {
 	return (
 		<Card>
 			<Section title={t("myAllergens.inProfile")} hint={t("myAllergens.profileHint")}>
-				{saved.length > 0 && <AllergenPills allergens={saved} />}
+				{saved.length > 0 && (
+					<>
+						<AllergenPills allergens={saved} />
+						<AppButton
+							compact
+							variant="outline"
+							label={t("myAllergens.withdraw")}
+							disabled={!online}
+							onPress={() => withdraw.mutate()}
+						/>
+					</>
+				)}
 				{unsaved.length > 0 && (
 					<>
 						<AppText>{t("myAllergens.onlyHere", { allergens: format.allergens(unsaved) })}</AppText>
@@ -38,15 +50,6 @@ const ProfileAllergensCard = ({ profile: { id, allergens: saved } }) => {
 							onPress={() => save.mutate()}
 						/>
 					</>
-				)}
-				{saved.length > 0 && (
-					<AppButton
-						compact
-						variant="outline"
-						label={t("myAllergens.withdraw")}
-						disabled={!online}
-						onPress={() => withdraw.mutate()}
-					/>
 				)}
 			</Section>
 		</Card>
