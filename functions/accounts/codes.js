@@ -6,6 +6,7 @@ import { toRecord } from "../domain/records.js";
 import { invalid, Refusal } from "../domain/Refusal.js";
 import { HOUR, MINUTE } from "../domain/time.js";
 import { commitOptimistically, unchanged } from "../server/optimistic.js";
+import { saveOver } from "../server/saveOver.js";
 
 // A `claim` is `{email, purpose, uid}`, and a code opens only the claim that it was made for. An
 // address with no account has no `uid` and is otherwise treated alike, so no answer reveals it.
@@ -37,13 +38,7 @@ export const issueCode = async ({ db, clock }, claim) => {
 			expiresAt: new Date(now + LIMITS.codeMinutes * MINUTE),
 			discardAt: new Date(now + HOUR),
 		};
-		return {
-			result: code,
-			write: (transaction) =>
-				snapshot.exists
-					? transaction.update(snapshot.ref, fields, unchanged(snapshot))
-					: transaction.create(snapshot.ref, fields),
-		};
+		return { result: code, write: saveOver(snapshot, fields) };
 	});
 };
 

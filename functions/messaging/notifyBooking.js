@@ -2,7 +2,8 @@ import * as logger from "firebase-functions/logger";
 import { toRecord } from "../domain/records.js";
 import { DAY } from "../domain/time.js";
 import { manages } from "../server/access.js";
-import { commitOptimistically, unchanged } from "../server/optimistic.js";
+import { commitOptimistically } from "../server/optimistic.js";
+import { saveOver } from "../server/saveOver.js";
 import { bookingEvent } from "./bookingEvent.js";
 import { bookingPush } from "./compose.js";
 import { DeadToken } from "./DeadToken.js";
@@ -27,13 +28,7 @@ const claimTelling = ({ db, clock }, { id, updateTime }, audience) =>
 		const told = await db.doc(`pushReceipts/${id}_${audience}`).get();
 		if (told.exists && told.get("writtenAt") >= updateTime) return { result: false };
 		const fields = { writtenAt: updateTime, discardAt: new Date(clock.now() + REMEMBERED) };
-		return {
-			result: true,
-			write: (transaction) =>
-				told.exists
-					? transaction.update(told.ref, fields, unchanged(told))
-					: transaction.create(told.ref, fields),
-		};
+		return { result: true, write: saveOver(told, fields) };
 	});
 
 const deliver = async ({ db, push }, user, { title, body, data }) => {
