@@ -1,10 +1,8 @@
-import { once } from "node:events";
 import { readdirSync } from "node:fs";
-import { createServer } from "node:http";
 import { availableParallelism } from "node:os";
-import sirv from "sirv";
-import { APP_PORT, LOOPBACK, MAIL_PORT } from "../dev/addresses.js";
+import { MAIL_PORT } from "../dev/addresses.js";
 import { startMailCatcher } from "../dev/mailCatcher.js";
+import { serveBuiltApp } from "./lib/app.js";
 import { startEmulators } from "./lib/emulators.js";
 import { findChromium, requireFreePorts } from "./lib/prerequisites.js";
 import { main, run, Stop } from "./lib/processes.js";
@@ -37,13 +35,10 @@ const SUITES = {
 	functions: () => needEmulators().then(() => nodeTests("functions")),
 	e2e: async () => {
 		findChromium();
-		await requireFreePorts({ app: APP_PORT, mail: MAIL_PORT });
-		await Promise.all([needEmulators(), run("npm", ["run", "export", "-w", "dev"])]);
+		await requireFreePorts({ mail: MAIL_PORT });
+		await Promise.all([needEmulators(), serveBuiltApp()]);
 		await startMailCatcher();
-		await once(
-			createServer(sirv("dev/dist", { single: true })).listen(APP_PORT, LOOPBACK),
-			"listening",
-		);
+
 		await run("npx", ["playwright", "test", ...names], { env: { E2E_OWNS_EMULATORS: "true" } });
 	},
 };

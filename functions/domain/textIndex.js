@@ -13,7 +13,7 @@ const swapsOf = (word) =>
 const oneTypoFrom = (typed) => {
 	const swaps = swapsOf(typed);
 	const { length } = typed;
-	const cuts = length > SHORTEST_WITH_TYPO ? [length - 1, length, length + 1] : [Infinity];
+	const cuts = length > SHORTEST_WITH_TYPO ? [Infinity, length, length + 1] : [Infinity];
 	// One typo leaves one of the first two letters in place, or moved by one.
 	const couldBe = (word) =>
 		word.length >= length - 1 &&

@@ -1,5 +1,9 @@
-import { APP_PORT, APP_URL } from "../../dev/addresses.js";
-import { start, Stop, waitFor } from "./processes.js";
+import { once } from "node:events";
+import { createServer } from "node:http";
+import sirv from "sirv";
+import { APP_PORT, APP_URL, LOOPBACK } from "../../dev/addresses.js";
+import { requireFreePorts } from "./prerequisites.js";
+import { run, start, Stop, waitFor } from "./processes.js";
 
 // Expo rebuilds with Promise.withResolvers, which Node 20 lacks.
 const NODE_OPTIONS = "--dns-result-order=ipv4first --require promise.withresolvers/auto";
@@ -27,4 +31,14 @@ export const startApp = async () => {
 	const body = await response.text();
 	if (!response.ok) throw new Stop(`The app did not build: ${JSON.parse(body).message}`);
 	return child;
+};
+
+/** Builds dev/index.js as a release would be built, and serves it until the script ends. */
+export const serveBuiltApp = async () => {
+	await requireFreePorts({ app: APP_PORT });
+	await run("npm", ["run", "export", "-w", "dev"]);
+	await once(
+		createServer(sirv("dev/dist", { single: true })).listen(APP_PORT, LOOPBACK),
+		"listening",
+	);
 };

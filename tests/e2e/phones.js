@@ -1,14 +1,12 @@
 import { readFileSync } from "node:fs";
 import { test as base, expect } from "@playwright/test";
 import { createInstance } from "i18next";
-import { EMULATOR_PORTS, LOOPBACK, PROJECT_ID } from "../../dev/addresses.js";
 import { createEmulatorContext } from "../../dev/emulatorContext.js";
 import { LIMITS } from "../../functions/domain/limits.js";
 import { openPhone } from "../support/browser.js";
+import { emptyFirestore } from "../support/emulators.js";
 
 export { expect };
-
-const DOCUMENTS = `http://${LOOPBACK}:${EMULATOR_PORTS.firestore}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
 
 const context = createEmulatorContext();
 
@@ -16,8 +14,7 @@ export const test = base.extend({
 	/** The server's context. The guide starts empty, unless the emulators are a developer's own. */
 	// eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
 	server: async ({}, use) => {
-		if (process.env.E2E_OWNS_EMULATORS)
-			await expect.poll(async () => (await fetch(DOCUMENTS, { method: "DELETE" })).ok).toBe(true);
+		if (process.env.E2E_OWNS_EMULATORS) await emptyFirestore();
 		await use(context);
 		if (process.env.E2E_OWNS_EMULATORS) context.clock.reset();
 	},

@@ -27,5 +27,5 @@ export const signIn = async (login) => {
 	const { idToken } = await response.json();
 	if (!idToken) return null;
 	const token = JSON.parse(Buffer.from(idToken.split(".")[1], "base64url"));
-	return { uid: token.sub, token };
+	return { uid: token.sub, token, idToken };
 };

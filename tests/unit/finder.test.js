@@ -93,7 +93,7 @@ test("open now counts Friday's late shift on Saturday morning, but not during a 
 
 test("text ignores case, accents and punctuation, and a typo counts only where nothing else matches", () => {
 	const search = createTextIndex(
-		["Jamón Jamón", "L'Olivé", "Paral·lel", "Casa Paella", "Cosa Nostra", "Weißes Haus"],
+		["Jamón Jamón", "L'Olivé", "Paral·lel", "Casa Paella", "Cosa Nostra", "Palacio", "Weißes Haus"],
 		(name) => [name],
 		["restaurant"],
 	);
