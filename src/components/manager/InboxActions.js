@@ -57,7 +57,7 @@ const InboxActions = ({ booking, onTurnDown }) => {
 };
 
 const styles = StyleSheet.create({
-	button: { flexGrow: 1, minWidth: "46%", paddingHorizontal: space.xs },
+	button: { flexGrow: 1, minWidth: "46%", paddingHorizontal: space.s },
 });
 
 export default InboxActions;
