@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { findById } from "../../functions/domain/menu.js";
 import { createTextIndex } from "../../functions/domain/textIndex.js";
@@ -16,7 +16,8 @@ const useMenuView = (menu, today) => {
 	const [text, setText] = useState("");
 	const [chosen, setTab] = useState("all");
 
-	const searching = text.trim() !== "";
+	const query = useDeferredValue(text.trim());
+	const searching = query !== "";
 	const search = useMemo(
 		() => searching && createTextIndex(menu.dishes, textsOf),
 		[menu.dishes, searching],
@@ -41,7 +42,7 @@ const useMenuView = (menu, today) => {
 	const tab = tabs.some(({ value }) => value === chosen) ? chosen : "all";
 
 	const section = findById(menu.sections, tab);
-	const found = search ? search(text) : menu.dishes;
+	const found = search ? search(query) : menu.dishes;
 	const rows = rowsOf(
 		{
 			sections: section ? [section] : menu.sections,

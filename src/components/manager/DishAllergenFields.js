@@ -1,6 +1,5 @@
-import { useFormikContext } from "formik";
 import Plus from "lucide-react-native/icons/plus";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ALLERGENS } from "../../../functions/domain/codes.js";
 import { toggled } from "../../utils/lists";
@@ -10,16 +9,15 @@ import CheckRow from "../global/CheckRow";
 import ChipGroup from "../global/ChipGroup";
 import Section from "../global/Section";
 
-const DishAllergenFields = () => {
+/** It takes its values as props, so that typing elsewhere in the form does not redraw 28 chips. */
+const DishAllergenFields = ({ allergens, traces, noListedAllergens, onChange }) => {
 	const { t } = useTranslation("menuEditor");
-	const { values, setValues } = useFormikContext();
-	const { allergens, traces, noListedAllergens } = values;
 	const [tracesOpen, setTracesOpen] = useState(false);
 	if (traces.length > 0 && !tracesOpen) setTracesOpen(true);
 
 	// A trace outlasts a tick and untick of the same allergen, so a slip of the thumb loses nothing.
 	const toggleAllergen = (code) =>
-		setValues({ ...values, allergens: toggled(allergens, code), noListedAllergens: false });
+		onChange({ allergens: toggled(allergens, code), noListedAllergens: false });
 
 	const hasAllergens = allergens.length > 0;
 	return (
@@ -38,7 +36,7 @@ const DishAllergenFields = () => {
 						subtitle={hasAllergens ? t("form.noneBlocked") : t("form.noneHint")}
 						checked={noListedAllergens}
 						disabled={hasAllergens}
-						onPress={() => setValues({ ...values, noListedAllergens: !noListedAllergens })}
+						onPress={() => onChange({ noListedAllergens: !noListedAllergens })}
 					/>
 				</Card>
 			</Section>
@@ -49,7 +47,7 @@ const DishAllergenFields = () => {
 						label={t("form.traces")}
 						codes={ALLERGENS.filter((code) => !allergens.includes(code))}
 						selected={traces}
-						onPress={(code) => setValues({ ...values, traces: toggled(traces, code) })}
+						onPress={(code) => onChange({ traces: toggled(traces, code) })}
 					/>
 				) : (
 					<AppButton
@@ -65,4 +63,4 @@ const DishAllergenFields = () => {
 	);
 };
 
-export default DishAllergenFields;
+export default memo(DishAllergenFields);

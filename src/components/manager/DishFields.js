@@ -1,5 +1,5 @@
 import { useFormikContext } from "formik";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useCallback, useEffect, useEffectEvent, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../utils/styles/theme";
 import DishAllergenFields from "./DishAllergenFields";
@@ -12,8 +12,13 @@ import SpecialityFields from "./SpecialityFields";
 
 /** The dish form's fields. A save that they stop scrolls the `page` to the first one at fault. */
 const DishFields = ({ menu, picker, isNew, isEditor, page }) => {
-	const { errors, isSubmitting, submitCount } = useFormikContext();
+	const { values, errors, isSubmitting, submitCount, setValues } = useFormikContext();
 	const views = useRef([]);
+	const { allergens, traces, noListedAllergens } = values;
+	const change = useCallback(
+		(changes) => setValues((current) => ({ ...current, ...changes })),
+		[setValues],
+	);
 
 	const groups = [
 		{ names: ["photoUrl"], fields: <DishPhotoField picker={picker} /> },
@@ -24,7 +29,12 @@ const DishFields = ({ menu, picker, isNew, isEditor, page }) => {
 		},
 		{ names: ["priceCents", "portion"], fields: <DishPriceFields /> },
 		{ names: ["ingredients"], fields: <IngredientsField /> },
-		{ names: ["allergens", "traces"], fields: <DishAllergenFields /> },
+		{
+			names: ["allergens", "traces"],
+			fields: (
+				<DishAllergenFields {...{ allergens, traces, noListedAllergens }} onChange={change} />
+			),
+		},
 		isEditor && { names: ["localNote"], fields: <SpecialityFields /> },
 	].filter(Boolean);
 

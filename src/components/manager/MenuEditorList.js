@@ -2,10 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList } from "react-native";
 import { dishesIn, findById } from "../../../functions/domain/menu.js";
 import { useConfirm } from "../../context/AppContext";
-import layout from "../../utils/styles/layout";
+import CardList from "../global/CardList";
 import EmptyState from "../global/EmptyState";
 import DishOptionsModal from "./DishOptionsModal";
 import MenuSectionHeading from "./MenuSectionHeading";
@@ -60,14 +59,12 @@ const MenuEditorList = ({ menu, view, today, edit, onAddDish }) => {
 
 	return (
 		<>
-			<FlatList
+			<CardList
 				key={view.tab}
 				data={view.rows}
 				renderItem={renderItem}
 				initialNumToRender={8}
 				windowSize={7}
-				keyboardShouldPersistTaps="handled"
-				contentContainerStyle={layout.list}
 				ListEmptyComponent={
 					<EmptyState
 						icon={SearchX}

@@ -3,7 +3,7 @@ import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { dishesIn, findById } from "../../../functions/domain/menu.js";
 import { useOnline } from "../../context/AppContext";
 import layout from "../../utils/styles/layout";
@@ -11,6 +11,7 @@ import { colors, space, tones } from "../../utils/styles/theme";
 import AppButton from "../global/AppButton";
 import AppText from "../global/AppText";
 import Card from "../global/Card";
+import CardList from "../global/CardList";
 import IconButton from "../global/IconButton";
 import Screen from "../global/Screen";
 import ScreenHeader from "../global/ScreenHeader";
@@ -78,14 +79,13 @@ const MenuOrder = ({ menu, sectionId, edit, onDone }) => {
 			}
 			footer={<AppButton label={t("done")} onPress={onDone} />}
 		>
-			<FlatList
+			<CardList
 				key={section?.id}
 				role="list"
 				data={items}
 				renderItem={renderItem}
 				initialNumToRender={12}
 				windowSize={5}
-				contentContainerStyle={layout.list}
 			/>
 		</Screen>
 	);
