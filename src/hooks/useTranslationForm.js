@@ -44,7 +44,8 @@ const useTranslationForm = ({ restaurantId, task, drafts, onSaved }) => {
 
 	const change = (next) => {
 		form.setStatus(undefined);
-		form.setValues({ entries: next });
+		// Validating redraws the card twice more, so a keystroke does it only to clear an error.
+		form.setValues({ entries: next }, form.submitCount > 0);
 		if (drafts.read(task) || next.some(({ typed }) => typed)) drafts.keep(task, next);
 	};
 	const fill = (targetFor) =>

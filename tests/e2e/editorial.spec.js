@@ -148,6 +148,8 @@ test("a translator keeps typed text through a change of language and of the Span
 
 	const next = queueCard(desk, "Xató");
 	await expect(field(next, "Name")).toBeFocused();
+	await expect(next).toBeInViewport({ ratio: 1 });
+	await expect(radio(desk, /^French/)).not.toBeInViewport();
 	await button(next, /piment doux/).click();
 	await expect(field(next, /^Ingredient/)).toHaveValue("piment doux");
 });

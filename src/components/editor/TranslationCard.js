@@ -32,7 +32,9 @@ const TranslationCard = ({ sectionTitle, isNext, ...props }) => {
 		useTranslationForm(props);
 
 	const inputs = useRef([]);
-	const takeCursor = useEffectEvent(() => inputs.current[entries.findIndex(needsWork)]?.focus());
+	const takeCursor = useEffectEvent(() =>
+		inputs.current[Math.max(0, entries.findIndex(needsWork))]?.focus(),
+	);
 	useEffect(() => {
 		if (isNext) takeCursor();
 	}, [isNext]);
@@ -44,8 +46,7 @@ const TranslationCard = ({ sectionTitle, isNext, ...props }) => {
 		});
 
 	const rowOf = (entry, index) => {
-		const name = `entries.${index}.target`;
-		const { touched, error } = form.getFieldMeta(name);
+		const { touched, error } = form.getFieldMeta(`entries.${index}.target`);
 		return (
 			<TranslationRow
 				key={rowKeyOf(entry)}
@@ -55,8 +56,6 @@ const TranslationCard = ({ sectionTitle, isNext, ...props }) => {
 				error={touched ? error : undefined}
 				readOnly={form.isSubmitting}
 				onChangeText={(text) => type(index, text)}
-				// Passing over an empty field is no mistake until the card is saved.
-				onBlur={() => entry.target && form.setFieldTouched(name)}
 			/>
 		);
 	};

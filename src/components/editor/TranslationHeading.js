@@ -3,6 +3,7 @@ import CircleDashed from "lucide-react-native/icons/circle-dashed";
 import Heading from "lucide-react-native/icons/heading";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Store from "lucide-react-native/icons/store";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import IconTile from "../global/IconTile";
@@ -45,4 +46,4 @@ const styles = StyleSheet.create({
 	flush: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
 });
 
-export default TranslationHeading;
+export default memo(TranslationHeading);

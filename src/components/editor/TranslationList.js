@@ -18,13 +18,16 @@ const TranslationList = ({ menu, language, tasks, drafts, header, whenDone }) =>
 
 	const shown = useRef(tasks);
 	useEffect(() => void (shown.current = tasks));
-	// The next card moves up into the saved one's place.
 	const goOn = useCallback((saved) => {
-		const index = shown.current.findIndex(({ key }) => key === saved.key);
-		if (index < 0 || shown.current.length === 1) return;
-		const following = shown.current[index + 1];
-		setNextKey((following ?? shown.current[0]).key);
-		list.current?.scrollToIndex({ index: following ? index : 0, animated: false });
+		const keys = shown.current.map(({ key }) => key);
+		if (keys.length > 1 && keys.includes(saved.key))
+			setNextKey(keys[keys.indexOf(saved.key) + 1] ?? keys[0]);
+	}, []);
+	// The list's own measurements still count the card that has just left it.
+	const bringToTop = useCallback((card) => {
+		card?.measureLayout(list.current.getNativeScrollRef().getInnerViewRef(), (_left, top) =>
+			list.current?.scrollToOffset({ offset: top, animated: false }),
+		);
 	}, []);
 
 	const counts = ["stale", "missing"].map((status) => {
@@ -38,7 +41,11 @@ const TranslationList = ({ menu, language, tasks, drafts, header, whenDone }) =>
 			ref={list}
 			data={tasks}
 			renderItem={({ item: task }) => (
-				<View style={[layout.gutter, styles.spaced]}>
+				<View
+					ref={task.key === nextKey ? bringToTop : undefined}
+					collapsable={false}
+					style={[layout.gutter, styles.spaced]}
+				>
 					<TranslationCard
 						restaurantId={menu.restaurant.id}
 						task={task}
@@ -55,7 +62,6 @@ const TranslationList = ({ menu, language, tasks, drafts, header, whenDone }) =>
 			keyboardShouldPersistTaps="handled"
 			// A card that scrolls back into view must not take the cursor a second time.
 			onFocus={() => setNextKey(null)}
-			onScrollToIndexFailed={() => list.current.scrollToOffset({ offset: 0 })}
 			contentContainerStyle={styles.content}
 			ListHeaderComponent={
 				<>

@@ -15,7 +15,7 @@ import SpanishText from "./SpanishText";
 const WIDTH_FOR_COLUMNS = 350;
 
 /** A Spanish text beside the field for its translation. `offer` is the glossary's. */
-const TranslationRow = ({ entry, offer, error, onChangeText, onBlur, ...props }) => {
+const TranslationRow = ({ entry, offer, error, onChangeText, ...props }) => {
 	const { t } = useTranslation("editorial");
 	const { fonts } = useTheme();
 	const [focused, setFocused] = useState(false);
@@ -49,10 +49,7 @@ const TranslationRow = ({ entry, offer, error, onChangeText, onBlur, ...props })
 							autoCorrect={false}
 							autoCapitalize={entry.field === INGREDIENT ? "none" : "sentences"}
 							onFocus={() => setFocused(true)}
-							onBlur={() => {
-								setFocused(false);
-								onBlur();
-							}}
+							onBlur={() => setFocused(false)}
 							onContentSizeChange={({ nativeEvent }) => setHeight(nativeEvent.contentSize.height)}
 							style={[fonts.body, styles.grow, styles.input, { minHeight: height }]}
 							{...props}
