@@ -1,4 +1,3 @@
-import { ActionSheetProvider } from "@expo/react-native-action-sheet";
 import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -15,11 +14,11 @@ const App = ({ services }) => (
 			<AppProvider services={services}>
 				<ThemeProvider>
 					<StatusBar style="dark" />
-					<ActionSheetProvider>
-						<CrashBoundary>
-							<AppNavigator />
-						</CrashBoundary>
-					</ActionSheetProvider>
+
+					<CrashBoundary>
+						<AppNavigator />
+					</CrashBoundary>
+
 					<FeedbackHost />
 					<SessionHost />
 				</ThemeProvider>

@@ -1,5 +1,6 @@
 import { DefaultTheme } from "@react-navigation/native";
-import { configureFonts, MD3LightTheme } from "react-native-paper";
+// Under its other name, MD3LightTheme, this theme would pull all of Paper into the bundle.
+import { configureFonts, DefaultTheme as PaperTheme } from "react-native-paper";
 import { colors, typeScale } from "../utils/styles/theme";
 
 export const navigationTheme = {
@@ -15,7 +16,7 @@ export const navigationTheme = {
 };
 
 export const paperThemeFor = ({ families }) => ({
-	...MD3LightTheme,
+	...PaperTheme,
 	roundness: 3,
 	fonts: {
 		...configureFonts({
@@ -29,7 +30,7 @@ export const paperThemeFor = ({ families }) => ({
 		),
 	},
 	colors: {
-		...MD3LightTheme.colors,
+		...PaperTheme.colors,
 		primary: colors.primary,
 		primaryContainer: colors.tint,
 		error: colors.accentText,
@@ -42,6 +43,6 @@ export const paperThemeFor = ({ families }) => ({
 		inverseSurface: colors.text,
 		inverseOnSurface: colors.onPrimary,
 		backdrop: colors.scrim,
-		elevation: { ...MD3LightTheme.colors.elevation, level3: colors.card },
+		elevation: { ...PaperTheme.colors.elevation, level3: colors.card },
 	},
 });

@@ -1,25 +1,44 @@
-import { FlatList, StyleSheet, View } from "react-native";
-import layout from "../../utils/styles/layout";
-import { space } from "../../utils/styles/theme";
+import { FlatList, SectionList, StyleSheet, View } from "react-native";
+import { sizes, space } from "../../utils/styles/theme";
+import AppText from "./AppText";
 
 const Separator = () => <View style={styles.separator} />;
 
+const BY_SECTION = {
+	SectionSeparatorComponent: Separator,
+	stickySectionHeadersEnabled: false,
+	renderSectionHeader: ({ section }) => (
+		<AppText role="heading" variant="eyebrow" style={styles.below}>
+			{section.title}
+		</AppText>
+	),
+};
+
 /**
- * A page's FlatList of cards. They are spaced by separators, because a `gap` belongs to no row: when
- * the edge of the list's window falls into one, it draws every row to the end.
+ * A page's virtualised cards, from `data` or titled `sections`. They are spaced by separators,
+ * because a `gap` belongs to no row: when the edge of the list's window falls into one, the list
+ * draws every row to the end.
  */
-const CardList = (props) => (
-	<FlatList
-		ItemSeparatorComponent={Separator}
-		keyboardShouldPersistTaps="handled"
-		contentContainerStyle={[layout.list, styles.gapless]}
-		{...props}
-	/>
-);
+const CardList = (props) => {
+	const List = props.sections ? SectionList : FlatList;
+	return (
+		<List
+			ItemSeparatorComponent={Separator}
+			ListHeaderComponentStyle={styles.above}
+			ListFooterComponentStyle={styles.below}
+			keyboardShouldPersistTaps="handled"
+			contentContainerStyle={styles.content}
+			{...(props.sections && BY_SECTION)}
+			{...props}
+		/>
+	);
+};
 
 const styles = StyleSheet.create({
-	gapless: { gap: 0 },
+	content: { flexGrow: 1, padding: sizes.gutter, paddingTop: space.m },
 	separator: { height: space.s },
+	above: { paddingBottom: space.s },
+	below: { paddingTop: space.s },
 });
 
 export default CardList;

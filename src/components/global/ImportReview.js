@@ -1,12 +1,11 @@
 import FileX from "lucide-react-native/icons/file-x";
 import { useTranslation } from "react-i18next";
-import { SectionList, StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useOnline } from "../../context/AppContext";
 import useErrorText from "../../hooks/useErrorText";
 import layout from "../../utils/styles/layout";
-import { space } from "../../utils/styles/theme";
+import CardList from "./CardList";
 import AppButton from "./AppButton";
-import AppText from "./AppText";
 import EmptyState from "./EmptyState";
 import Loadable from "./Loadable";
 import Notice from "./Notice";
@@ -57,17 +56,10 @@ const ImportReview = ({ upload, sections, action, children }) => {
 			) : (
 				<Loadable source={preview}>
 					{() => (
-						<SectionList
+						<CardList
 							sections={sections.filter(({ data }) => data.length > 0)}
 							keyExtractor={(_item, index) => String(index)}
-							stickySectionHeadersEnabled={false}
-							contentContainerStyle={layout.list}
 							ListHeaderComponent={<View style={layout.stack}>{children}</View>}
-							renderSectionHeader={({ section }) => (
-								<AppText role="heading" variant="eyebrow" style={styles.heading}>
-									{section.title}
-								</AppText>
-							)}
 						/>
 					)}
 				</Loadable>
@@ -75,9 +67,5 @@ const ImportReview = ({ upload, sections, action, children }) => {
 		</Screen>
 	);
 };
-
-const styles = StyleSheet.create({
-	heading: { marginTop: space.m },
-});
 
 export default ImportReview;

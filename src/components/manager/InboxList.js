@@ -2,12 +2,12 @@ import Inbox from "lucide-react-native/icons/inbox";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, SectionList, StyleSheet } from "react-native";
+import { ActivityIndicator } from "react-native";
 import useInbox from "../../hooks/useInbox";
 import { useRestaurantBooking } from "../../hooks/useRestaurantBookings";
 import { groupsOf } from "../../utils/lists";
-import layout from "../../utils/styles/layout";
-import { colors, space } from "../../utils/styles/theme";
+import { colors } from "../../utils/styles/theme";
+import CardList from "../global/CardList";
 import EmptyState from "../global/EmptyState";
 import Loadable from "../global/Loadable";
 import Notice from "../global/Notice";
@@ -58,7 +58,7 @@ const InboxList = ({ restaurant, view, linkedId, onPickDate, onTurnDown }) => {
 	return (
 		<Loadable source={inbox}>
 			{() => (
-				<SectionList
+				<CardList
 					sections={sections}
 					renderSectionHeader={({ section }) =>
 						!continuesLinkedDay(section) && (
@@ -88,17 +88,10 @@ const InboxList = ({ restaurant, view, linkedId, onPickDate, onTurnDown }) => {
 					onEndReached={inbox.more}
 					initialNumToRender={8}
 					windowSize={5}
-					stickySectionHeadersEnabled={false}
-					keyboardShouldPersistTaps="handled"
-					contentContainerStyle={[layout.list, styles.list]}
 				/>
 			)}
 		</Loadable>
 	);
 };
-
-const styles = StyleSheet.create({
-	list: { paddingTop: space.xs },
-});
 
 export default InboxList;

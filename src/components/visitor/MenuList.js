@@ -1,7 +1,7 @@
 import { memo, useEffect, useMemo, useRef, useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
-import layout from "../../utils/styles/layout";
+import { StyleSheet, View } from "react-native";
 import { colors, space } from "../../utils/styles/theme";
+import CardList from "../global/CardList";
 import AppText from "../global/AppText";
 import TabStrip from "../global/TabStrip";
 import StaleNote from "./StaleNote";
@@ -86,7 +86,7 @@ const MenuList = ({ sections, renderDish, empty, footer }) => {
 					/>
 				</View>
 			)}
-			<FlatList
+			<CardList
 				ref={list}
 				data={rows}
 				renderItem={({ item }) => (
@@ -97,9 +97,7 @@ const MenuList = ({ sections, renderDish, empty, footer }) => {
 				viewabilityConfig={VIEWABLE}
 				onViewableItemsChanged={follow}
 				onScrollToIndexFailed={approach}
-				keyboardShouldPersistTaps="handled"
 				style={styles.list}
-				contentContainerStyle={layout.list}
 				ListEmptyComponent={empty}
 				ListFooterComponent={footer}
 			/>

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList } from "react-native";
 import { LIMITS } from "../../../functions/domain/limits.js";
 import { useOnline } from "../../context/AppContext";
 import useTables from "../../hooks/useTables";
 import layout from "../../utils/styles/layout";
+import CardList from "../global/CardList";
 import Notice from "../global/Notice";
 import FreeTimes from "./FreeTimes";
 import RestaurantCard from "./RestaurantCard";
@@ -39,7 +39,7 @@ const ResultsList = ({ results, table, header, footer }) => {
 					style={layout.strip}
 				/>
 			)}
-			<FlatList
+			<CardList
 				data={shown}
 				keyExtractor={({ card }) => card.id}
 				renderItem={({ item }) => (
@@ -48,7 +48,6 @@ const ResultsList = ({ results, table, header, footer }) => {
 				initialNumToRender={6}
 				onEndReached={() => setCount(shown.length + PAGE)}
 				onEndReachedThreshold={1}
-				contentContainerStyle={layout.list}
 				ListHeaderComponent={header}
 				ListFooterComponent={footer}
 			/>

@@ -1,7 +1,7 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import { useTranslation } from "react-i18next";
-import { FlatList } from "react-native";
 import { Refusal } from "../../../functions/domain/Refusal.js";
+import CardList from "../../components/global/CardList";
 import AppButton from "../../components/global/AppButton";
 import EmptyState from "../../components/global/EmptyState";
 import Loadable from "../../components/global/Loadable";
@@ -12,7 +12,6 @@ import HiddenDishesNotice from "../../components/visitor/HiddenDishesNotice";
 import { useAllergens, useOnline } from "../../context/AppContext";
 import useDishSearch from "../../hooks/useDishSearch";
 import { searchOf } from "../../utils/resultsParams";
-import layout from "../../utils/styles/layout";
 
 const DishResultsScreen = ({ route }) => {
 	const { t } = useTranslation("guide");
@@ -48,10 +47,9 @@ const DishResultsScreen = ({ route }) => {
 		>
 			<Loadable source={source}>
 				{(found) => (
-					<FlatList
+					<CardList
 						data={found}
 						renderItem={({ item }) => <FoundDishCard dish={item} />}
-						contentContainerStyle={layout.list}
 						ListHeaderComponent={
 							hiddenCount > 0 ? <HiddenDishesNotice count={hiddenCount} allergens={chosen} /> : null
 						}

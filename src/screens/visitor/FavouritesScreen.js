@@ -1,7 +1,7 @@
 import Heart from "lucide-react-native/icons/heart";
 import { useTranslation } from "react-i18next";
-import { FlatList } from "react-native";
 import { metresBetween } from "../../../functions/domain/geo.js";
+import CardList from "../../components/global/CardList";
 import EmptyState from "../../components/global/EmptyState";
 import Loadable from "../../components/global/Loadable";
 import Screen from "../../components/global/Screen";
@@ -12,7 +12,6 @@ import { usePlace, useUserId } from "../../context/AppContext";
 import useFavourites from "../../hooks/useFavourites";
 import { useGuide } from "../../hooks/useGuide";
 import { together } from "../../hooks/useLive";
-import layout from "../../utils/styles/layout";
 
 const FavouritesScreen = () => {
 	const { t } = useTranslation("guide");
@@ -36,12 +35,11 @@ const FavouritesScreen = () => {
 			{uid ? (
 				<Loadable source={source}>
 					{(cards) => (
-						<FlatList
+						<CardList
 							data={cards}
 							renderItem={({ item }) => (
 								<RestaurantCard card={item} metres={origin && metresBetween(origin, item)} />
 							)}
-							contentContainerStyle={layout.list}
 							ListEmptyComponent={
 								<EmptyState
 									icon={Heart}

@@ -1,8 +1,7 @@
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import { useTranslation } from "react-i18next";
-import { SectionList, StyleSheet } from "react-native";
 import { isUpcoming } from "../../../functions/domain/bookingStatus.js";
-import AppText from "../../components/global/AppText";
+import CardList from "../../components/global/CardList";
 import EmptyState from "../../components/global/EmptyState";
 import Loadable from "../../components/global/Loadable";
 import Screen from "../../components/global/Screen";
@@ -12,8 +11,6 @@ import BookingCard from "../../components/visitor/BookingCard";
 import { useUserId } from "../../context/AppContext";
 import useMyBookings from "../../hooks/useMyBookings";
 import useNow from "../../hooks/useNow";
-import layout from "../../utils/styles/layout";
-import { space } from "../../utils/styles/theme";
 
 // A table that the restaurant turned down stays among the upcoming until its time, to be noticed.
 const isAhead = (booking, now) =>
@@ -43,16 +40,9 @@ const MyBookingsScreen = ({ navigation }) => {
 			{uid ? (
 				<Loadable source={source}>
 					{(bookings) => (
-						<SectionList
+						<CardList
 							sections={sectionsOf(bookings)}
 							renderItem={({ item }) => <BookingCard booking={item} />}
-							renderSectionHeader={({ section }) => (
-								<AppText role="heading" variant="eyebrow" style={styles.heading}>
-									{section.title}
-								</AppText>
-							)}
-							stickySectionHeadersEnabled={false}
-							contentContainerStyle={layout.list}
 							ListEmptyComponent={
 								<EmptyState
 									icon={CalendarCheck}
@@ -73,9 +63,5 @@ const MyBookingsScreen = ({ navigation }) => {
 		</Screen>
 	);
 };
-
-const styles = StyleSheet.create({
-	heading: { marginTop: space.s },
-});
 
 export default MyBookingsScreen;

@@ -15,5 +15,4 @@ export default StyleSheet.create({
 	floating: { boxShadow: `0 1px 6px ${colors.shadow}` },
 	strip: { borderRadius: 0, paddingHorizontal: sizes.gutter },
 	page: { flexGrow: 1, padding: sizes.gutter, paddingTop: space.l, gap: space.l },
-	list: { flexGrow: 1, padding: sizes.gutter, paddingTop: space.m, gap: space.s },
 });
