@@ -1,5 +1,9 @@
 import { randomBytes } from "node:crypto";
+import { FieldValue } from "firebase-admin/firestore";
 import { photoIdOf, RENDITIONS } from "../domain/photo.js";
+import { DAY } from "../domain/time.js";
+
+const UNATTACHED_LIFE = 7 * DAY;
 
 // The only module that knows where a photo's bytes are kept: one Firestore document a rendition.
 const renditionRef = (db, photoId, size) => db.doc(`photos/${photoId}_${size}`);
@@ -12,7 +16,7 @@ export const storePhoto = async ({ db, clock, photoBaseUrl }, restaurantId, rend
 		batch.create(renditionRef(db, photoId, size), {
 			restaurantId,
 			bytes,
-			createdAt: new Date(clock.now()),
+			discardAt: new Date(clock.now() + UNATTACHED_LIFE),
 		});
 	}
 	await batch.commit();
@@ -33,7 +37,14 @@ export const ownPhotos = async (transaction, { db, photoBaseUrl }, restaurantId,
 	return new Set(ours.filter((_, index) => docs[index].get("restaurantId") === restaurantId));
 };
 
+const refsOf = (db, url) =>
+	Object.keys(RENDITIONS).map((size) => renditionRef(db, photoIdOf(url), size));
+
+/** Firestore deletes a photo at its `discardAt`, unless it has been attached by then. */
+export const keepPhoto = (transaction, { db }, url) => {
+	for (const ref of refsOf(db, url)) transaction.update(ref, { discardAt: FieldValue.delete() });
+};
+
 export const deletePhoto = (transaction, { db }, url) => {
-	for (const size of Object.keys(RENDITIONS))
-		transaction.delete(renditionRef(db, photoIdOf(url), size));
+	for (const ref of refsOf(db, url)) transaction.delete(ref);
 };

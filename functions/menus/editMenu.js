@@ -3,7 +3,7 @@ import { findById, inMenuOrder, photoUrlsOf } from "../domain/menu.js";
 import { summaryOf } from "../domain/publishedMenu.js";
 import { notAllowed, Refusal } from "../domain/Refusal.js";
 import { parse } from "../domain/validate.js";
-import { deletePhoto, ownPhotos } from "../media/photoBytes.js";
+import { deletePhoto, keepPhoto, ownPhotos } from "../media/photoBytes.js";
 import { isStaff, requireAccess } from "../server/access.js";
 import { commitOptimistically } from "../server/optimistic.js";
 import { checkEdit } from "./checkEdit.js";
@@ -33,14 +33,15 @@ const checkNewIds = async (reading, { db }, before, after) => {
 
 const missingFrom = (set, other) => [...other].filter((item) => !set.has(item));
 
-/** Refuses an attached photo that is not this restaurant's, and returns its own that were let go. */
+/** Refuses an attached photo that is not this restaurant's, and lists its own that came and went. */
 const checkPhotos = async (reading, context, before, after) => {
 	const [had, has] = [photoUrlsOf(before), photoUrlsOf(after)];
 	const attached = missingFrom(had, has).filter((url) => !context.trustsPhoto(url));
 	const released = missingFrom(has, had);
 	const own = await ownPhotos(reading, context, before.restaurant.id, [...attached, ...released]);
 	if (attached.some((url) => !own.has(url))) throw new Refusal("photo-not-found");
-	return released.filter((url) => own.has(url));
+	const isOwn = (url) => own.has(url);
+	return { attached: attached.filter(isOwn), released: released.filter(isOwn) };
 };
 
 const storedCards = async (reading, { db }, restaurantId) => {
@@ -61,7 +62,7 @@ export const editMenu = (context, restaurantId, change, { rebuild = false } = {}
 		const after = settled(before, change(before));
 		checkEdit(before, after);
 		await checkNewIds(reading, context, before, after);
-		const released = await checkPhotos(reading, context, before, after);
+		const { attached, released } = await checkPhotos(reading, context, before, after);
 		const carded = rebuild
 			? await storedCards(reading, context, restaurantId)
 			: dishesWithCards(before);
@@ -70,6 +71,7 @@ export const editMenu = (context, restaurantId, change, { rebuild = false } = {}
 			write: (transaction) => {
 				writeSources(transaction, context, snapshot, before, after);
 				writePublished(transaction, context, carded, after);
+				for (const url of attached) keepPhoto(transaction, context, url);
 				for (const url of released) deletePhoto(transaction, context, url);
 			},
 		};

@@ -128,3 +128,22 @@ test("removing a photo while it is being attached never leaves a dish without it
 	assert.notEqual(attached.status, removed.status);
 	assert.equal(await renditionCount(url), attached.status === "fulfilled" ? 3 : 0);
 });
+
+test("an upload is due to be discarded in a week, until it is attached", async () => {
+	const own = await addKitchen(context);
+	const url = await upload(smallPng, own);
+	const daysLeft = async () => {
+		const { docs } = await context.db
+			.collection("photos")
+			.where("restaurantId", "==", own.restaurantId)
+			.get();
+		return docs.map(
+			(doc) =>
+				doc.get("discardAt") &&
+				(doc.get("discardAt").toMillis() - context.clock.now()) / 86_400_000,
+		);
+	};
+	assert.deepEqual(await daysLeft(), [7, 7, 7]);
+	await own.save(own.dishes[0], { photoUrl: url });
+	assert.deepEqual(await daysLeft(), [undefined, undefined, undefined]);
+});
