@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import layout from "../../utils/styles/layout";
@@ -6,8 +7,13 @@ import Chip from "../global/Chip";
 /** One of some `languages`, in a row that scrolls from edge to edge. */
 const LanguageChips = ({ languages, value, onChange, style }) => {
 	const { t } = useTranslation();
+	const strip = useRef(null);
+	// A screen may open on a language that lies beyond the edge.
+	const reveal = ({ nativeEvent: { layout: chip } }) =>
+		strip.current?.scrollTo({ x: Math.max(0, chip.x - 2 * chip.width), animated: false });
 	return (
 		<ScrollView
+			ref={strip}
 			role="radiogroup"
 			aria-label={t("language")}
 			horizontal
@@ -21,6 +27,7 @@ const LanguageChips = ({ languages, value, onChange, style }) => {
 					role="radio"
 					label={t(`languages.${language}`)}
 					selected={language === value}
+					onLayout={(event) => language === value && reveal(event)}
 					onPress={() => onChange(language)}
 				/>
 			))}

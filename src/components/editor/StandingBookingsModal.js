@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { FlatList } from "react-native";
+import { StyleSheet } from "react-native";
 import { madridDate, madridTime } from "../../../functions/domain/time.js";
 import useFormat from "../../hooks/useFormat";
 import { dotted } from "../../utils/formats";
-import layout from "../../utils/styles/layout";
 import AppButton from "../global/AppButton";
 import BookingStatusPill from "../global/BookingStatusPill";
 import Card from "../global/Card";
+import CardList from "../global/CardList";
 import ListRow from "../global/ListRow";
 import Notice from "../global/Notice";
 import SheetModal from "../global/SheetModal";
@@ -23,9 +23,9 @@ const StandingBookingsModal = ({ bookings, onClose }) => {
 			footer={<AppButton label={t("done")} onPress={onClose} />}
 		>
 			<Notice tone="warning" message={t("unpublish.standingHint")} />
-			<FlatList
+			<CardList
 				data={[...bookings].sort((a, b) => a.slotTime - b.slotTime)}
-				contentContainerStyle={layout.stack}
+				contentContainerStyle={styles.flush}
 				renderItem={({ item: { slotTime, partySize, status } }) => (
 					<Card flush>
 						<ListRow
@@ -39,5 +39,9 @@ const StandingBookingsModal = ({ bookings, onClose }) => {
 		</SheetModal>
 	);
 };
+
+const styles = StyleSheet.create({
+	flush: { padding: 0 },
+});
 
 export default StandingBookingsModal;

@@ -4,10 +4,11 @@ import SearchX from "lucide-react-native/icons/search-x";
 import Store from "lucide-react-native/icons/store";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { TARGET_LANGUAGES } from "../../../functions/domain/codes.js";
 import EditorialRestaurantCard from "../../components/editor/EditorialRestaurantCard";
 import LanguageChips from "../../components/editor/LanguageChips";
+import CardList from "../../components/global/CardList";
 import EmptyState from "../../components/global/EmptyState";
 import IconButton from "../../components/global/IconButton";
 import Loadable from "../../components/global/Loadable";
@@ -16,7 +17,6 @@ import ScreenHeader from "../../components/global/ScreenHeader";
 import SearchField from "../../components/global/SearchField";
 import TabStrip from "../../components/global/TabStrip";
 import { useRestaurantPages, useRestaurantSearch } from "../../hooks/useEditorialRestaurants";
-import layout from "../../utils/styles/layout";
 import { space, tones } from "../../utils/styles/theme";
 
 const STATUSES = ["draft", "published", "unpublished"];
@@ -80,7 +80,7 @@ const EditorialScreen = ({ navigation }) => {
 			)}
 			<Loadable source={source}>
 				{(restaurants) => (
-					<FlatList
+					<CardList
 						key={Boolean(text)}
 						data={restaurants}
 						renderItem={({ item }) => (
@@ -89,8 +89,6 @@ const EditorialScreen = ({ navigation }) => {
 						windowSize={7}
 						onEndReached={source.loadMore}
 						onEndReachedThreshold={1}
-						keyboardShouldPersistTaps="handled"
-						contentContainerStyle={layout.list}
 						ListEmptyComponent={<EmptyState {...emptyState()} />}
 						ListFooterComponent={
 							source.hasMore && <Loadable source={{ ...source, data: undefined }} />

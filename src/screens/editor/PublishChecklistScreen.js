@@ -3,7 +3,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import Eye from "lucide-react-native/icons/eye";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { gapsOf, isShown } from "../../../functions/domain/completeness.js";
 import BookingReadiness from "../../components/editor/BookingReadiness";
 import FailingDishCard from "../../components/editor/FailingDishCard";
@@ -12,6 +12,7 @@ import PublishRefusal from "../../components/editor/PublishRefusal";
 import RestaurantSummary from "../../components/editor/RestaurantSummary";
 import StandingBookingsModal from "../../components/editor/StandingBookingsModal";
 import AppButton from "../../components/global/AppButton";
+import CardList from "../../components/global/CardList";
 import Notice from "../../components/global/Notice";
 import Screen from "../../components/global/Screen";
 import ScreenHeader from "../../components/global/ScreenHeader";
@@ -88,12 +89,11 @@ const PublishChecklistScreen = ({ navigation, route }) => {
 				</View>
 			}
 		>
-			<FlatList
+			<CardList
 				ref={list}
 				data={failing}
 				renderItem={({ item }) => <FailingDishCard menu={menu} dish={item} />}
 				windowSize={7}
-				contentContainerStyle={layout.list}
 				ListHeaderComponentStyle={styles.top}
 				ListHeaderComponent={
 					<>
@@ -122,8 +122,8 @@ const PublishChecklistScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-	top: { gap: space.l },
-	bottom: { marginTop: space.s },
+	top: { gap: space.l, paddingBottom: space.s },
+	bottom: { paddingTop: space.m },
 	button: { flexGrow: 1, flexShrink: 1, minWidth: "40%" },
 });
 
