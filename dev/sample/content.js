@@ -5,7 +5,7 @@ const read = (path) => JSON.parse(readFileSync(new URL(path, import.meta.url), "
 export const RESTAURANTS = read("restaurants.json");
 export const SECTIONS = read("sections.json");
 export const INGREDIENTS = read("ingredients.json");
-export const DISHES = Object.assign(
-	{},
-	...readdirSync(new URL("dishes", import.meta.url)).map((file) => read(`dishes/${file}`)),
+export const DISH_ENTRIES = readdirSync(new URL("dishes", import.meta.url)).flatMap((file) =>
+	Object.entries(read(`dishes/${file}`)),
 );
+export const DISHES = Object.fromEntries(DISH_ENTRIES);

@@ -1,4 +1,4 @@
-import { getIn, useFormik } from "formik";
+import { useFormik } from "formik";
 
 /**
  * Formik, with one way to fail: what `onSubmit` throws becomes `status`, which `FormSubmit` shows
@@ -13,8 +13,6 @@ const useForm = ({ onSubmit, ...options }) =>
 				await onSubmit(values, form);
 			} catch (error) {
 				form.setStatus(error);
-				const field = error.details?.field;
-				if (field && getIn(values, field) !== undefined) form.setFieldError(field, error.reason);
 			}
 		},
 	});

@@ -1,23 +1,19 @@
 import assert from "node:assert/strict";
-import { readdirSync, readFileSync } from "node:fs";
 import { describe, test } from "node:test";
 import sharp from "sharp";
+import {
+	DISH_ENTRIES as dishEntries,
+	DISHES as dishes,
+	INGREDIENTS as ingredients,
+	RESTAURANTS as restaurants,
+	SECTIONS as sections,
+} from "../../dev/sample/content.js";
 import { hasEmoji } from "../../dev/sample/pictures/emoji.js";
 import { drawDish, drawVenue } from "../../dev/sample/pictures/index.js";
 import { RECIPES } from "../../dev/sample/pictures/recipes/index.js";
 import * as codes from "../../functions/domain/codes.js";
 
-const SAMPLE = new URL("../../dev/sample/", import.meta.url);
-const read = (path) => JSON.parse(readFileSync(new URL(path, SAMPLE), "utf8"));
-
-const ingredients = read("ingredients.json");
-const sections = read("sections.json");
-const restaurants = read("restaurants.json");
 const published = restaurants.filter(({ status }) => status === "published");
-const dishEntries = readdirSync(new URL("dishes/", SAMPLE)).flatMap((file) =>
-	Object.entries(read(`dishes/${file}`)),
-);
-const dishes = Object.fromEntries(dishEntries);
 
 const TELL_TALES = {
 	gluten: /trigo|^pan\b|^pasta|bulgur|salsa de soja/i,

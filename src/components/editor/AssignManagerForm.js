@@ -38,8 +38,6 @@ const AssignManagerForm = ({ restaurant }) => {
 						autoCapitalize="none"
 						autoComplete="off"
 						autoCorrect={false}
-						// A refusal already stands right under the field, above the button.
-						{...(form.status && { error: undefined })}
 						onChange={() => form.setStatus(undefined)}
 						{...submitKey}
 					/>

@@ -3,6 +3,7 @@ import Utensils from "lucide-react-native/icons/utensils";
 import { PixelRatio, StyleSheet, View } from "react-native";
 import { RENDITIONS } from "../../../functions/domain/photo.js";
 import { useServices } from "../../context/AppContext";
+import layout from "../../utils/styles/layout";
 import { colors } from "../../utils/styles/theme";
 import Icon from "./Icon";
 
@@ -25,7 +26,7 @@ const Photo = ({ url, size, width, label, style }) => {
 			role={label ? "img" : undefined}
 			aria-label={label}
 			aria-hidden={!label}
-			style={[styles.frame, size && [styles.square, { width: size, height: size }], style]}
+			style={[layout.frame, size && [styles.square, { width: size, height: size }], style]}
 		>
 			<Icon of={Utensils} color={colors.outline} />
 			{Boolean(url) &&
@@ -45,12 +46,6 @@ const Photo = ({ url, size, width, label, style }) => {
 };
 
 const styles = StyleSheet.create({
-	frame: {
-		alignItems: "center",
-		justifyContent: "center",
-		overflow: "hidden",
-		backgroundColor: colors.neutral,
-	},
 	square: { borderRadius: 10 },
 });
 

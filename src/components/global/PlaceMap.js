@@ -1,8 +1,8 @@
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useServices } from "../../context/AppContext";
-import { colors } from "../../utils/styles/theme";
+import layout from "../../utils/styles/layout";
 import IconText from "./IconText";
 
 /**
@@ -13,19 +13,10 @@ const PlaceMap = ({ style, ...props }) => {
 	const { t } = useTranslation();
 	const { Map } = useServices();
 	return (
-		<View style={[styles.frame, style]}>
+		<View style={[layout.frame, style]}>
 			{Map ? <Map {...props} /> : <IconText icon={MapPinOff} text={t("mapUnavailable")} />}
 		</View>
 	);
 };
-
-const styles = StyleSheet.create({
-	frame: {
-		alignItems: "center",
-		justifyContent: "center",
-		overflow: "hidden",
-		backgroundColor: colors.neutral,
-	},
-});
 
 export default PlaceMap;

@@ -1,3 +1,4 @@
+import Clock from "lucide-react-native/icons/clock";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -40,7 +41,7 @@ const SlotWeek = ({ hours, slots, value, onChange }) => {
 					{capitalised(format.weekday(weekday, "weekdayShort"))}
 				</AppText>
 				<IconText
-					icon={outside > 0 ? TriangleAlert : null}
+					icon={outside > 0 ? TriangleAlert : ofDay.length > 0 && Clock}
 					iconSize={12}
 					color={outside > 0 ? colors.accentText : colors.muted}
 					text={outside || ofDay.length || "–"}

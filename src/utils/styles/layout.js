@@ -12,6 +12,12 @@ export default StyleSheet.create({
 	stack: { gap: space.s },
 	wideStack: { gap: space.m },
 	gutter: { paddingHorizontal: sizes.gutter },
+	frame: {
+		alignItems: "center",
+		justifyContent: "center",
+		overflow: "hidden",
+		backgroundColor: colors.neutral,
+	},
 	floating: { boxShadow: `0 1px 6px ${colors.shadow}` },
 	strip: { borderRadius: 0, paddingHorizontal: sizes.gutter },
 	page: { flexGrow: 1, padding: sizes.gutter, paddingTop: space.l, gap: space.l },
