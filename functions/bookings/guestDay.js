@@ -13,14 +13,15 @@ import { readDay } from "./readDay.js";
  */
 export const readGuestDay = async (context, caller, { restaurantId, date }, now) => {
 	const { db } = context;
-	const [day, upcoming] = await Promise.all([
-		readDay(db, restaurantId, date, userRefOf(db, caller)),
-		db
-			.collection("bookings")
-			.where("userId", "==", caller.uid)
-			.where("slotTime", ">", new Date(now))
-			.orderBy("slotTime", "desc")
-			.get(),
+	const profileRef = userRefOf(db, caller);
+	const upcomingQuery = db
+		.collection("bookings")
+		.where("userId", "==", caller.uid)
+		.where("slotTime", ">", new Date(now))
+		.orderBy("slotTime", "desc");
+	const [day, alongside] = await Promise.all([
+		readDay(db, restaurantId, date, profileRef),
+		upcomingQuery.get(),
 	]);
 	const [profile] = day.others;
 	if (!profile.exists) {
@@ -28,8 +29,12 @@ export const readGuestDay = async (context, caller, { restaurantId, date }, now)
 		return null;
 	}
 	liveUser(profile, caller);
-	// The two reads ran side by side, and a booking may have been made between them.
-	if (upcoming.readTime < profile.updateTime) return null;
+	// The reads ran side by side, and the guest's bookings must be no older than the rest: else a
+	// booking made between them would fill the slot without showing as a duplicate.
+	const isCurrent =
+		day.ledger.exists &&
+		[profile.updateTime, day.ledger.updateTime].every((time) => time <= alongside.readTime);
+	const upcoming = isCurrent ? alongside : await upcomingQuery.get();
 	return {
 		...day,
 		upcoming: upcoming.docs.map(toRecord).filter(isLive),

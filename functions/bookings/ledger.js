@@ -32,6 +32,7 @@ export const countCovers = async (db, restaurant, date) => {
  */
 export const openLedger = async (snapshot, restaurant, date) => ({
 	exists: snapshot.exists,
+	updateTime: snapshot.updateTime,
 	taken: snapshot.exists
 		? snapshot.get("taken")
 		: await countCovers(snapshot.ref.firestore, restaurant, date),

@@ -6,6 +6,9 @@ import { requireEmulatorTools, requireFreePorts } from "./prerequisites.js";
 import { start, waitFor } from "./processes.js";
 
 const INSPECTOR_PORT = 9339;
+const FRESH_CONNECTIONS = {
+	NODE_OPTIONS: `--import ${import.meta.resolve("./freshConnections.js")}`,
+};
 const LINES_KEPT = 15;
 const TROUBLE = /"severity":"(ERROR|WARNING)"|\bError\b|Failed to load function/;
 
@@ -36,7 +39,7 @@ export const startEmulators = async ({ oneProcess = false, log = logTrouble } = 
 	// With CI set, the CLI fetches no announcements.
 	const child = start("firebase", args, {
 		stdio: "pipe",
-		env: { CI: "true", FUNCTIONS_DISCOVERY_TIMEOUT: "60" },
+		env: { CI: "true", FUNCTIONS_DISCOVERY_TIMEOUT: "60", ...(oneProcess && FRESH_CONNECTIONS) },
 	});
 
 	let lastLines = [];

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { setTimeout as pause } from "node:timers/promises";
 import fc from "fast-check";
 import cancelBooking from "../../functions/bookings/cancelBooking.js";
 import changeBooking from "../../functions/bookings/changeBooking.js";
@@ -45,6 +46,16 @@ for (const covers of [20, 2]) {
 		await assertLedgersHold(venue, covers);
 	});
 }
+
+test("a duplicate wins over a full slot wherever the first submission lands among its reads", async () => {
+	for (let round = 0; round < 8; round += 1) {
+		const [venue, guest] = [await addVenue(context, { covers: 2 }), await addUser(context)];
+		const staggered = Array.from({ length: 10 }, (_, turn) =>
+			pause(turn * round).then(() => venue.book(guest)),
+		);
+		assert.deepEqual(await tally(staggered), { ok: 10 });
+	}
+});
 
 test("a burst across 24 days stops at 20 upcoming bookings; cancelling one makes room", async () => {
 	const [venue, guest] = [await addVenue(context), await addUser(context)];
