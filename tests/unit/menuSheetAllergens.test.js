@@ -109,7 +109,18 @@ describe("a chart", () => {
 		["Alérgenos;Gluten", "ninguno;X", "allergens-contradict"],
 		["Alérgenos;Gluten", "gluten;no", "allergens-contradict"],
 		["Alérgeno 1;Otros alérgenos;Puede contener", "gluten;apio;soja, gluten", "gluten celery ~soy"],
-		["Alérgenos;Notas", "gluten;contiene apio", "column-unclear"],
+		["Gluten;F. secos", "1;1", "gluten nuts"],
+		["Frutos cáscara", "S", "nuts"],
+		["Leche y sus derivados (incluida la lactosa)", "X", "milk"],
+		["Crustáceos y productos a base de crustáceos", "X", "crustaceans"],
+		["Posibles trazas de alérgenos", "soja", "~soy"],
+		["Alérgenos - trazas", "soja", "~soy"],
+		["Alérgenos que puede contener", "soja", "~soy"],
+		["Trazas / Traces", "soja", "~soy"],
+		["Alérgenos y trazas", "soja", "column-unclear"],
+		["Contiene / puede contener", "soja", "column-unclear"],
+		["Alérgenos;Trazas", "huevo;No", "eggs"],
+		["Alérgenos;Trazas", "huevo;Sin trazas", "eggs"],
 		["Alérgenos", "gluten;leche", "cell-without-heading"],
 	];
 	for (const [headings, cells, outcome] of CHARTS)
@@ -142,6 +153,24 @@ describe("a chart", () => {
 			[["eggs", "milk"]],
 		);
 	});
+});
+
+describe("a note on a dish with egg", () => {
+	const NOTES = {
+		nueces: "allergen-in-note",
+		"lleva nueces": "allergen-in-note",
+		"Puede contener trazas de frutos secos por el obrador": "allergen-in-note",
+		"sin gluten pero con f. secos": "allergen-in-note",
+		"no apto para alérgicos a la soja": "allergen-in-note",
+		"con caldo de marisco": "allergen-in-note",
+		"con huevo de corral": "eggs",
+		"sin gluten ni lactosa": "eggs",
+		"con nuez moscada": "eggs",
+	};
+	for (const [note, outcome] of Object.entries(NOTES))
+		test(note, async () =>
+			assert.equal(await outcomeOf("Alérgenos;Notas", `huevo;${note}`), outcome),
+		);
 });
 
 describe("a stored dish with gluten, milk and traces of soy", () => {

@@ -73,6 +73,14 @@ describe("one menu gives the same dishes", () => {
 		"with other Spanish headings": headed(
 			"CATEGORIA,NOMBRE,DESCRIPCION,P.V.P. (€),INGREDIENTES,ALERGENOS",
 		),
+		...Object.fromEntries(
+			["Precio carta", "PVP sala", "Precio unitario", "Importe"].map((price) => [
+				`with a till's headings and ${price}`,
+				headed(
+					`Familia,Nombre del producto,Descripción,${price},Ingredientes principales,Alérgenos`,
+				),
+			]),
+		),
 		"with Catalan headings": headed("Secció,Nom del plat,Descripció,Preu,Ingredients,Al·lèrgens"),
 		"with English headings": headed("category,dish,description,price,ingredients,allergens"),
 		"with each section named once": csv([

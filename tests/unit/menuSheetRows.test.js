@@ -87,9 +87,9 @@ test("matches a dish whatever its case and accents, and keeps what the row leave
 		["Plato;Precio;Descripción;Ingredientes", "JAMON IBERICO;24;;jamón"],
 		stored,
 	);
-	assert.deepEqual(menu.dishes, [
-		{ ...stored.dishes[0], originalName: "JAMON IBERICO", priceCents: 2400, revision: 1 },
-	]);
+	assert.deepEqual(menu.dishes, [{ ...stored.dishes[0], priceCents: 2400, revision: 1 }]);
+	const withId = await plan(["Plato;ID Taula", `Jamón Ibérico;${stored.dishes[0].id}`], stored);
+	assert.equal(withId.dishes[0].originalName, "Jamón Ibérico");
 });
 
 test("matches a dish by its Spanish name, without renaming it", async () => {
@@ -139,4 +139,54 @@ test("names the row that would leave a published dish with no declaration", asyn
 	assert.deepEqual(await problemsOf(["Plato;Leche", "Flan;no"], stored), [
 		"2 dish-needs-allergens",
 	]);
+});
+
+test("a unit may follow the price without a slash, and a portion at 0 is none", async () => {
+	const { dishes } = await plan([
+		"Plato;Precio;Media;Tapa",
+		"Paella;18 € p.p.;0;0,00",
+		"Ostra;2,50 € ud.;;",
+		"Gambas;60 € kg;9;0",
+	]);
+	assert.deepEqual(
+		dishes.map(({ priceCents, priceUnit, portion }) => [priceCents, priceUnit, portion?.kind]),
+		[
+			[1800, "person", undefined],
+			[250, "piece", undefined],
+			[6000, "kilo", "half"],
+		],
+	);
+});
+
+test("a change that may be meant for another dish or unit is a problem", async () => {
+	const stored = menuOf([
+		{ id: "flan", originalName: "Flan", allergens: ["eggs", "milk"] },
+		{ originalName: "Gambas", priceUnit: "kilo" },
+	]);
+	const ROWS = {
+		";Tarta;;almendra;;flan": "dish-replaced",
+		";Tarta;;;;flan": "dish-replaced",
+		";Flan casero;;aceite de oliva;;flan": "changed",
+		";Flan;;huevo;;flan": "changed",
+		"Sin lactosa;Flan;;;huevo": "dish-ambiguous",
+		"Niños;Flan;3": "dish-ambiguous",
+		"Niños;Flan;3;;huevo;flan": "changed",
+		";Gambas;18,50": "price-unit-missing",
+		";Gambas;18,50 €/ración": "changed",
+		";Gambas;9,50": "unchanged",
+	};
+	for (const [row, outcome] of Object.entries(ROWS)) {
+		const file = ["Sección;Plato;Precio;Ingredientes;Alérgenos;ID Taula", row];
+		const { problems, dishes } = await plan(file, stored);
+		assert.equal(problems[0]?.reason ?? dishes[0].status, outcome, row);
+	}
+});
+
+test("a section written once moves its whole group", async () => {
+	const stored = menuOf([{ originalName: "Pan" }, { originalName: "Sopa" }]);
+	const { dishes } = await plan(["Sección;Plato", "Tapas;Pan", ";Sopa"], stored);
+	assert.deepEqual(
+		dishes.map(({ section }) => section),
+		["Tapas", "Tapas"],
+	);
 });

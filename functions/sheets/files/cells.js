@@ -1,5 +1,7 @@
 import { normalise } from "../../domain/text.js";
 
+export const MOST_COLUMNS = 1024;
+
 /** A cell's text without the invisible differences that typing and saving bring. */
 export const tidy = (text) =>
 	text
@@ -22,6 +24,8 @@ export const keyOf = (text = "") =>
 
 /** People put a dash where they have nothing to say. */
 export const isBlank = (cell = "") => /^[-–—]*$/.test(cell);
+
+export const filledIn = (cells) => cells.filter((cell) => !isBlank(cell));
 
 /** Whether a text bears the marks of a trip through the wrong encoding, such as "JamÃ³n". */
 export const isGarbled = (text) => /\ufffd|Ã[\u0080-\u00bf]/.test(text);

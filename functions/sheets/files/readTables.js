@@ -1,12 +1,11 @@
 import { CsvError, parse } from "csv-parse/sync";
 import { invalid } from "../../domain/Refusal.js";
-import { isBlank, tidy } from "./cells.js";
+import { isBlank, MOST_COLUMNS, tidy } from "./cells.js";
 import { readWorkbook } from "./readWorkbook.js";
 
 const DELIMITERS = [";", ",", "\t", "|"];
 const HEADINGS_WITHIN = { rows: 30, characters: 20_000 };
 const MOST_ROWS = 20_000;
-const MOST_COLUMNS = 1024;
 
 const CSV = {
 	record_delimiter: ["\r\n", "\n", "\r"],
@@ -20,7 +19,7 @@ const best = (items, scoreOf) => {
 	return items[scores.indexOf(Math.max(...scores))];
 };
 
-const tableOf = ({ name, rows }, scoreHeadings) => {
+const tableOf = ({ name, isHidden, delimiter, rows }, scoreHeadings) => {
 	const filled = rows
 		.map((cells, index) => ({ row: index + 1, cells: cells.map((cell) => cell && tidy(cell)) }))
 		.filter(({ cells }) => !cells.every(isBlank));
@@ -28,7 +27,9 @@ const tableOf = ({ name, rows }, scoreHeadings) => {
 	const header = best(filled.slice(0, HEADINGS_WITHIN.rows), scoreOf) ?? { cells: [] };
 	return {
 		name,
-		score: scoreOf(header),
+		delimiter,
+		score: isHidden ? 0 : scoreOf(header),
+		above: filled.filter(({ row }) => row < header.row),
 		headings: header.cells.slice(0, MOST_COLUMNS),
 		rows: filled.filter(({ row }) => row > header.row),
 	};
@@ -44,16 +45,16 @@ const readCsv = (text, scoreHeadings) => {
 	try {
 		const rows = parse(text, { ...CSV, delimiter, to: MOST_ROWS + 1 });
 		if (rows.length > MOST_ROWS) throw invalid("sheet-too-large");
-		return [{ name: null, rows }];
+		return [{ name: null, delimiter, rows }];
 	} catch (error) {
 		throw error instanceof CsvError ? invalid("file-quote", { row: error.records + 1 }) : error;
 	}
 };
 
 /**
- * An upload's sheets as `{name, score, headings, rows}`. The headings are the early row to which
- * `scoreHeadings(cells)` gives most; `rows` are the filled ones below, as `{row, cells}`, numbered
- * as a spreadsheet program shows them.
+ * An upload's sheets as `{name, delimiter, score, above, headings, rows}`. The headings are the early
+ * row to which `scoreHeadings(cells)` gives most; a hidden sheet scores nothing. `above` and `rows`
+ * are the filled rows around them, as `{row, cells}`, numbered as a spreadsheet program shows them.
  */
 export const readTables = async ({ zip, text }, scoreHeadings) => {
 	const sheets = zip ? await readWorkbook(zip) : readCsv(text, scoreHeadings);

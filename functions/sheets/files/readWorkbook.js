@@ -2,6 +2,7 @@ import { Unzip, UnzipInflate, zipSync } from "fflate";
 import readExcelFile from "read-excel-file/node";
 import { invalid, Refusal } from "../../domain/Refusal.js";
 import { columnNumber, withMergedCells } from "./mergedCells.js";
+import { sheetPartsOf } from "./sheetParts.js";
 
 const MOST_UNPACKED_BYTES = 20 * 1024 * 1024;
 const MOST_CELLS = 5_000_000;
@@ -53,17 +54,18 @@ const textOf = (value) => {
 	return String(typeof value === "number" ? Math.round(value * 100) / 100 : (value ?? ""));
 };
 
-/** An XLSX file's sheets as `{name, rows}`, with every cell as text. */
+/** An XLSX file's sheets as `{name, isHidden, rows}`, with every cell as text. */
 export const readWorkbook = async (zip) => {
 	try {
 		const parts = partsOf(zip);
 		const cells = parts.reduce((sum, [, part]) => sum + cellsSpannedBy(part), 0);
 		if (cells > MOST_CELLS) throw invalid("sheet-too-large");
-		const sheets = (await readExcelFile(withErrorsAsText(parts))).map(({ sheet, data }) => ({
-			name: sheet,
-			rows: data.map((row) => row.map(textOf)),
-		}));
-		return withMergedCells(sheets, new Map(parts));
+		const sheetParts = sheetPartsOf(new Map(parts));
+		return (await readExcelFile(withErrorsAsText(parts))).map(({ sheet, data }) => {
+			const { xml, isHidden } = sheetParts.get(sheet) ?? {};
+			const rows = data.map((row) => row.map(textOf));
+			return { name: sheet, isHidden, rows: withMergedCells(rows, xml) };
+		});
 	} catch (error) {
 		throw error instanceof Refusal ? error : invalid("file-unreadable");
 	}

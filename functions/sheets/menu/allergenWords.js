@@ -15,16 +15,16 @@ const WORDS = vocabulary({
 	milk: `lácteos, lácteo, productos lácteos, lactosa, leche, llet, lactis, làctics, lacti, milk,
 		dairy, lactose`,
 	nuts: `frutos secos, fruto seco, frutos de cáscara, frutos con cáscara, frutos secos de cáscara,
-		fruits secs, fruita seca, fruits de closca, fruita de closca, fruits de clofolla, nuts,
+		frutos cáscara, fruits secs, fruita seca, fruits de closca, fruita de closca, fruits de clofolla, nuts,
 		tree nuts, almendra, almendras, ametlla, ametlles, almond, almonds, avellana, avellanas,
 		avellanes, hazelnut, hazelnuts, nuez, nueces, nous, walnut, walnuts, pistacho, pistachos,
 		festucs, pistachio, pistachios, anacardo, anacardos, anacards, cashew, cashews`,
 	celery: "apio, api, celery",
 	mustard: "mostaza, mostassa, mustard",
 	sesame: `sésamo, granos de sésamo, semillas de sésamo, ajonjolí, sèsam, grans de sèsam,
-		llavors de sèsam, sesame, sesame seeds`,
+		llavors de sèsam, granos sésamo, sesame, sesame seeds`,
 	sulphites: `sulfitos, sulfito, dióxido de azufre, so2, sulfits, diòxid de sofre, sulphites,
-		sulphite, sulfites, sulphur dioxide, sulfur dioxide`,
+		dióxido azufre, sulphite, sulfites, sulphur dioxide, sulfur dioxide`,
 	lupin: "altramuces, altramuz, lupino, tramús, tramussos, lupin, lupins, lupine",
 	molluscs: "moluscos, molusco, mol·luscs, mol·luscos, mol·lusc, mollusks, mollusk",
 
@@ -34,25 +34,39 @@ const WORDS = vocabulary({
 		puede contener trazas, puede contener trazas de, traces, traces de, pot contenir,
 		pot contenir traces de, traces of, may contain, may contain traces of`,
 	contains: "contiene, conté, contains",
-	and: "y, e, i, and, &, y derivados, y sus derivados, i derivats",
+	and: `y, e, i, and, &, y derivados, y sus derivados, y productos derivados, i derivats,
+		productos a base de, productes a base de, products thereof, incluida, incluida la, inclosa la,
+		including`,
 });
 
 const LONGEST_WORDING = 4;
 const AMBIGUOUS = /\b(marisc\w*|shellfish|seafood|(frutos|fruits) del? mar|cereal\w*)\b|^[\d &y]+$/;
-const NEGATION = /\b(sin|sense|no|not|without|free|libre|lliure|apto|apte)\b/;
+const NEGATION =
+	/\b(sin|sense|no|not|without|free|libres?|lliures?|exent[ao]s?|apt[aeo]s?|suitable)\b/;
+
+/** The words as `{meaning, word}`, a known wording of several words counting as one. */
+export const termsOf = (words) => {
+	const terms = [];
+	for (let start = 0, length; start < words.length; start += length) {
+		const wording = () => words.slice(start, start + length).join(" ");
+		for (length = LONGEST_WORDING; length > 1 && !WORDS.has(wording());) length -= 1;
+		terms.push({ meaning: WORDS.get(wording()), word: wording() });
+	}
+	return terms;
+};
 
 /** The meanings of a phrase's words, or null if any word is unknown. */
 const meaningsOf = (phrase) => {
 	const words = keyOf(phrase).replace(/\bd'/g, "de ").match(/\S+/g) ?? [];
-	const meanings = [];
-	for (let start = 0, length; start < words.length; start += length) {
-		const meaningAt = () => WORDS.get(words.slice(start, start + length).join(" "));
-		for (length = LONGEST_WORDING; length > 0 && !meaningAt();) length -= 1;
-		if (length === 0) return null;
-		meanings.push(meaningAt());
-	}
-	return meanings;
+	const meanings = termsOf(words).map(({ meaning }) => meaning);
+	return meanings.every(Boolean) ? meanings : null;
 };
+
+/** A text without the full stops that end no sentence: "mol.luscs", "F. secos". */
+export const spelledOut = (text) =>
+	text
+		.replace(/l[.•]l/gi, "l·l")
+		.replace(/\b(?:f|fr|ftos)(?:\. ?| )(?=secos|(?:de )?c[aá]scara)/gi, "frutos ");
 
 const reasonAgainst = (phrase) => {
 	if (isNegated(phrase)) return "allergen-negated";
@@ -106,8 +120,7 @@ export const readAllergenList = (cell) => {
 	const list = { contains: [], traces: [], none: false, unclearTraces: false, faults: [] };
 	if (isBlank(cell)) return list;
 	const asides = [];
-	const text = cell
-		.replace(/l[.•]l/gi, "l·l")
+	const text = spelledOut(cell)
 		.replaceAll(" · ", ",")
 		.replace(/(?<=^|[,;.\n])([^,;.\n()]{1,60})\((?:trazas?|traces)\)/gi, (whole, name) =>
 			meaningsOf(name)?.length === 1 ? `(trazas de ${name})` : whole,

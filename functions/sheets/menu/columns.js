@@ -1,6 +1,7 @@
 import { wordsOf } from "../../domain/text.js";
-import { vocabulary } from "../files/cells.js";
-import { isNegated, readAllergenList, touchesOnAllergens } from "./allergenWords.js";
+import { MOST_COLUMNS, vocabulary } from "../files/cells.js";
+import { readAllergenList, touchesOnAllergens } from "./allergenWords.js";
+import { senseOf } from "./headingSense.js";
 
 /** Each column's headings. An export uses the first. */
 const HEADINGS = {
@@ -8,13 +9,16 @@ const HEADINGS = {
 		familia, grupo, grup, course`,
 	originalName: `Plato, platos, plat, plats, dish, dishes, nombre, nom, name, nombre del plato,
 		nom del plat, dish name, nombre original, nom original, original name, producto, producte,
-		product, artículo, article, item, menu item, item name`,
+		product, artículo, article, item, menu item, item name, nombre del producto, nom del producte,
+		product name, nombre del artículo`,
 	name: `Nombre en español, nombre en castellano, nom en castellà, nom en espanyol, Spanish name,
 		name in Spanish`,
 	description: "Descripción, descripció, description, descripción del plato, descripció del plat",
 	price: `Precio, precios, preu, preus, price, PVP, P.V.P., precio de venta, preu de venda,
-		precio ración, preu ració`,
-	ingredients: "Ingredientes, ingredients",
+		precio ración, preu ració, precio carta, preu carta, PVP carta, precio sala, preu sala, PVP sala,
+		precio unitario, preu unitari, unit price, importe, import`,
+	ingredients: `Ingredientes, ingredients, ingredientes principales, ingredients principals,
+		main ingredients`,
 	allergens: "Alérgenos, contiene, conté, contains",
 	traces: "Trazas",
 	priceUnit: "Unidad de precio, unidad, unitat de preu, unitat, price unit, unit",
@@ -33,18 +37,26 @@ const HEADINGS = {
 const FILLERS = /\b(de|del|en|eur|euros?|(con|amb) iva|iva (incluido|inclos|incl?))\b/g;
 const headingKey = (heading) => wordsOf(wordsOf(heading).join(" ").replace(FILLERS, "")).join(" ");
 const FIELDS = vocabulary(HEADINGS, headingKey);
+const FIELD_BY_SENSE = { negated: "unknown", traces: "traces", mixed: "doubtful" };
 const LONGEST_HEADING = 120;
 
 export const headingOf = (field) => HEADINGS[field].split(",")[0];
 
-/** The field of "Precio (€)", and of "Plato / Dish", which says one thing twice. */
-const fieldNamedBy = (heading) => {
-	const halves = new Set(heading.split("/").map((half) => FIELDS.get(headingKey(half))));
+export const mayBeHeading = (cell) => Boolean(cell) && cell.length <= LONGEST_HEADING;
+
+/**
+ * The field of "Precio (€)"; of "Plato / Dish", which says one thing twice; and of a chart's corner,
+ * "Platos / Alérgenos", which names its rows and its columns.
+ */
+export const fieldNamedBy = (heading) => {
+	if (!mayBeHeading(heading)) return undefined;
+	const halves = new Set(heading.split(/[/\\]/).map((half) => FIELDS.get(headingKey(half))));
+	if (halves.has("originalName")) halves.delete("allergens");
 	return FIELDS.get(headingKey(heading)) ?? (halves.size === 1 ? [...halves][0] : undefined);
 };
 
 const meaningOf = (heading) => {
-	if (!heading || heading.length > LONGEST_HEADING) return { field: "unknown" };
+	if (!mayBeHeading(heading)) return { field: "unknown" };
 	const field = fieldNamedBy(heading);
 	if (field) return { field };
 
@@ -57,12 +69,10 @@ const meaningOf = (heading) => {
 
 	if (none && !allergen) return { field: "none" };
 	if (touchesOnAllergens(heading)) return { field: "doubtful" };
-	if (isNegated(heading)) return { field: "unknown" };
 
-	const key = headingKey(heading);
-	if (/\b(all?erg|intoleran)/.test(key) && !/^traza|^traces|\((trazas|traces)\)/i.test(heading))
-		return { field: "allergens" };
-	return { field: /\b(trazas?|traces|conten[ei]r|may contain)\b/.test(key) ? "traces" : "unknown" };
+	const sense = senseOf(heading);
+	if (sense) return { field: FIELD_BY_SENSE[sense] };
+	return { field: /\b(all?erg|intoleran)/.test(headingKey(heading)) ? "allergens" : "unknown" };
 };
 
 /**
@@ -70,7 +80,15 @@ const meaningOf = (heading) => {
  * the field "chart" and its `allergen`; a "doubtful" one is about allergens but names no single one.
  */
 export const columnsOf = (headings) =>
-	headings.map((heading, index) => ({ heading, index, ...meaningOf(heading) }));
+	headings
+		.slice(0, MOST_COLUMNS)
+		.map((heading, index) => ({ heading, index, ...meaningOf(heading) }));
+
+export const columnFor = (columns, field) => columns.find((column) => column.field === field);
+
+export const cellUnder = (columns, field, cells) => cells[columnFor(columns, field)?.index] ?? "";
+
+export const isChart = ({ field }) => field === "chart";
 
 export const isUnread = ({ field }) => ["unknown", "doubtful", "unrelated"].includes(field);
 

@@ -28,5 +28,8 @@ export const INSTRUCTIONS = {
 	tapa: [SECOND_PRICE, "3,50"],
 	half: [SECOND_PRICE, "5,50"],
 	glass: [SECOND_PRICE, "4,00"],
-	id: ["No lo cambies: permite renombrar un plato. Déjalo vacío en los platos nuevos.", ""],
+	id: [
+		"No lo cambies: permite renombrar un plato. Déjalo vacío en los platos nuevos, y bórralo si escribes uno encima de otro.",
+		"",
+	],
 };

@@ -30,7 +30,7 @@ export const matchDishes = (menu, rows) => {
 		id: fields.id,
 		name: fields.originalName && keyOf(fields.originalName),
 		section: keyOf(heading ?? ""),
-		namesSection: "section" in fields,
+		namesSection: Boolean(fields.section),
 	}));
 
 	const free = new Set(dishes);
@@ -55,7 +55,8 @@ export const matchDishes = (menu, rows) => {
 	};
 	return rows.map((row, index) => {
 		const { stored, name } = keys[index];
-		const doubts = stored || !name ? [] : doubtAbout(keys[index], index);
+		const isNew = ({ reason }) => !row.problems.some((problem) => problem.reason === reason);
+		const doubts = stored || !name ? [] : doubtAbout(keys[index], index).filter(isNew);
 		return { ...row, stored, problems: [...row.problems, ...doubts] };
 	});
 };

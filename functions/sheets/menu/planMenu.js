@@ -5,13 +5,15 @@ import { withDefaults } from "../../domain/records.js";
 import { checkEdit } from "../../menus/checkEdit.js";
 import { keyOf, oneLine } from "../files/cells.js";
 import { problemsFrom } from "../problems.js";
+import { noteProblems } from "./allergenNotes.js";
 import { matchDishes } from "./matchDishes.js";
 import { previewDish } from "./previewDish.js";
 import { allergenFieldsAfter } from "./rowAllergens.js";
+import { doubtsAbout } from "./rowDoubts.js";
 
 const DEFAULT_SECTION = "Carta";
 
-/** The row's section, added if it is new. Only its own section cell moves a stored dish. */
+/** The row's section, added if it is new. A sheet's name moves no stored dish. */
 const placed = (menu, { fields, heading, stored }) => {
 	if (stored && !fields.section) return { menu, sectionId: stored.sectionId };
 	const title = heading ?? DEFAULT_SECTION;
@@ -27,15 +29,25 @@ const placed = (menu, { fields, heading, stored }) => {
 const asStored = (text, ...stored) =>
 	stored.find((each) => each && oneLine(each) === oneLine(text)) ?? text;
 
-const textsAfter = (stored, { originalName, name, description, ingredients }) => {
+/** Only a row with the dish's id renames it: a chart in capitals merely refers to it. */
+const namesAfter = (stored, { id, originalName, name }) => {
+	if (!stored) return { originalName, name: name ?? originalName };
+	const isSpanish = (text) => keyOf(text) === keyOf(stored.name.es);
+	if (id !== stored.id)
+		return { originalName: stored.originalName, name: isSpanish(name) ? undefined : name };
 	const isRenamed = keyOf(originalName) !== keyOf(stored.originalName);
-	const isSpanishName = isRenamed && !name && keyOf(originalName) === keyOf(stored.name.es);
+	const isSpanishName = isRenamed && !name && isSpanish(originalName);
 	const nameFollows = isRenamed && stored.name.es === stored.originalName;
-	const known = stored.ingredients.map(({ es }) => es);
-	const inAnyCase = (text) => known.find((es) => es.toLowerCase() === text.toLowerCase()) ?? text;
 	return {
 		originalName: isSpanishName ? stored.originalName : asStored(originalName, stored.originalName),
 		name: name ? asStored(name, stored.name.es) : nameFollows ? originalName : undefined,
+	};
+};
+
+const textsAfter = (stored, { description, ingredients }) => {
+	const known = stored.ingredients.map(({ es }) => es);
+	const inAnyCase = (text) => known.find((es) => es.toLowerCase() === text.toLowerCase()) ?? text;
+	return {
 		description: description && asStored(description, stored.description.es),
 		ingredients: ingredients?.map((text) =>
 			known.includes(text) ? text : inAnyCase(asStored(text, ...known)),
@@ -60,15 +72,21 @@ const planRow = (before, row) => {
 	const { menu, sectionId } = placed(before, row);
 	const after = withDishFields(menu, base.id, {
 		...fields,
+		...namesAfter(row.stored, row.fields),
 		...textsAfter(base, fields),
 		...allergenFieldsAfter(base, row.said),
 		sectionId,
 	});
 	const dish = findById(after.dishes, base.id);
+	const preview = previewDish(after, row.stored, dish);
 	return {
 		menu: withDish(after, { ...dish, revision: dish.revision + 1 }),
-		preview: previewDish(after, row.stored, dish),
-		problems: refusalsOf(before, after, row, dish),
+		preview,
+		problems: [
+			...doubtsAbout(row, preview),
+			...noteProblems(row.said.notes, dish),
+			...refusalsOf(before, after, row, dish),
+		],
 	};
 };
 

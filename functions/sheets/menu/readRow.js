@@ -22,7 +22,7 @@ const unitOf = (text) =>
 	UNITS.get(
 		wordsOf(text)
 			.join(" ")
-			.replace(/^p[oe]r /, ""),
+			.replace(/^(eur(os?)? )?(p[oe]r |el |la )?/, ""),
 	);
 
 const valid = (field, value) => parse(dishFieldsSchema.fields[field], value);
@@ -36,7 +36,7 @@ const READERS = {
 	description: (cell) => ({ description: valid("description", cell) }),
 	ingredients: (cell) => ({ ingredients: valid("ingredients", splitIngredients(cell)) }),
 	price: (cell) => {
-		const [, amount, unit] = /^(.{1,20}?)(?:\/| p[oe]r )(\D+)$/i.exec(cell) ?? [];
+		const [, amount, unit] = /^(.{0,19}\d)([\p{L} €/.()]+)$/u.exec(cell) ?? [];
 		const priceUnit = unit && unitOf(unit);
 		return priceUnit
 			? { priceCents: valid("priceCents", amount), priceUnit }
@@ -54,8 +54,11 @@ const READERS = {
 		PORTIONS.map((kind) => [
 			kind,
 			(cell, { portion }) => {
+				const read = valid("portion", { kind, priceCents: cell });
+				// Tills and formulas write 0 where a dish has no such portion.
+				if (read.priceCents === 0) return {};
 				if (portion) throw invalid("portions-several");
-				return { portion: valid("portion", { kind, priceCents: cell }) };
+				return { portion: read };
 			},
 		]),
 	),
@@ -81,10 +84,6 @@ export const readRow = (columns, cells) => {
 	if (!filled.some(({ field }) => field === "originalName"))
 		problems.push({ reason: "dish-name-missing" });
 
-	// An unquoted "12,50" or "gluten,leche" pushes the rest of its row out of place.
-	const spilled = cells.slice(columns.length).find((cell) => !isBlank(cell));
-	if (spilled) problems.push(cellProblem("cell-without-heading", { heading: "", cell: spilled }));
-
-	const isSectionTitle = filled.length === 1 && !spilled && "section" in fields;
+	const isSectionTitle = filled.length === 1 && "section" in fields;
 	return { fields, said, problems, isSectionTitle };
 };

@@ -12,12 +12,17 @@ const MARKS = vocabulary({
 	untouched: "0, false, falso, fals",
 });
 
+const NO_TRACES = /^(no( hay| tiene)?|(sin|sense|no|no contiene|no hay) (trazas?|traces))$/;
+
 const markOf = (cell) => MARKS.get(keyOf(cell).replace("\ufe0f", ""));
 const isTick = (cell) => ["contains", "traces"].includes(markOf(cell));
 
 /** Whether a column's cells look like a chart's, whatever its heading says. */
-export const holdsOnlyMarks = (cells) =>
-	cells.every((cell = "") => markOf(cell) || /^\D{0,3}$/.test(cell));
+export const holdsMarks = (cells) => {
+	const others = cells.filter((cell) => !markOf(cell));
+	if (others.some((cell) => /\d/.test(cell))) return false;
+	return cells.some(isTick) || others.every((cell) => cell.length <= 3);
+};
 
 const unclear = (each) =>
 	cellProblem(each.heading ? "column-unclear" : "cell-without-heading", each);
@@ -39,6 +44,8 @@ const READERS = {
 		};
 	},
 	traces: (each) => {
+		if (markOf(each.cell) === "denied" || NO_TRACES.test(keyOf(each.cell)))
+			return { tracesListed: true };
 		const { contains, traces, problem } = listIn(each);
 		return { traces: [...contains, ...traces], tracesListed: true, problem };
 	},
@@ -56,48 +63,45 @@ const READERS = {
 	},
 	unknown: (each) => {
 		// Outside a chart, a lone "1" or "S" is more likely a quantity or a size.
-		if (
-			each.isLikeChart
-				? !["untouched", "denied"].includes(markOf(each.cell))
-				: isTick(each.cell) && !/^[1sty]$/i.test(each.cell)
-		)
-			return { problem: unclear(each) };
-		const { contains, traces } = readAllergenList(each.cell);
-		return { hints: [...contains, ...traces] };
+		const isMark = each.isLikeChart
+			? !["untouched", "denied"].includes(markOf(each.cell))
+			: isTick(each.cell) && !/^[1sty]$/i.test(each.cell);
+		return isMark ? { problem: unclear(each) } : { notes: [each] };
 	},
 };
 
 /**
- * What a row's lists and chart say together. `listed` and `tracesListed` tell that it gives a whole
- * list, and `denied` holds the allergens that its chart answers with "no". An allergen that stands
- * only in a column which is not read is a problem.
+ * What several cells or rows say of one dish, as `{said, problems}`. `listed` and `tracesListed` tell
+ * that they give a whole list, `denied` holds the allergens that a chart answers with "no", and
+ * `notes` the cells of unknown columns.
  */
-export const readAllergens = (cells) => {
-	const statements = cells
-		.filter(({ field }) => field in READERS)
-		.map((each) => ({ each, ...READERS[each.field](each) }));
+export const saidTogether = (statements) => {
 	const all = (name) => uniteAllergens(...statements.map((statement) => statement[name] ?? []));
 	const any = (name) => statements.some((statement) => statement[name]);
 	const [contains, traces, denied] = ["contains", "traces", "denied"].map(all);
-
-	const isUndeclared = (code) => !contains.includes(code) && !traces.includes(code);
-	const problems = statements
-		.map(({ each, problem, hints }) => (hints?.some(isUndeclared) ? unclear(each) : problem))
-		.filter(Boolean);
-	if (contains.some((code) => any("none") || denied.includes(code)))
-		problems.push({ reason: "allergens-contradict" });
-
-	const none = any("none") || denied.length === ALLERGENS.length;
-	const said = {
-		contains,
-		traces,
-		denied,
-		none,
-		listed: any("listed"),
-		tracesListed: any("tracesListed"),
+	const contradicts = contains.some((code) => any("none") || denied.includes(code));
+	return {
+		said: {
+			contains,
+			traces,
+			denied,
+			none: any("none") || denied.length === ALLERGENS.length,
+			listed: any("listed"),
+			tracesListed: any("tracesListed"),
+			notes: statements.flatMap(({ notes }) => notes ?? []),
+		},
+		problems: [
+			...statements.map(({ problem }) => problem),
+			contradicts && { reason: "allergens-contradict" },
+		].filter(Boolean),
 	};
-	return { said, problems };
 };
+
+/** What a row's lists and chart say together. */
+export const readAllergens = (cells) =>
+	saidTogether(
+		cells.filter(({ field }) => field in READERS).map((each) => READERS[each.field](each)),
+	);
 
 /** A dish's allergen fields after a row. Only a whole list or a plain "no" takes one away. */
 export const allergenFieldsAfter = (stored, said) => {

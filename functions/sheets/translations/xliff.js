@@ -5,6 +5,8 @@ import { tidy } from "../files/cells.js";
 
 const NAMESPACE = "urn:oasis:names:tc:xliff:document:1.2";
 const UNTOUCHED_STATES = ["new", "needs-translation"];
+const DONE_STATES = ["translated", "final", "signed-off"];
+const SUGGESTED = /fuzzy|suggestion|machine|\bmt\b|id-match|rejected/i;
 const FROM_GLOSSARY = { state: "translated", "state-qualifier": "leveraged-glossary" };
 
 const wordCount = (name, words) => [
@@ -75,6 +77,14 @@ const rootOf = (text) => {
 // Only a unit's own children: the target inside its <alt-trans> is the stale translation.
 const childOf = (unit, name) => [...unit.childNodes].find(({ localName }) => localName === name);
 
+/** Tools fill a target that nobody has worked on with the source, a near match or a machine's text. */
+const isUntouched = (target, copiesSource) => {
+	const state = target?.getAttribute("state");
+	if (DONE_STATES.includes(state)) return false;
+	const isSuggested = SUGGESTED.test(target?.getAttribute("state-qualifier") ?? "");
+	return isSuggested || (copiesSource && UNTOUCHED_STATES.includes(state));
+};
+
 /** A returned XLIFF file's units, as `{row, id, source, target, targetLanguage}`. */
 export const readXliff = (text) => {
 	const root = rootOf(text);
@@ -88,13 +98,11 @@ export const readXliff = (text) => {
 			const [source, target] = ["source", "target"].map((name) =>
 				tidy(childOf(unit, name)?.textContent ?? ""),
 			);
-			// Tools copy the source into a target that nobody has worked on.
-			const state = childOf(unit, "target")?.getAttribute("state");
 			return {
 				row: index + 1,
 				id: unit.getAttribute("id") ?? "",
 				source,
-				target: target === source && UNTOUCHED_STATES.includes(state) ? "" : target,
+				target: isUntouched(childOf(unit, "target"), target === source) ? "" : target,
 				targetLanguage: file.getAttribute("target-language")?.slice(0, 2).toLowerCase(),
 			};
 		});

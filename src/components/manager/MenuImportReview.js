@@ -74,10 +74,10 @@ const MenuImportReview = ({ upload }) => {
 							})}
 						/>
 					)}
-					{unread("menu.ignoredColumns", ignoredColumns)}
-					{unread("menu.ignoredSheets", ignoredSheets)}
 				</>
 			)}
+			{unread("menu.ignoredColumns", ignoredColumns)}
+			{unread("menu.ignoredSheets", ignoredSheets)}
 		</ImportReview>
 	);
 };
