@@ -8,6 +8,12 @@ const { env } = process;
 const lane = LANES[env.APP_ENV ?? "production"];
 if (!lane) throw new Error(`APP_ENV must be one of ${Object.keys(LANES).join(", ")}.`);
 
+// An app built without these would close as it starts.
+const unset = ["FIREBASE_API_KEY", "FIREBASE_PROJECT_ID", "FIREBASE_APP_ID"].filter(
+	(name) => !env[name],
+);
+if (env.EAS_BUILD && unset.length > 0) throw new Error(`Set ${unset.join(", ")} for this build.`);
+
 const TEAL = "#0B5F66";
 
 export default {
@@ -29,6 +35,9 @@ export default {
 		googleServicesFile: env.GOOGLE_SERVICES_JSON,
 		// Saved allergens are health data, so they stay out of cloud backups.
 		allowBackup: false,
+		blockedPermissions: ["READ_CALENDAR", "WRITE_CALENDAR", "SYSTEM_ALERT_WINDOW"].map(
+			(name) => `android.permission.${name}`,
+		),
 	},
 	locales: Object.fromEntries(
 		["en", "es", "fr", "it", "de", "ru", "ko"].map((language) => [
@@ -46,7 +55,11 @@ export default {
 		["expo-notifications", { icon: "./assets/notification-icon.png", color: TEAL }],
 		[
 			"expo-location",
-			{ locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false },
+			{
+				locationAlwaysAndWhenInUsePermission: false,
+				locationAlwaysPermission: false,
+				motionUsagePermission: false,
+			},
 		],
 		["expo-image-picker", { microphonePermission: false }],
 		[
@@ -58,6 +71,7 @@ export default {
 		],
 	],
 	extra: {
+		eas: { projectId: env.EAS_PROJECT_ID },
 		firebase: {
 			apiKey: env.FIREBASE_API_KEY,
 			projectId: env.FIREBASE_PROJECT_ID,

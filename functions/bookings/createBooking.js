@@ -6,7 +6,7 @@ import { parse } from "../domain/validate.js";
 import { commitOptimistically } from "../server/optimistic.js";
 import { readGuestDay } from "./guestDay.js";
 import { requirePublished } from "./readDay.js";
-import { heldAt, receiptOf, writeNewBooking } from "./records.js";
+import { differs, heldAt, receiptOf, writeNewBooking } from "./records.js";
 
 export default async function createBooking(context, caller, data) {
 	const { db, clock } = context;
@@ -17,7 +17,10 @@ export default async function createBooking(context, caller, data) {
 		if (!day) return { stale: true };
 
 		const duplicate = heldAt(day, request.time);
-		if (duplicate) return { result: receiptOf(duplicate) };
+		if (duplicate)
+			return {
+				result: { ...receiptOf(duplicate), ...(differs(duplicate, request) && { differs: true }) },
+			};
 
 		requirePublished(day.restaurant);
 		const { slotTime } = claimSitting(day, { ...request, now });

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from "node:util";
 import { claimSitting } from "../domain/availability.js";
 import { phoneBookingSchema } from "../domain/bookingSchemas.js";
 import { toRecord } from "../domain/records.js";
@@ -7,12 +6,12 @@ import { parse } from "../domain/validate.js";
 import { liveUser, manages, userRefOf } from "../server/access.js";
 import { commitOptimistically } from "../server/optimistic.js";
 import { readDay } from "./readDay.js";
-import { receiptOf, writeNewBooking } from "./records.js";
+import { differs, receiptOf, writeNewBooking } from "./records.js";
 
 // A form altered after an answer was lost must not look as if its alterations were saved.
 const repeatedReceipt = (booking, request) => {
 	if (booking.restaurantId !== request.restaurantId) throw notAllowed();
-	if (!isDeepStrictEqual({ ...booking, ...request }, booking)) throw new Refusal("already-sent");
+	if (differs(booking, request)) throw new Refusal("already-sent");
 	return receiptOf(booking);
 };
 

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { withCovers, withServiceDay } from "../domain/availability.js";
 import { toRecord } from "../domain/records.js";
 import { notFound } from "../domain/Refusal.js";
@@ -37,3 +38,6 @@ export const offerOf = ({ time, slotTime }) => ({
 	time,
 	slotTime: new Date(slotTime).toISOString(),
 });
+
+export const differs = (booking, request) =>
+	!isDeepStrictEqual({ ...booking, ...request }, booking);

@@ -17,3 +17,5 @@ export const countWithout = (dishMasks, chosen) => {
 	const avoided = maskOf(chosen);
 	return dishMasks.filter((mask) => (mask & avoided) === 0).length;
 };
+
+export const sortedMasksOf = (dishes) => dishes.map(dishMask).sort((a, b) => a - b);

@@ -5,7 +5,7 @@ import { Refusal } from "./Refusal.js";
 import {
 	addDays,
 	HOUR,
-	instantOf,
+	instantsFrom,
 	madridDate,
 	madridTime,
 	MINUTES_A_DAY,
@@ -24,11 +24,12 @@ export const lastBookableDate = (now) => addDays(madridDate(now), LIMITS.daysAhe
 export const sittingsOn = (restaurant, slots, date) => {
 	if (closureOn(restaurant, date)) return [];
 	const weekday = weekdayOf(date);
+	const instantAt = instantsFrom(date);
 	const sittings = new Map();
 	for (const { time, covers } of slots.filter((slot) => slot.weekday === weekday)) {
 		const minutes = serviceMinutes(restaurant.hours, weekday, time);
 		if (minutes === null || sittings.get(time)?.covers >= covers) continue;
-		const slotTime = instantOf(minutes < MINUTES_A_DAY ? date : addDays(date, 1), time);
+		const slotTime = instantAt(minutes);
 		if (slotTime !== null) sittings.set(time, { time, minutes, slotTime, covers });
 	}
 	return [...sittings.values()].sort((a, b) => a.minutes - b.minutes);

@@ -1,12 +1,11 @@
 import { LANGUAGES } from "./codes.js";
 import { dishFacts, readsStale } from "./publishedMenu.js";
-import { wordsOf } from "./text.js";
+import { foundBy, isHangul, wordsOf } from "./text.js";
 
 export const DISH_PAGE_SIZE = 24;
 
 const SHORTEST_KEY = 3;
 const LONGEST_KEY = 12;
-const HANGUL = /[\uac00-\ud7a3]/;
 
 const beginningsOf = (word, shortest) => {
 	const first = Math.min(shortest, word.length);
@@ -14,9 +13,9 @@ const beginningsOf = (word, shortest) => {
 	return Array.from({ length: count }, (_, index) => word.slice(0, first + index));
 };
 
-// Korean joins words without a space ("문어구이"), so a search may start at any syllable.
+// A Korean search may start at any syllable.
 const keysOf = (word) =>
-	HANGUL.test(word)
+	isHangul(word)
 		? [...word].flatMap((_, start) => beginningsOf(word.slice(start), 1))
 		: beginningsOf(word, SHORTEST_KEY);
 
@@ -35,7 +34,7 @@ export const dishCardOf = (dish) => ({
 /** The one key to query by: the text's longest word. Null while it is too short to mean a dish. */
 export const dishKeyOf = (text) => {
 	const [longest] = wordsOf(text)
-		.filter((word) => word.length >= SHORTEST_KEY || HANGUL.test(word))
+		.filter((word) => word.length >= SHORTEST_KEY || isHangul(word))
 		.sort((a, b) => b.length - a.length);
 	return longest?.slice(0, LONGEST_KEY) ?? null;
 };
@@ -43,7 +42,5 @@ export const dishKeyOf = (text) => {
 /** Whether a card found by that key answers the rest of the text too. */
 export const dishMatches = (card, text) => {
 	const words = nameWordsOf(card);
-	return wordsOf(text).every((typed) =>
-		words.some((word) => (HANGUL.test(typed) ? word.includes(typed) : word.startsWith(typed))),
-	);
+	return wordsOf(text).every((typed) => words.some(foundBy(typed)));
 };

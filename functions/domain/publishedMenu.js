@@ -1,4 +1,4 @@
-import { dishMask } from "./allergens.js";
+import { sortedMasksOf } from "./allergens.js";
 import { TARGET_LANGUAGES } from "./codes.js";
 import { isShown } from "./completeness.js";
 import { dishesIn } from "./menu.js";
@@ -57,7 +57,7 @@ export const menuIn = (menu, language, shows = isShown) =>
 export const summaryOf = (menu) => {
 	const shown = menu.dishes.filter(isShown);
 	return {
-		allergenMasks: shown.map(dishMask).sort((a, b) => a - b),
+		allergenMasks: sortedMasksOf(shown),
 		photoUrl: shown[0]?.photoUrl ?? "",
 		dishCount: menu.dishes.length,
 		sectionCount: menu.sections.length,

@@ -15,3 +15,9 @@ export const wordsOf = (text) =>
 /** A LocalizedText in the reader's language, else in English, else in the original Spanish. */
 export const textIn = (localized, language) =>
 	localized?.[language] || localized?.en || localized?.es || "";
+
+export const isHangul = (text) => /[\uac00-\ud7a3]/.test(text);
+
+/** Tests whether a word is found by this one. Korean joins words ("문어구이"), so any part counts. */
+export const foundBy = (typed) =>
+	isHangul(typed) ? (word) => word.includes(typed) : (word) => word.startsWith(typed);

@@ -1,5 +1,5 @@
 import { distance } from "fastest-levenshtein";
-import { wordsOf } from "./text.js";
+import { foundBy, wordsOf } from "./text.js";
 
 // Shorter words are one letter away from too many others.
 const SHORTEST_WITH_TYPO = 4;
@@ -24,11 +24,10 @@ const oneTypoFrom = (typed) => {
 			swaps.some((swap) => word.startsWith(swap)));
 };
 
-const startingWith = (typed) => (word) => word.startsWith(typed);
-
-const nearlyStartingWith = (typed) => {
+const nearlyFoundBy = (typed) => {
 	const isClose = typed.length >= SHORTEST_WITH_TYPO && oneTypoFrom(typed);
-	return (word) => word.startsWith(typed) || (isClose && isClose(word));
+	const isFound = foundBy(typed);
+	return (word) => isFound(word) || (isClose && isClose(word));
 };
 
 /**
@@ -66,7 +65,7 @@ export const createTextIndex = (items, textsOf, fillers = []) => {
 		const typed = wordsOf(text);
 		const meant = typed.filter((word) => !fillers.includes(word));
 		// Alone, a filler may be the start of a name.
-		const exact = passingAll((meant.length > 0 ? meant : typed).map(startingWith));
-		return exact.length > 0 ? exact : passingAll(meant.map(nearlyStartingWith));
+		const exact = passingAll((meant.length > 0 ? meant : typed).map(foundBy));
+		return exact.length > 0 ? exact : passingAll(meant.map(nearlyFoundBy));
 	};
 };

@@ -41,3 +41,12 @@ export const instantOf = (date, time) => {
 	if (moment.hour * 60 + moment.minute !== minutesOf(time)) return null;
 	return Math.min(...moment.getPossibleOffsets().map((reading) => reading.toMillis()));
 };
+
+/** `instantOf` by minutes from a date's start, into the next day. Cheap unless the clocks change. */
+export const instantsFrom = (date) => {
+	const midnight = Date.parse(`${date}T00:00:00Z`);
+	const [before, after] = [midnight - DAY, midnight + 2 * DAY].map(madridOffset);
+	if (before === after) return (minutes) => midnight + (minutes - before) * MINUTE;
+	return (minutes) =>
+		instantOf(addDays(date, Math.floor(minutes / MINUTES_A_DAY)), timeOfMinutes(minutes));
+};

@@ -1,13 +1,15 @@
 import { LANGUAGES } from "../domain/codes.js";
 import { GAP_REASONS, hidingGapsOf, isShown } from "../domain/completeness.js";
+import { dishCardOf } from "../domain/dishSearch.js";
 import { LIMITS } from "../domain/limits.js";
 import { findById } from "../domain/menu.js";
 import { menuIn } from "../domain/publishedMenu.js";
 import { Refusal } from "../domain/Refusal.js";
 import { changedFields, isPublished } from "./writeMenu.js";
 
-// Firestore takes 10 MiB in one commit. The rest is left for dish cards and document names.
-const COMMIT_BYTES = 8 * 1024 * 1024;
+// Firestore takes 10 MiB in one commit. The rest is left for document names.
+const COMMIT_BYTES = 9 * 1024 * 1024;
+const INDEX_ENTRY_BYTES = 120;
 
 const jsonBytes = (value) => Buffer.byteLength(JSON.stringify(value));
 
@@ -25,10 +27,21 @@ const bytesOf = (menu) => {
 	);
 };
 
+// A commit's size includes its index entries, of which a card has one for each word.
+const cardBytes = (dish) => {
+	const card = dishCardOf(dish);
+	return jsonBytes(card) + card.words.length * INDEX_ENTRY_BYTES;
+};
+
 const fitsOneCommit = (before, after, menuBytes) => {
-	const edits = after.dishes.map((dish) => changedFields(dish, findById(before.dishes, dish.id)));
-	const menus = isPublished(after) ? LANGUAGES.length : 0;
-	return jsonBytes(edits) + menus * Math.min(menuBytes, LIMITS.menuBytes) <= COMMIT_BYTES;
+	let bytes = isPublished(after) ? LANGUAGES.length * Math.min(menuBytes, LIMITS.menuBytes) : 0;
+	for (const dish of after.dishes) {
+		const edit = changedFields(dish, findById(before.dishes, dish.id));
+		const getsCard =
+			isPublished(after) && isShown(dish) && (!isPublished(before) || Object.keys(edit).length > 0);
+		bytes += jsonBytes(edit) + (getsCard ? cardBytes(dish) : 0);
+	}
+	return bytes <= COMMIT_BYTES;
 };
 
 const checkLimits = (before, after) => {
@@ -51,4 +64,5 @@ export const checkEdit = (before, after) => {
 	const shown = new Set(before.dishes.filter(isShown).map(({ id }) => id));
 	const lost = after.dishes.find((dish) => shown.has(dish.id) && !isShown(dish));
 	if (lost) throw incompleteDish(lost, hidingGapsOf(lost)[0]);
+	if (shown.size > 0 && !after.dishes.some(isShown)) throw new Refusal("last-dish");
 };

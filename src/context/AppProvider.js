@@ -1,11 +1,11 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { focusManager, QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { I18nextProvider } from "react-i18next";
 import { createStores } from "../stores";
 import { AppContext } from "./AppContext";
 
 // Screens decide what happens offline, and a failure is shown at once, with a way to retry.
-const REQUESTS = { networkMode: "always", retry: false, gcTime: 0 };
+const REQUESTS = { networkMode: "always", retry: false, gcTime: 0, refetchOnWindowFocus: false };
 
 /** Hands the services and stores down, once what the phone has kept is loaded. */
 const AppProvider = ({ services, children }) => {
@@ -25,6 +25,16 @@ const AppProvider = ({ services, children }) => {
 		});
 		return () => void started.then((stops) => stops.forEach((stop) => stop?.()));
 	}, [services]);
+
+	// Dishes and free times on screen are asked for again when the user comes back.
+	useEffect(
+		() =>
+			services.device.onReturn(() => {
+				focusManager.setFocused(false);
+				focusManager.setFocused(true);
+			}),
+		[services],
+	);
 
 	if (!app) return null;
 	return (

@@ -1,8 +1,10 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { isHiddenBy } from "../../functions/domain/allergens.js";
 import { DISH_PAGE_SIZE, dishKeyOf, dishMatches } from "../../functions/domain/dishSearch.js";
 import { filterCards } from "../../functions/domain/finder.js";
+import { MINUTE } from "../../functions/domain/time.js";
 import { useAllergens, useGuideStore, useOnline, useServices } from "../context/AppContext";
 import useNow from "./useNow";
 
@@ -13,6 +15,7 @@ const PAUSE_MS = 250;
 const useDishSearch = (filters) => {
 	const { guide } = useServices();
 	const online = useOnline();
+	const focused = useIsFocused();
 	const now = useNow();
 	const catalogue = useGuideStore((state) => state.catalogue);
 	const { chosen, known } = useAllergens();
@@ -29,8 +32,9 @@ const useDishSearch = (filters) => {
 		queryFn: ({ pageParam }) => guide.readDishCards(key, pageParam),
 		initialPageParam: null,
 		getNextPageParam: (page) => (page.length === DISH_PAGE_SIZE ? page.at(-1).id : null),
-		enabled: online && key !== null && key === settledKey,
-		refetchOnMount: false,
+		enabled: focused && online && key !== null && key === settledKey,
+		staleTime: MINUTE,
+		refetchOnWindowFocus: true,
 	});
 
 	if (!query.data || !catalogue || !known) return { key, query };
@@ -41,7 +45,13 @@ const useDishSearch = (filters) => {
 		.flat()
 		.filter((dish) => passing.has(dish.restaurantId) && dishMatches(dish, filters.text));
 	const dishes = named.filter((dish) => !isHiddenBy(dish, chosen));
-	return { key, query, dishes, hiddenCount: named.length - dishes.length };
+	return {
+		key,
+		query,
+		dishes,
+		hiddenCount: named.length - dishes.length,
+		savedAt: !online || query.isRefetchError ? query.dataUpdatedAt : null,
+	};
 };
 
 export default useDishSearch;

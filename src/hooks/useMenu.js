@@ -1,15 +1,33 @@
-import { useAllergens, useLanguage, useServices } from "../context/AppContext";
+import { sortedMasksOf } from "../../functions/domain/allergens.js";
+import {
+	useAllergens,
+	useGuideStore,
+	useLanguage,
+	useServices,
+	useSession,
+} from "../context/AppContext";
+import { useCard } from "./useGuide";
 import { useRestaurantPage } from "./useRestaurant";
 
-/** A published menu in the visitor's language, withheld until their allergens are known. */
+/**
+ * A published menu in the visitor's language, withheld until their allergens are known. A saved copy
+ * that cannot be renewed is `outdated` if the guide has since heard of other allergens.
+ */
 const useMenu = (restaurantId) => {
 	const { guide } = useServices();
 	const language = useLanguage((state) => state.language);
 	const known = useAllergens((state) => state.known);
+	const { profileError, retryProfile } = useSession();
 	const source = useRestaurantPage(restaurantId, `menu/${language}`, (observer) =>
 		guide.watchMenu(restaurantId, language, observer),
 	);
-	return known ? source : { retry: source.retry };
+	const guideCheckedAt = useGuideStore((state) => state.savedAt);
+	const card = useCard(restaurantId);
+	const outdated =
+		Boolean(card && source.savedAt && source.error) &&
+		guideCheckedAt > source.savedAt &&
+		String(sortedMasksOf(dishesOf(source.data))) !== String(card.allergenMasks);
+	return known ? { ...source, outdated } : { error: profileError, retry: retryProfile };
 };
 
 export const dishesOf = (menu) => menu.sections.flatMap(({ dishes }) => dishes);

@@ -25,6 +25,7 @@ const usePicked = (restaurantId) => {
 	const setQuantity = usePicks((state) => state.setQuantity);
 	const clear = usePicks((state) => state.clear);
 	return {
+		hasAny: Object.keys(quantities).length > 0,
 		linesOf: (dish) =>
 			linesOf(dish).map((line) => ({ ...line, quantity: quantities[line.id] ?? 0 })),
 		/** A dish for two or more goes from none straight to its minimum, and back. */

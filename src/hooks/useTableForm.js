@@ -4,7 +4,8 @@ import useForm from "./useForm";
 
 /**
  * `useForm` for a form with TableFields, plus its `availability`. A refusal refreshes the times,
- * and a chosen time that is no longer among them is let go; the rest of the form stays.
+ * and a chosen time that is no longer among them is let go; the rest of the form stays. A time
+ * `isUnchecked` until the server has offered it.
  */
 const useTableForm = ({ restaurantId, changing, byPhone, onSubmit, ...options }) => {
 	const form = useForm({
@@ -30,12 +31,13 @@ const useTableForm = ({ restaurantId, changing, byPhone, onSubmit, ...options })
 	});
 
 	const { setFieldValue } = form;
-	const isTimeGone = Boolean(time && availability.times && !availability.offer);
+	const isUnchecked = Boolean(time && !availability.offer) && form.status?.reason !== "unreachable";
+	const isTimeGone = isUnchecked && availability.times !== undefined;
 	useEffect(() => {
 		if (isTimeGone) setFieldValue("time", "");
 	}, [isTimeGone, setFieldValue]);
 
-	return { ...form, availability };
+	return { ...form, availability, isUnchecked };
 };
 
 export default useTableForm;

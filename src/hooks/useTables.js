@@ -20,6 +20,7 @@ const useTables = (restaurantIds, table) => {
 			queryKey: ["tables", page, table],
 			queryFn: () => bookings.findTables({ ...table, restaurantIds: page }),
 			enabled,
+			refetchOnWindowFocus: true,
 		})),
 	});
 };

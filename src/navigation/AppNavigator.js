@@ -1,5 +1,4 @@
 import {
-	getActionFromState,
 	getStateFromPath,
 	NavigationContainer,
 	useNavigationContainerRef,
@@ -26,7 +25,7 @@ const AppNavigator = () => {
 		if (!ready) return undefined;
 		return push.onOpen((url) => {
 			const state = getStateFromPath(url.replace(SCHEME, ""), linking.config);
-			if (state) navigation.dispatch(getActionFromState(state, linking.config));
+			if (state) navigation.dispatch(linking.getActionFromState(state, linking.config));
 		});
 	}, [ready, push, navigation]);
 

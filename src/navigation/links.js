@@ -1,3 +1,4 @@
+import { getActionFromState, StackActions } from "@react-navigation/native";
 import { ROOT_ROUTES, TAB_ROUTES } from "./routes";
 
 export const SCHEME = "taula://";
@@ -10,6 +11,11 @@ const pathsOf = (routes) => mapValues(routes, ({ path }) => path);
 // Naming each stack's first screen puts it under a linked one, so that Back has somewhere to go.
 export const linking = {
 	prefixes: [SCHEME],
+	// A linked screen opens over an open one of its kind, whose form may hold input.
+	getActionFromState: (state, config) => {
+		const { name, params } = state.routes.at(-1);
+		return name === "Tabs" ? getActionFromState(state, config) : StackActions.push(name, params);
+	},
 	config: {
 		initialRouteName: "Tabs",
 		screens: {

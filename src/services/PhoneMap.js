@@ -33,6 +33,7 @@ const PhoneMap = ({ pins, selectedId, origin, still, onPinPress, onPress }) => {
 			initialRegion={region}
 			customMapStyle={WITHOUT_BUSINESSES}
 			liteMode={still}
+			userInterfaceStyle="light"
 			toolbarEnabled={false}
 			moveOnMarkerPress={false}
 			onRegionChangeComplete={(next) => setRegion(next)}

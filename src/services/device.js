@@ -1,6 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
 import { getLocales } from "expo-localization";
-import { Linking, Platform } from "react-native";
+import { AppState, Linking, Platform } from "react-native";
 import { Refusal } from "../../functions/domain/Refusal.js";
 
 // Whether the server answers is learnt from the server, so NetInfo need not probe anyone else's.
@@ -17,6 +17,14 @@ export const device = {
 	region: () => getLocales()[0].regionCode,
 	watchConnection: (listener) =>
 		NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+	/** Calls the listener each time the user comes back to the app. */
+	onReturn: (listener) => {
+		const subscription = AppState.addEventListener(
+			"change",
+			(state) => state === "active" && listener(),
+		);
+		return () => subscription.remove();
+	},
 	openSettings: () => Linking.openSettings(),
 	call: (phone) => open(`tel:${encodeURIComponent(phone)}`),
 	directions: ({ lat, lng, name }) => {

@@ -16,7 +16,8 @@ const withoutUndefined = (data = {}) => JSON.parse(JSON.stringify(data));
 const reconnectWithThePhone = (db) => {
 	let wasOnline = true;
 	device.watchConnection((online) => {
-		if (online && !wasOnline) disableNetwork(db).then(() => enableNetwork(db));
+		// Queued together, so that no read comes between them and fails.
+		if (online && !wasOnline) Promise.all([disableNetwork(db), enableNetwork(db)]);
 		wasOnline = online;
 	});
 };

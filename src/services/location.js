@@ -11,9 +11,10 @@ import { within } from "./refusals";
 
 const FIX_TIMEOUT_MS = 5000;
 
-const fix = async () =>
+// On Android, `ask` also lets the system offer to switch location on.
+const fix = async (ask) =>
 	(await getLastKnownPositionAsync({ maxAge: 2 * MINUTE, requiredAccuracy: 300 })) ??
-	getCurrentPositionAsync({ accuracy: Accuracy.Balanced });
+	getCurrentPositionAsync({ accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: ask });
 
 export const location = {
 	/** The phone's `{lat, lng}`. Permission is asked for only with `ask`. */
@@ -22,7 +23,7 @@ export const location = {
 			? requestForegroundPermissionsAsync()
 			: getForegroundPermissionsAsync());
 		if (!granted) throw new Refusal("location-denied");
-		const { coords } = await within(FIX_TIMEOUT_MS, fix()).catch(() => {
+		const { coords } = await within(FIX_TIMEOUT_MS, fix(ask)).catch(() => {
 			throw new Refusal("location-unknown");
 		});
 		return { lat: coords.latitude, lng: coords.longitude };

@@ -3,8 +3,7 @@ import { uniteAllergens } from "../../functions/domain/allergens.js";
 
 const inProfile = ({ profile }) => profile?.allergens ?? [];
 
-const isKnown = ({ user, profile, profileError, settled }) =>
-	user ? Boolean(profile || profileError) : settled;
+const isKnown = ({ user, profile, settled }) => (user ? Boolean(profile) : settled);
 
 /**
  * The visitor's allergens: `chosen` unites those picked on this phone with those saved in the
@@ -29,6 +28,8 @@ export const createAllergensStore = ({ persisted }, settings, session) =>
 
 		return {
 			...stateFor(settings.allergens),
+			addOnDevice: (code) => setOnDevice(uniteAllergens(get().onDevice, [code])),
+			removeOnDevice: (code) => setOnDevice(get().onDevice.filter((other) => other !== code)),
 			setOnDevice,
 
 			start: () =>

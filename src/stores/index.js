@@ -33,7 +33,7 @@ export const createStores = async (services) => {
 		session,
 		allergens: createAllergensStore(services, settings, session),
 		feedback,
-		finder: createFinderStore(),
+		finder: createFinderStore(services),
 		guide: createGuideStore(services),
 		live,
 		picks: createPicksStore(services, settings),

@@ -4,7 +4,7 @@ import { Refusal } from "../../functions/domain/Refusal.js";
 import { NEIGHBOURHOODS } from "../utils/neighbourhoods";
 
 /** Where distances are measured from: the phone's position, or a neighbourhood's centre. */
-export const createPlaceStore = ({ location, persisted }, settings) =>
+export const createPlaceStore = ({ device, location, persisted }, settings) =>
 	createStore((set, get) => {
 		const findInCity = async (ask) => {
 			const position = await location.find({ ask });
@@ -16,6 +16,11 @@ export const createPlaceStore = ({ location, persisted }, settings) =>
 			/** `{lat, lng}`, with a neighbourhood's `code` and `label` where one was chosen. */
 			origin: NEIGHBOURHOODS.find(({ code }) => code === settings.neighbourhood) ?? null,
 			usesLocation: settings.usesLocation,
+
+			start: () => {
+				get().refresh();
+				return device.onReturn(get().refresh);
+			},
 
 			/** Asks for permission if need be. The position itself is never stored. */
 			locate: async () => {

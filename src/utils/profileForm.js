@@ -23,9 +23,11 @@ export const profileOf = (restaurant) => ({
 	hours: weekOf((weekday) => shiftsOn(restaurant.hours, weekday)),
 });
 
+const asStored = (value) => (typeof value === "string" ? value.trim() : JSON.stringify(value));
+
 /** The names of the fields in which two profiles differ. */
 export const differences = (a, b) =>
-	Object.keys(a).filter((name) => JSON.stringify(a[name]) !== JSON.stringify(b[name]));
+	Object.keys(a).filter((name) => asStored(a[name]) !== asStored(b[name]));
 
 /** The fields that a form and someone else have both changed since it was `opened`, differently. */
 export const clashes = (opened, mine, stored) =>

@@ -14,8 +14,13 @@ export const paramsOf = (filters, table) =>
 const among = (codes, text, otherwise = null) =>
 	codes.find((code) => String(code) === text) ?? otherwise;
 
-export const searchOf = (params = {}) => {
-	const table = { date: params.date, time: params.time, partySize: Number(params.partySize) };
+/** A wished table from before `today` moves up to it. */
+export const searchOf = (params = {}, today = "") => {
+	const table = {
+		date: params.date < today ? today : params.date,
+		time: params.time,
+		partySize: Number(params.partySize),
+	};
 	const minPrice = among(PRICE_LEVELS, params.minPrice, NO_FILTERS.minPrice);
 	return {
 		table: params.date && tableSchema.isValidSync(table) ? table : null,

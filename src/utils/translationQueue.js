@@ -1,4 +1,5 @@
 import { diffWords } from "diff/lib/diff/word.js";
+import { createTextIndex } from "../../functions/domain/textIndex.js";
 import {
 	INGREDIENT,
 	isSameUnit,
@@ -23,6 +24,18 @@ export const tasksOf = (menu, language) =>
 		}));
 
 export const isOpen = ({ status }) => status !== "done";
+
+const textsOf = ({ kind, item, language }) => [
+	item.originalName ?? "",
+	...unitsOf(kind, item, language).flatMap(({ source, target }) => [source, target]),
+];
+
+/** The done tasks whose Spanish or translation holds the text. */
+export const finishedTasks = (tasks, text) =>
+	createTextIndex(
+		tasks.filter((task) => !isOpen(task)),
+		textsOf,
+	)(text);
 
 /** A task's entries as stored. In a stale one, a text with no translation is new in full. */
 export const entriesOf = ({ kind, item, language, status }) =>

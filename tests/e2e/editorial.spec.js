@@ -58,6 +58,12 @@ test("a Spanish edit makes French stale in the queue, and French readers are tol
 	await expect(note).toBeHidden();
 	await button(visitor, /^Gambas/).click();
 	await expect(text(visitor, "À l’ail et au piment.")).toBeVisible();
+
+	await radio(desk, "Finished").click();
+	await desk.getByRole("searchbox").fill("piment");
+	await field(card, "Description").fill("À l’ail et au piment doux.");
+	await button(desk, "Save").click();
+	await expect(text(visitor, "À l’ail et au piment doux.")).toBeVisible();
 });
 
 test("publishing is refused for a dish without a photo, and the dish is named", async ({

@@ -226,3 +226,11 @@ test("only its manager is offered a restaurant's times for a caller, which need 
 		"not-allowed",
 	);
 });
+
+test("a duplicate with other details returns the first booking, and says that they differ", async () => {
+	const context = createTestContext();
+	const [venue, guest] = [await addVenue(context), await addUser(context)];
+	const first = await venue.book(guest);
+	assert.deepEqual(await venue.book(guest), first);
+	assert.deepEqual(await venue.book(guest, { allergens: ["nuts"] }), { ...first, differs: true });
+});

@@ -205,3 +205,12 @@ describe("limits", () => {
 		await assertRefused(call(publishRestaurant, editor), "menu-too-large");
 	});
 });
+
+test("a published menu keeps its last visible dish", async () => {
+	const { call, manager, dishes } = await addKitchen(context, [{}, { photoUrl: "" }]);
+	await assertRefused(call(deleteDish, manager, { dishId: dishes[0].id }), "last-dish");
+	await assertRefused(
+		call(deleteSection, manager, { sectionId: dishes[0].sectionId }),
+		"last-dish",
+	);
+});

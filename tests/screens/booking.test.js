@@ -1,4 +1,4 @@
-import { act, screen, within } from "@testing-library/react-native";
+import { act, screen, waitFor, within } from "@testing-library/react-native";
 import { withDefaults } from "../../functions/domain/records.js";
 import { Refusal } from "../../functions/domain/Refusal.js";
 import { feed } from "./fakeServices";
@@ -135,4 +135,50 @@ test("a booking goes to the calendar at its true instant, and a restaurant's rea
 	);
 	expect(screen.getByText("The restaurant cancelled this booking")).toBeOnTheScreen();
 	expect(screen.getByText("A pipe burst")).toBeOnTheScreen();
+});
+
+test("a request that got no answer keeps its time, though it may have filled the slot itself", async () => {
+	const createBooking = jest
+		.fn()
+		.mockRejectedValueOnce(new Refusal("unreachable"))
+		.mockResolvedValue({ id: "table" });
+	const { bookings, device } = await open("restaurants/remei/book", { createBooking });
+	await fillIn();
+	await press("Request booking");
+	await screen.findByText(/couldn't reach Taula/);
+	bookings.getAvailability.mockResolvedValue({ times: [OFFERS[0]] });
+	for (const online of [false, true]) await act(() => device.watchConnection.next(online));
+	await waitFor(() => expect(screen.queryByRole("radio", { name: "21:00" })).toBeNull());
+
+	await press("Request booking");
+	expect(await screen.findByText("Request sent")).toBeOnTheScreen();
+	expect(createBooking.mock.lastCall[0].time).toBe("21:00");
+});
+
+test("new details for a time already held are not passed off as sent", async () => {
+	await open("restaurants/remei/book", {
+		createBooking: async () => ({ id: "table", differs: true }),
+	});
+	await fillIn();
+	await press("Request booking");
+	expect(await screen.findByText(/already have another booking/)).toBeOnTheScreen();
+	expect(screen.getByLabelText("Note (optional)")).toHaveDisplayValue("By the window");
+});
+
+test("a link opens over a form with input, and a late answer replaces no other screen", async () => {
+	let answer;
+	const { push } = await open("restaurants/remei/book", {
+		createBooking: () => new Promise((resolve) => (answer = resolve)),
+	});
+	await fillIn();
+	await act(() => push.onOpen.next("taula://restaurants/other/book"));
+	expect(await screen.findByLabelText("Note (optional)")).toHaveDisplayValue("");
+	await press("Back");
+	expect(screen.getByLabelText("Note (optional)")).toHaveDisplayValue("By the window");
+
+	await press("Request booking");
+	await press("Back");
+	await act(async () => answer({ id: "table" }));
+	expect(screen.getByText("What's your mood?")).toBeOnTheScreen();
+	expect(await screen.findByText("Request sent")).toBeOnTheScreen();
 });

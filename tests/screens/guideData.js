@@ -49,3 +49,16 @@ export const guideOf = (restaurants, dishes = []) => ({
 	watchRestaurant: feed(restaurants[0]),
 	watchMenu: feed(aMenu(dishes)),
 });
+
+export const MENU = "restaurants/remei/menu";
+export const DISHES = [
+	aDish("Almond cake", { allergens: ["nuts"] }),
+	aDish("Sorbet", { traces: ["nuts"] }),
+	aDish("Escalivada", { ingredients: ["Aubergine"] }),
+];
+
+export const silentGuide = () => ({
+	watchVersions: feed(),
+	watchMenu: feed(),
+	queryCards: () => new Promise(() => {}),
+});

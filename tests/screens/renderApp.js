@@ -32,3 +32,9 @@ export const press = async (name, role = "button") =>
 
 export const type = async (label, text) =>
 	fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** Ends the app once all that it was saving is stored. */
+export const closeApp = async ({ persisted }) => {
+	await screen.unmount();
+	await persisted.copies.forget(() => false);
+};

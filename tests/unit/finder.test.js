@@ -143,3 +143,9 @@ test("a filler loses no result, also where some name holds it", () => {
 	]);
 	assert.equal(search("sushi restaurant").length, 2);
 });
+
+test("a Korean word is found inside a compound", () => {
+	assert.deepEqual(createTextIndex(["오징어튀김", "감자 구이"], (name) => [name])("튀김"), [
+		"오징어튀김",
+	]);
+});

@@ -15,6 +15,7 @@ import {
 	addDays,
 	HOUR,
 	instantOf,
+	instantsFrom,
 	isDate,
 	isTime,
 	madridDate,
@@ -158,4 +159,19 @@ describe("opening hours", () => {
 			"dinner",
 		]);
 	});
+});
+
+test("the quick way to a day's instants agrees with the exact one around both clock changes", () => {
+	for (const first of ["2027-03-24", "2027-10-27"]) {
+		for (let days = 0; days < 8; days += 1) {
+			const date = addDays(first, days);
+			for (let hour = 0; hour < 48; hour += 1) {
+				const exact = instantOf(
+					addDays(date, Math.floor(hour / 24)),
+					`${String(hour % 24).padStart(2, "0")}:30`,
+				);
+				assert.equal(instantsFrom(date)(hour * 60 + 30), exact, `${date} +${hour}h`);
+			}
+		}
+	}
 });

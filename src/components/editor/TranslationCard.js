@@ -24,7 +24,7 @@ import TranslationRow from "./TranslationRow";
 const SPANISH_FORMS = { dish: "DishForm", section: "MenuEditor", restaurant: "RestaurantProfile" };
 
 /** One dish, section title or description to translate. Once it `isNext`, it takes the cursor. */
-const TranslationCard = ({ sectionTitle, isNext, ...props }) => {
+const TranslationCard = ({ sectionTitle, isNext, correcting, ...props }) => {
 	const { restaurantId, task, drafts } = props;
 	const { t } = useTranslation("editorial");
 	const navigation = useNavigation();
@@ -81,7 +81,7 @@ const TranslationCard = ({ sectionTitle, isNext, ...props }) => {
 					onPress={takeOffers}
 				/>
 			)}
-			{!isOpen(task) && !form.isSubmitting && (
+			{!correcting && !isOpen(task) && !form.isSubmitting && (
 				<Notice
 					message={t("queue.doneMeanwhile")}
 					action={{ label: t("discard.action"), onPress: () => drafts.discard(task) }}
@@ -91,7 +91,11 @@ const TranslationCard = ({ sectionTitle, isNext, ...props }) => {
 				<SpanishChanges changes={changes} onTake={takeChanges} />
 			) : (
 				<FormikProvider value={form}>
-					<FormSubmit compact icon={Check} label={t("queue.saveAndNext")} />
+					<FormSubmit
+						compact
+						icon={Check}
+						label={correcting ? t("save") : t("queue.saveAndNext")}
+					/>
 				</FormikProvider>
 			)}
 		</Card>

@@ -1,8 +1,10 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
+import SearchX from "lucide-react-native/icons/search-x";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { findById } from "../../../functions/domain/menu.js";
+import { useToast } from "../../context/AppContext";
 import { dotted } from "../../utils/formats";
 import layout from "../../utils/styles/layout";
 import { space } from "../../utils/styles/theme";
@@ -10,8 +12,11 @@ import AppText from "../global/AppText";
 import EmptyState from "../global/EmptyState";
 import TranslationCard from "./TranslationCard";
 
-/** The `tasks` left in one language, under a `header` that scrolls away to leave room for typing. */
-const TranslationList = ({ menu, language, tasks, drafts, header, whenDone }) => {
+/**
+ * The `tasks` left in one language, or the finished ones that the text `reviewed` finds, under a
+ * `header` that scrolls away to leave room for typing.
+ */
+const TranslationList = ({ menu, language, tasks, reviewed, drafts, header, whenDone }) => {
 	const { t } = useTranslation("editorial");
 	const list = useRef(null);
 	const [nextKey, setNextKey] = useState(null);
@@ -29,6 +34,10 @@ const TranslationList = ({ menu, language, tasks, drafts, header, whenDone }) =>
 			list.current?.scrollToOffset({ offset: top, animated: false }),
 		);
 	}, []);
+
+	const correcting = reviewed !== null;
+	const toast = useToast();
+	const saySaved = useCallback(() => toast(t("saved")), [toast, t]);
 
 	const counts = ["stale", "missing"].map((status) => {
 		const count = tasks.filter((task) => task.status === status).length;
@@ -52,7 +61,8 @@ const TranslationList = ({ menu, language, tasks, drafts, header, whenDone }) =>
 						sectionTitle={findById(menu.sections, task.item.sectionId)?.title.es}
 						drafts={drafts}
 						isNext={task.key === nextKey}
-						onSaved={goOn}
+						correcting={correcting}
+						onSaved={correcting ? saySaved : goOn}
 					/>
 				</View>
 			)}
@@ -66,7 +76,7 @@ const TranslationList = ({ menu, language, tasks, drafts, header, whenDone }) =>
 			ListHeaderComponent={
 				<>
 					{header}
-					{tasks.length > 0 && (
+					{!correcting && tasks.length > 0 && (
 						<View style={[layout.tightWrap, layout.gutter, styles.spaced, styles.summary]}>
 							<AppText role="heading" variant="eyebrow" aria-live="polite">
 								{dotted(name, t("queue.toDo", { number: tasks.length }))}
@@ -77,12 +87,19 @@ const TranslationList = ({ menu, language, tasks, drafts, header, whenDone }) =>
 				</>
 			}
 			ListEmptyComponent={
-				<EmptyState
-					icon={CircleCheck}
-					title={t("queue.allDone", { language: name })}
-					message={t("queue.allDoneHint")}
-					action={whenDone}
-				/>
+				correcting ? (
+					<EmptyState
+						icon={SearchX}
+						title={reviewed ? t("nothingFound", { text: reviewed }) : t("queue.noneFinished")}
+					/>
+				) : (
+					<EmptyState
+						icon={CircleCheck}
+						title={t("queue.allDone", { language: name })}
+						message={t("queue.allDoneHint")}
+						action={whenDone}
+					/>
+				)
 			}
 		/>
 	);

@@ -1,9 +1,10 @@
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
+import { Platform, StyleSheet, TextInput, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { INGREDIENT } from "../../../functions/domain/translation.js";
+import useIsNarrow from "../../hooks/useIsNarrow";
 import { dotted } from "../../utils/formats";
 import layout from "../../utils/styles/layout";
 import { colors, sizes, space, tones } from "../../utils/styles/theme";
@@ -11,17 +12,14 @@ import FieldError from "../global/FieldError";
 import IconButton from "../global/IconButton";
 import SpanishText from "./SpanishText";
 
-// On a narrower screen, or with larger text, two columns would break words.
-const WIDTH_FOR_COLUMNS = 350;
-
 /** A Spanish text beside the field for its translation. `offer` is the glossary's. */
 const TranslationRow = ({ entry, offer, error, onChangeText, ...props }) => {
 	const { t } = useTranslation("editorial");
 	const { fonts } = useTheme();
 	const [focused, setFocused] = useState(false);
 	const [height, setHeight] = useState(0);
-	const { width, fontScale } = useWindowDimensions();
-	const column = width / fontScale >= WIDTH_FOR_COLUMNS && layout.fill;
+	// Two narrow columns would break words.
+	const column = !useIsNarrow() && layout.fill;
 	const name = t(`queue.fields.${entry.field}`);
 	return (
 		<View style={column ? styles.row : styles.stacked}>
@@ -45,13 +43,19 @@ const TranslationRow = ({ entry, offer, error, onChangeText, ...props }) => {
 							value={entry.target}
 							onChangeText={onChangeText}
 							multiline
+							scrollEnabled={false}
 							// The phone's dictionary is seldom that of the language being typed.
 							autoCorrect={false}
 							autoCapitalize={entry.field === INGREDIENT ? "none" : "sentences"}
 							onFocus={() => setFocused(true)}
 							onBlur={() => setFocused(false)}
 							onContentSizeChange={({ nativeEvent }) => setHeight(nativeEvent.contentSize.height)}
-							style={[fonts.body, styles.grow, styles.input, { minHeight: height }]}
+							style={[
+								fonts.body,
+								styles.grow,
+								styles.input,
+								{ minHeight: Math.max(height, sizes.target) },
+							]}
 							{...props}
 						/>
 					</View>
@@ -86,7 +90,8 @@ const styles = StyleSheet.create({
 	faulty: { borderColor: colors.accentText },
 	offer: { height: "auto", borderRadius: sizes.radius - 1 },
 	input: {
-		height: sizes.target,
+		// A phone's field grows by itself; a browser's has to be measured.
+		height: Platform.select({ web: sizes.target }),
 		paddingHorizontal: space.m,
 		paddingTop: 10,
 		paddingBottom: 10,

@@ -11,8 +11,9 @@ const TOAST_MS = 5000;
 const FeedbackHost = () => {
 	const { notice, dismissToast, question, answer } = useFeedback();
 	useEffect(() => {
-		if (question) Keyboard.dismiss();
-	}, [question]);
+		// The keyboard would cover either.
+		if (question || notice) Keyboard.dismiss();
+	}, [question, notice]);
 
 	return (
 		<Portal>

@@ -1,13 +1,16 @@
+import useAnnouncement from "../../hooks/useAnnouncement";
 import useErrorText from "../../hooks/useErrorText";
 import { colors } from "../../utils/styles/theme";
 import AppText from "./AppText";
 
 const FieldError = ({ error }) => {
 	const errorText = useErrorText();
-	if (!error) return null;
+	const text = error && errorText(error);
+	useAnnouncement(text);
+	if (!text) return null;
 	return (
-		<AppText role="alert" variant="small" color={colors.accentText}>
-			{errorText(error)}
+		<AppText role="alert" aria-live="polite" variant="small" color={colors.accentText}>
+			{text}
 		</AppText>
 	);
 };

@@ -1,6 +1,8 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Info from "lucide-react-native/icons/info";
 import { StyleSheet, View } from "react-native";
+import useAnnouncement from "../../hooks/useAnnouncement";
+import { dotted } from "../../utils/formats";
 import layout from "../../utils/styles/layout";
 import { sizes, space, tones } from "../../utils/styles/theme";
 import AppText from "./AppText";
@@ -17,6 +19,7 @@ const Notice = ({
 	style,
 }) => {
 	const { color, ground } = tones[tone];
+	useAnnouncement(tone === "alert" && dotted(title, message));
 	return (
 		<View
 			role={tone === "alert" ? "alert" : "status"}

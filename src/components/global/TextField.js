@@ -1,9 +1,12 @@
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { TextInput } from "react-native-paper";
 import layout from "../../utils/styles/layout";
 import { colors, sizes, space } from "../../utils/styles/theme";
 import AppText from "./AppText";
 import FieldError from "./FieldError";
+
+// iOS brings the cursor out from under the keyboard only in a field that does not scroll itself.
+const GROWING = Platform.select({ ios: { scrollEnabled: false, numberOfLines: undefined } });
 
 /** A labelled input. `error` is a reason code. With `limit`, it counts characters and cuts none. */
 const TextField = ({ label, error, hint, limit, style, ...props }) => (
@@ -17,6 +20,7 @@ const TextField = ({ label, error, hint, limit, style, ...props }) => (
 			outlineStyle={styles.outline}
 			placeholderTextColor={colors.muted}
 			{...props}
+			{...(props.multiline && GROWING)}
 		/>
 		{Boolean(error || hint || limit) && (
 			<View style={layout.row}>

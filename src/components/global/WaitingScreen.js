@@ -3,8 +3,9 @@ import Screen from "./Screen";
 import ScreenHeader from "./ScreenHeader";
 
 /** Stands in for a screen whose `source` has no data: loading, failed or not found. */
-const WaitingScreen = ({ source, missing, ...header }) => (
-	<Screen header={<ScreenHeader {...header} />}>
+const WaitingScreen = ({ source, missing, footer, children, ...header }) => (
+	<Screen header={<ScreenHeader {...header} />} footer={footer}>
+		{children}
 		<Loadable source={source} missing={missing} />
 	</Screen>
 );

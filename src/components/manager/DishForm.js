@@ -31,7 +31,7 @@ const DishForm = ({ menu, dishId, sectionId, onAnother }) => {
 			// A new dish has no English yet, so it cannot be on a published menu.
 			toast(isPublished && !dishId ? t("dish.savedHidden") : t("saved"));
 			if (wantsAnother.current) onAnother(fields.sectionId);
-			else navigation.goBack();
+			else if (navigation.isFocused()) navigation.goBack();
 		},
 	});
 	const { form, picker, stored, isEditor } = dishForm;

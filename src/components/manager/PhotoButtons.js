@@ -9,10 +9,14 @@ import layout from "../../utils/styles/layout";
 import AppButton from "../global/AppButton";
 import Notice from "../global/Notice";
 
-const SOURCES = { gallery: Images, camera: Camera };
+const ICONS = { gallery: Images, camera: Camera };
 
 /** The controls of a `usePhotoPicker`: gallery and camera, progress, and the way out of a failure. */
-const PhotoButtons = ({ picker: { busy, error, unsent, choose, send }, disabled }) => {
+const PhotoButtons = ({
+	picker: { busy, error, unsent, choose, send },
+	sources = Object.keys(ICONS),
+	disabled,
+}) => {
 	const { t } = useTranslation("menuEditor");
 	const errorText = useErrorText();
 	const online = useOnline();
@@ -28,12 +32,12 @@ const PhotoButtons = ({ picker: { busy, error, unsent, choose, send }, disabled 
 	return (
 		<View style={layout.stack}>
 			<View style={layout.wrap}>
-				{Object.entries(SOURCES).map(([source, icon]) => (
+				{sources.map((source) => (
 					<AppButton
 						key={source}
 						variant="tonal"
 						compact
-						icon={icon}
+						icon={ICONS[source]}
 						label={t(`photo.${source}`)}
 						disabled={disabled || !online}
 						onPress={() => choose(source)}

@@ -53,7 +53,11 @@ const RestaurantPhotos = ({ urls, picker, onChange }) => {
 	return (
 		<Section title={t("profile.photoUrls")} hint={t("photos.hint")}>
 			{urls.length > 0 && <View style={styles.grid}>{urls.map(cardOf)}</View>}
-			<PhotoButtons picker={picker} disabled={urls.length >= LIMITS.restaurantPhotos} />
+			<PhotoButtons
+				picker={picker}
+				sources={["gallery"]}
+				disabled={urls.length >= LIMITS.restaurantPhotos}
+			/>
 		</Section>
 	);
 };

@@ -5,7 +5,7 @@ import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import { useTranslation } from "react-i18next";
 import { whyNot } from "../../../functions/domain/bookingStatus.js";
 import { HOUR, ZONE } from "../../../functions/domain/time.js";
-import { useConfirm, useOnline, useServices } from "../../context/AppContext";
+import { useConfirm, useOnline, useServices, useToast } from "../../context/AppContext";
 import useAction from "../../hooks/useAction";
 import useErrorText from "../../hooks/useErrorText";
 import useFormat from "../../hooks/useFormat";
@@ -23,6 +23,7 @@ const BookingActions = ({ booking, name, address }) => {
 	const errorText = useErrorText();
 	const navigation = useNavigation();
 	const confirm = useConfirm();
+	const toast = useToast();
 	const online = useOnline();
 	const { bookings, calendar } = useServices();
 	const tooLate = whyNot(booking, "guest", "cancelled", useNow());
@@ -35,7 +36,9 @@ const BookingActions = ({ booking, name, address }) => {
 			dismiss: t("cancelling.keep"),
 			destructive: true,
 		};
-		if (await confirm(question)) await bookings.cancelBooking({ bookingId: booking.id });
+		if (!(await confirm(question))) return;
+		await bookings.cancelBooking({ bookingId: booking.id });
+		toast(t("outcome.cancelled.title"));
 	});
 
 	const addToCalendar = useAction(() =>

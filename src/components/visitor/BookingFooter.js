@@ -7,10 +7,10 @@ import AppText from "../global/AppText";
 import FormSubmit from "../global/FormSubmit";
 import LateBookingNotice from "./LateBookingNotice";
 
-const BookingFooter = (props) => {
+const BookingFooter = ({ disabled, ...props }) => {
 	const { t } = useTranslation("booking");
 	const format = useFormat();
-	const { values, availability } = useFormikContext();
+	const { values, availability, isUnchecked } = useFormikContext();
 	return (
 		<>
 			<LateBookingNotice offer={availability.offer} />
@@ -18,7 +18,7 @@ const BookingFooter = (props) => {
 				<AppText variant="label">{format.table(values)}</AppText>
 				<AppText variant="small">{t("free")}</AppText>
 			</View>
-			<FormSubmit {...props} />
+			<FormSubmit disabled={disabled || isUnchecked} {...props} />
 		</>
 	);
 };

@@ -3,7 +3,8 @@ import { FormikProvider } from "formik";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { bookingSchema } from "../../../functions/domain/bookingSchemas.js";
-import { useAllergens, useServices, useSession } from "../../context/AppContext";
+import { Refusal } from "../../../functions/domain/Refusal.js";
+import { useAllergens, useServices, useSession, useToast } from "../../context/AppContext";
 import useDiscardGuard from "../../hooks/useDiscardGuard";
 import useFormat from "../../hooks/useFormat";
 import useMyBookings from "../../hooks/useMyBookings";
@@ -24,6 +25,7 @@ const BookingForm = ({ restaurant, table }) => {
 	const { t } = useTranslation("booking");
 	const format = useFormat();
 	const navigation = useNavigation();
+	const toast = useToast();
 	const { bookings } = useServices();
 	const { user, profile } = useSession();
 	const chosen = useAllergens((state) => state.chosen);
@@ -44,11 +46,14 @@ const BookingForm = ({ restaurant, table }) => {
 		},
 		validationSchema: bookingSchema,
 		onSubmit: async ({ sharesAllergens, ...values }) => {
-			const { id } = await bookings.createBooking({
+			const { id, differs } = await bookings.createBooking({
 				...values,
 				allergens: sharesAllergens ? chosen : [],
 			});
-			navigation.replace("BookingDetail", { bookingId: id, sent: "true" });
+			if (differs) throw new Refusal("already-booked");
+			if (navigation.isFocused())
+				navigation.replace("BookingDetail", { bookingId: id, sent: "true" });
+			else toast(t("outcome.pending.title"));
 		},
 	});
 

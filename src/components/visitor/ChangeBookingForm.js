@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { FormikProvider } from "formik";
 import { useTranslation } from "react-i18next";
 import { changeSchema } from "../../../functions/domain/bookingSchemas.js";
-import { useServices } from "../../context/AppContext";
+import { useServices, useToast } from "../../context/AppContext";
 import useFormat from "../../hooks/useFormat";
 import { useCard } from "../../hooks/useGuide";
 import useTableForm from "../../hooks/useTableForm";
@@ -16,6 +16,7 @@ const ChangeBookingForm = ({ booking }) => {
 	const { t } = useTranslation("booking");
 	const format = useFormat();
 	const navigation = useNavigation();
+	const toast = useToast();
 	const { bookings } = useServices();
 	const { id: bookingId, restaurantId, date, time, partySize } = booking;
 	const card = useCard(restaurantId);
@@ -27,7 +28,8 @@ const ChangeBookingForm = ({ booking }) => {
 		validationSchema: changeSchema,
 		onSubmit: async (values) => {
 			await bookings.changeBooking(values);
-			navigation.goBack();
+			toast(t("outcome.pending.title"));
+			if (navigation.isFocused()) navigation.goBack();
 		},
 	});
 

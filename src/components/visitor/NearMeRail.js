@@ -1,9 +1,7 @@
-import { useFocusEffect } from "@react-navigation/native";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Navigation from "lucide-react-native/icons/navigation";
-import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, AppState, View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import { NEAR, NO_FILTERS } from "../../../functions/domain/finder.js";
 import { usePlace } from "../../context/AppContext";
 import useFormat from "../../hooks/useFormat";
@@ -22,19 +20,8 @@ const NEAR_ME = { ...NO_FILTERS, near: true };
 const NearMeRail = () => {
 	const { t } = useTranslation("guide");
 	const format = useFormat();
-	const { origin, refresh } = usePlace();
+	const origin = usePlace((place) => place.origin);
 	const nearMe = useNearMe();
-
-	useFocusEffect(
-		useCallback(() => {
-			refresh();
-			const subscription = AppState.addEventListener(
-				"change",
-				(state) => state === "active" && refresh(),
-			);
-			return () => subscription.remove();
-		}, [refresh]),
-	);
 
 	return (
 		<>

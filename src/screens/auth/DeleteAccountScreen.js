@@ -36,7 +36,7 @@ const DeleteAccountScreen = ({ navigation }) => {
 			if (!agreed) return;
 			await deleteAccount();
 			toast(t("deletion.done"));
-			navigation.goBack();
+			if (navigation.isFocused()) navigation.goBack();
 		},
 	});
 

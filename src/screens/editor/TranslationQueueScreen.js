@@ -1,9 +1,10 @@
 import BookOpen from "lucide-react-native/icons/book-open";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
-import { useEffect, useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TARGET_LANGUAGES } from "../../../functions/domain/codes.js";
 import LanguageProgress from "../../components/editor/LanguageProgress";
+import ReviewSwitch from "../../components/editor/ReviewSwitch";
 import TranslationList from "../../components/editor/TranslationList";
 import EmptyState from "../../components/global/EmptyState";
 import IconButton from "../../components/global/IconButton";
@@ -14,7 +15,7 @@ import useDiscardGuard from "../../hooks/useDiscardGuard";
 import { useStaffMenu } from "../../hooks/useStaffData";
 import useTranslationDrafts from "../../hooks/useTranslationDrafts";
 import { dotted } from "../../utils/formats";
-import { isOpen, tasksOf } from "../../utils/translationQueue";
+import { finishedTasks, isOpen, tasksOf } from "../../utils/translationQueue";
 
 const progressOf = (menu, language) => {
 	const tasks = tasksOf(menu, language);
@@ -27,6 +28,7 @@ const TranslationQueueScreen = ({ navigation, route }) => {
 	const { t } = useTranslation("editorial");
 	const source = useStaffMenu(restaurantId);
 	const { drafts, hasDraft, isQueued } = useTranslationDrafts();
+	const [reviewed, setReviewed] = useState(null);
 
 	const menu = source.data;
 	const languages = useMemo(
@@ -76,9 +78,19 @@ const TranslationQueueScreen = ({ navigation, route }) => {
 				<TranslationList
 					menu={menu}
 					language={language}
-					tasks={tasks.filter(isQueued).sort((a, b) => isAsked(b) - isAsked(a))}
+					reviewed={reviewed}
+					tasks={
+						reviewed === null
+							? tasks.filter(isQueued).sort((a, b) => isAsked(b) - isAsked(a))
+							: finishedTasks(tasks, reviewed)
+					}
 					drafts={drafts}
-					header={<LanguageProgress languages={languages} value={language} onChange={choose} />}
+					header={
+						<>
+							<LanguageProgress languages={languages} value={language} onChange={choose} />
+							<ReviewSwitch text={reviewed} onChange={setReviewed} />
+						</>
+					}
 					whenDone={
 						unfinished && {
 							variant: "tonal",

@@ -23,11 +23,13 @@ const AllergensScreen = ({ navigation }) => {
 	const online = useOnline();
 	const toast = useToast();
 	const profile = useSession((session) => session.profile);
-	const { chosen, onDevice, setOnDevice } = useAllergens();
+	const { chosen, onDevice, setOnDevice, addOnDevice, removeOnDevice } = useAllergens();
 
-	const removeEverywhere = useAction((code) => {
-		setOnDevice(onDevice.filter((other) => other !== code));
-		return account.removeAllergens(profile.id, [code]);
+	// A write that timed out can still land later, so the phone keeps the allergen until one succeeds.
+	const removeEverywhere = useAction(async (code) => {
+		addOnDevice(code);
+		await account.removeAllergens(profile.id, [code]);
+		removeOnDevice(code);
 	});
 
 	const toggle = (code) => {

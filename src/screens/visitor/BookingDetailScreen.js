@@ -43,7 +43,11 @@ const BookingDetailScreen = ({ navigation, route }) => {
 				title={t("detailTitle")}
 				source={source}
 				missing={t("reasons.booking-not-found")}
-			/>
+			>
+				{route.params.sent && booking === undefined && (
+					<BookingOutcome booking={{ status: "pending" }} />
+				)}
+			</WaitingScreen>
 		);
 
 	const name = card?.name ?? booking.restaurantName ?? t("guide:restaurant");

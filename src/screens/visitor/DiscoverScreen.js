@@ -32,7 +32,7 @@ const DiscoverScreen = ({ navigation }) => {
 				/>
 			}
 		>
-			<ScrollView contentContainerStyle={styles.page}>
+			<ScrollView contentContainerStyle={styles.page} keyboardShouldPersistTaps="handled">
 				<View style={styles.moods}>
 					<ChipGroup
 						kind="moods"

@@ -18,7 +18,7 @@ const DishResultsScreen = ({ route }) => {
 	const online = useOnline();
 	const chosen = useAllergens((state) => state.chosen);
 	const { filters } = searchOf(route.params);
-	const { key, query, dishes, hiddenCount } = useDishSearch(filters);
+	const { key, query, dishes, hiddenCount, savedAt } = useDishSearch(filters);
 	const source = {
 		data: key ? dishes : [],
 		error: online ? query.error : new Refusal("unreachable"),
@@ -38,6 +38,7 @@ const DishResultsScreen = ({ route }) => {
 	return (
 		<Screen
 			scroll={false}
+			savedAt={savedAt}
 			header={
 				<ScreenHeader
 					title={t("dishSearch.title")}

@@ -4,6 +4,7 @@ import WaitingScreen from "../../components/global/WaitingScreen";
 import DishDetails from "../../components/visitor/DishDetails";
 import HeroScreen from "../../components/visitor/HeroScreen";
 import MyAllergenWarning from "../../components/visitor/MyAllergenWarning";
+import OutdatedMenuNotice from "../../components/visitor/OutdatedMenuNotice";
 import QuantityStepper from "../../components/visitor/QuantityStepper";
 import ServedAtCard from "../../components/visitor/ServedAtCard";
 import useFormat from "../../hooks/useFormat";
@@ -57,6 +58,7 @@ const DishScreen = ({ navigation, route }) => {
 			}
 		>
 			<DishDetails dish={dish} today={today}>
+				<OutdatedMenuNotice source={source} />
 				<MyAllergenWarning dish={dish} />
 				{card && !cameFromMenu && <ServedAtCard card={card} />}
 			</DishDetails>

@@ -32,14 +32,16 @@ const FinderScreen = ({ navigation }) => {
 	useEffect(() => void catalogue?.prepareSearch(), [catalogue]);
 
 	const count = catalogue && filterCards(catalogue, filters, now).length;
-	const onlyDishes = count === 0 && dishSearch.dishes?.length > 0;
+	const onlyDishes =
+		count === 0 &&
+		(dishSearch.dishes?.length + dishSearch.hiddenCount > 0 || dishSearch.query.hasNextPage);
 	const show = () =>
 		navigation.navigate(onlyDishes ? "DishResults" : "Results", paramsOf(filters, table));
 	const showRestaurants = catalogue ? t("finder.show", { count }) : t("finder.showAll");
 
 	return (
 		<Screen
-			savedAt={savedAt}
+			savedAt={dishSearch.savedAt ?? savedAt}
 			header={
 				<ScreenHeader
 					eyebrow={t("tabs.FinderTab")}

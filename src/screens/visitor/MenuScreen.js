@@ -19,6 +19,7 @@ import BookButton from "../../components/visitor/BookButton";
 import DishCard from "../../components/visitor/DishCard";
 import DishTick from "../../components/visitor/DishTick";
 import MenuList from "../../components/visitor/MenuList";
+import OutdatedMenuNotice from "../../components/visitor/OutdatedMenuNotice";
 import { useCard } from "../../hooks/useGuide";
 import useMenu, { dishesOf } from "../../hooks/useMenu";
 import useMenuFilter from "../../hooks/useMenuFilter";
@@ -99,6 +100,7 @@ const MenuScreen = ({ navigation, route }) => {
 					{searching && (
 						<SearchField autoFocus label={t("searchHint")} value={text} onChangeText={setText} />
 					)}
+					<OutdatedMenuNotice source={source} />
 					{menu && <AllergenFilterBar filter={filter} hiddenCount={hiddenCount} />}
 				</ScreenHeader>
 			}

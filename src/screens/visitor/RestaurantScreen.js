@@ -32,11 +32,21 @@ const RestaurantScreen = ({ navigation, route }) => {
 	const card = useCard(restaurantId);
 	const source = useRestaurant(restaurantId);
 	const restaurant = source.data;
+	const menuButton = (
+		<AppButton
+			variant="tonal"
+			icon={BookOpen}
+			label={t("menu:title")}
+			onPress={() => navigation.navigate("Menu", { restaurantId })}
+			style={layout.share}
+		/>
+	);
 	if (!restaurant)
 		return (
 			<WaitingScreen
 				title={card?.name ?? t("restaurant")}
 				source={source}
+				footer={card && source.error && menuButton}
 				missing={t("reasons.restaurant-not-found")}
 			/>
 		);
@@ -59,13 +69,7 @@ const RestaurantScreen = ({ navigation, route }) => {
 			action={<FavouriteButton restaurantId={restaurantId} />}
 			footer={
 				<View style={layout.row}>
-					<AppButton
-						variant="tonal"
-						icon={BookOpen}
-						label={t("menu:title")}
-						onPress={() => navigation.navigate("Menu", { restaurantId })}
-						style={layout.share}
-					/>
+					{menuButton}
 					<BookButton restaurantId={restaurantId} icon={CalendarCheck} style={layout.share} />
 				</View>
 			}
@@ -86,7 +90,7 @@ const RestaurantScreen = ({ navigation, route }) => {
 				</View>
 				{Boolean(description) && <AppText>{description}</AppText>}
 				{readsStale("restaurant", restaurant, i18n.language) && <StaleNote />}
-				<OrderablePill large masks={restaurant.menuSummary.allergenMasks} />
+				<OrderablePill large masks={(card ?? restaurant.menuSummary).allergenMasks} />
 			</View>
 			<ContactCard withMap restaurant={restaurant}>
 				<OpeningHours restaurant={restaurant} />

@@ -16,6 +16,7 @@ import { useFinder, usePlace } from "../../context/AppContext";
 import useFormat from "../../hooks/useFormat";
 import { useRestaurants } from "../../hooks/useGuide";
 import useNearMe from "../../hooks/useNearMe";
+import useServiceDate from "../../hooks/useServiceDate";
 import { dotted } from "../../utils/formats";
 import { searchOf } from "../../utils/resultsParams";
 
@@ -24,7 +25,8 @@ const FIRST_PAGE = 20;
 const ResultsScreen = ({ navigation, route }) => {
 	const { t } = useTranslation("guide");
 	const format = useFormat();
-	const { filters, table } = useMemo(() => searchOf(route.params), [route.params]);
+	const today = useServiceDate();
+	const { filters, table } = useMemo(() => searchOf(route.params, today), [route.params, today]);
 	const [sort, setSort] = useState(filters.near ? "distance" : "relevance");
 	const [view, setView] = useState("list");
 	const found = useRestaurants(filters, { sort, firstPage: FIRST_PAGE });

@@ -3,8 +3,10 @@ import HandPlatter from "lucide-react-native/icons/hand-platter";
 import { useTranslation } from "react-i18next";
 import AppButton from "../../components/global/AppButton";
 import EmptyState from "../../components/global/EmptyState";
+import Loadable from "../../components/global/Loadable";
 import Screen from "../../components/global/Screen";
 import ScreenHeader from "../../components/global/ScreenHeader";
+import OutdatedMenuNotice from "../../components/visitor/OutdatedMenuNotice";
 import WaiterAllergens from "../../components/visitor/WaiterAllergens";
 import WaiterOrder from "../../components/visitor/WaiterOrder";
 import { useAllergens } from "../../context/AppContext";
@@ -21,7 +23,8 @@ const WaiterScreen = ({ navigation, route }) => {
 	const today = useServiceDate(card);
 	const menu = useMenu(restaurantId);
 	const picked = usePicked(restaurantId);
-	const allergens = useAllergens((state) => state.chosen);
+	const { chosen: allergens, known } = useAllergens();
+	const isWaiting = !known || (picked.hasAny && menu.data === undefined);
 	useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
 	const lines = (menu.data ? dishesOf(menu.data) : [])
@@ -34,11 +37,17 @@ const WaiterScreen = ({ navigation, route }) => {
 			header={<ScreenHeader title={t("waiter.title")} subtitle={card?.name} />}
 		>
 			{allergens.length > 0 && <WaiterAllergens allergens={allergens} />}
+			<OutdatedMenuNotice source={menu} />
+			{isWaiting && <Loadable source={menu} />}
 			{lines.length > 0 && (
 				<WaiterOrder lines={lines} today={today} onChange={picked.setQuantity} />
 			)}
-			{allergens.length + lines.length === 0 && (
-				<EmptyState icon={HandPlatter} title={t("waiter.empty")} message={t("waiter.hint")} />
+			{!isWaiting && allergens.length + lines.length === 0 && (
+				<EmptyState
+					icon={HandPlatter}
+					title={t("waiter.empty")}
+					message={restaurantId && t("waiter.hint")}
+				/>
 			)}
 			<AppButton
 				variant="tonal"
