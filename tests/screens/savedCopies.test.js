@@ -88,7 +88,7 @@ test("a saved menu warns once the guide has heard of other allergens", async () 
 		store,
 		services: {
 			clock: { now: () => NOW + 1000 },
-			guide: { ...listedWith([64]), watchMenu: feed() },
+			guide: { ...listedWith([64]), watchVersions: feed({ "shard-0": "v2" }), watchMenu: feed() },
 		},
 	});
 	await screen.findByText("Flan");

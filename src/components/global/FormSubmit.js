@@ -20,7 +20,7 @@ const FormSubmit = ({ disabled, ...props }) => {
 			<AppButton
 				busy={isSubmitting}
 				disabled={disabled || !online}
-				onPress={() => submitForm()}
+				onPress={() => void submitForm()}
 				{...props}
 			/>
 		</View>
