@@ -1,5 +1,5 @@
 import { addRestaurant, addUser, uniqueId } from "../support/fixtures.js";
-import { addSection, localized } from "../support/menus.js";
+import { addSection, INLINE_PHOTO, localized } from "../support/menus.js";
 import { button, checkbox, expect, field, heading, radio, tab, test, text } from "./phones.js";
 
 const cards = (page, word) => button(page, new RegExp(word));
@@ -161,4 +161,28 @@ test("the heart leads through sign-in, and the favourite is listed until it is r
 	await button(page, "Remove from favourites").click();
 	await button(page, "Back").click();
 	await expect(text(page, "No favourites yet")).toBeVisible();
+});
+
+test("a carousel follows a drag without opening the card under it", async ({ server, phone }) => {
+	for (const letter of "ABCDE")
+		await addRestaurant(server, {
+			name: `Cal ${letter}`,
+			collections: ["locals"],
+			photoUrls: [INLINE_PHOTO, INLINE_PHOTO],
+		});
+	const page = await phone();
+	const swipe = async (over) => {
+		const { y } = await over.boundingBox();
+		await page.mouse.move(340, y + 80);
+		await page.mouse.down();
+		await page.mouse.move(30, y + 80, { steps: 10 });
+		await page.mouse.up();
+	};
+	await expect(cards(page, "Cal A")).toBeInViewport();
+	await swipe(cards(page, "Cal A"));
+	await expect(cards(page, "Cal [C-E]")).toBeInViewport({ ratio: 0.9 });
+
+	await cards(page, "Cal [C-E]").click();
+	await swipe(page.getByRole("img", { name: /^Photo of Cal/ }).first());
+	await expect(text(page, "2 of 2")).toBeVisible();
 });

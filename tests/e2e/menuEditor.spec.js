@@ -165,7 +165,10 @@ test("two people edit one dish: the second is told, and neither's work is lost",
 	server,
 	phone,
 }) => {
-	const kitchen = await addKitchen(server, [{ originalName: "Canelons", allergens: ["gluten"] }]);
+	const kitchen = await addKitchen(server, [
+		{ originalName: "Canelons", allergens: ["gluten"] },
+		{},
+	]);
 	const [dish] = kitchen.dishes;
 	const page = await phone({ path: `/menu-editor/${kitchen.restaurantId}`, login: kitchen.editor });
 	await button(page, /^Canelons/).click();

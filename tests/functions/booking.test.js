@@ -47,7 +47,7 @@ describe("createBooking", () => {
 		assert.deepEqual(await venue.offered(), ["13:30"]);
 		assert.deepEqual(await venue.offered({ date: "2027-05-21" }), ["13:30", "21:00"]);
 		await assertRefused(venue.book(second), "slot-taken");
-		assert.deepEqual(await venue.book(first), { ...booking, status: "confirmed" });
+		assert.deepEqual(await venue.book(first), { ...booking, status: "confirmed", differs: true });
 	});
 
 	test("book, cancel, book again: one pending booking, counted once", async () => {

@@ -9,6 +9,8 @@ import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
+const LONGEST_BESIDE_ACTION = 55;
+
 /** A tinted message, with an optional `action`, `{label, onPress}`, at its end. */
 const Notice = ({
 	tone = "info",
@@ -20,6 +22,17 @@ const Notice = ({
 }) => {
 	const { color, ground } = tones[tone];
 	useAnnouncement(tone === "alert" && dotted(title, message));
+	const isLong = message?.length > LONGEST_BESIDE_ACTION;
+	const button = action && (
+		<Touchable
+			onPress={action.onPress}
+			style={[styles.action, isLong ? styles.below : styles.beside]}
+		>
+			<AppText variant="label" color={color} center>
+				{action.label}
+			</AppText>
+		</Touchable>
+	);
 	return (
 		<View
 			role={tone === "alert" ? "alert" : "status"}
@@ -38,25 +51,21 @@ const Notice = ({
 						{message}
 					</AppText>
 				)}
+				{isLong && button}{" "}
 			</View>
-			{action && (
-				<Touchable onPress={action.onPress} style={styles.action}>
-					<AppText variant="label" color={color} center>
-						{action.label}
-					</AppText>
-				</Touchable>
-			)}
+			{!isLong && button}
 		</View>
 	);
 };
 
 const styles = StyleSheet.create({
 	notice: { paddingHorizontal: space.m, borderRadius: sizes.radius },
+	beside: { maxWidth: "40%" },
+	below: { alignSelf: "flex-start", marginBottom: -10 },
 	texts: { flex: 1, paddingVertical: 10 },
 	action: {
 		minHeight: sizes.target,
 		minWidth: sizes.target,
-		maxWidth: "40%",
 		justifyContent: "center",
 	},
 });

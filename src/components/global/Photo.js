@@ -26,7 +26,12 @@ const Photo = ({ url, size, width, label, style }) => {
 			role={label ? "img" : undefined}
 			aria-label={label}
 			aria-hidden={!label}
-			style={[layout.frame, size && [styles.square, { width: size, height: size }], style]}
+			style={[
+				layout.frame,
+				styles.inert,
+				size && [styles.square, { width: size, height: size }],
+				style,
+			]}
 		>
 			<Icon of={Utensils} color={colors.outline} />
 			{Boolean(url) &&
@@ -46,6 +51,8 @@ const Photo = ({ url, size, width, label, style }) => {
 };
 
 const styles = StyleSheet.create({
+	// Gestures belong to what holds the photo.
+	inert: { pointerEvents: "none" },
 	square: { borderRadius: 10 },
 });
 

@@ -1,21 +1,33 @@
+import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import layout from "../../utils/styles/layout";
 import { colors, sizes, space } from "../../utils/styles/theme";
+import AppText from "../global/AppText";
 import BackButton from "../global/BackButton";
 import Screen from "../global/Screen";
-import PhotoHero from "./PhotoHero";
+import PhotoHero, { HERO_HEIGHT } from "./PhotoHero";
 
-/** A screen that opens with photos, over which Back and any `action` float. */
+const BAR_HEIGHT = sizes.target + 2 * space.m;
+
+/** A screen that opens with photos. Back and any `action` float over them, and then get a bar. */
 const HeroScreen = ({ urls, name, action, children, ...props }) => {
 	const { top } = useSafeAreaInsets();
+	const [pastPhotos, setPastPhotos] = useState(false);
+	const follow = ({ nativeEvent }) =>
+		setPastPhotos(nativeEvent.contentOffset.y > HERO_HEIGHT - BAR_HEIGHT);
 	return (
 		<Screen scroll={false} header={<View style={{ height: top }} />} {...props}>
-			<View style={styles.buttons}>
+			<View style={[layout.wideRow, styles.bar, pastPhotos ? styles.solid : styles.clear]}>
 				<BackButton ground={colors.card} style={layout.floating} />
+				{pastPhotos && (
+					<AppText aria-hidden variant="heading" numberOfLines={1} style={layout.fill}>
+						{name}
+					</AppText>
+				)}
 				{action}
 			</View>
-			<ScrollView>
+			<ScrollView onScroll={follow} scrollEventThrottle={32}>
 				<PhotoHero urls={urls} name={name} />
 				<View style={layout.page}>{children}</View>
 			</ScrollView>
@@ -24,16 +36,18 @@ const HeroScreen = ({ urls, name, action, children, ...props }) => {
 };
 
 const styles = StyleSheet.create({
-	buttons: {
+	bar: {
 		position: "absolute",
 		zIndex: 1,
-		top: space.m,
-		left: sizes.gutter,
-		right: sizes.gutter,
-		flexDirection: "row",
+		top: 0,
+		left: 0,
+		right: 0,
+		height: BAR_HEIGHT,
 		justifyContent: "space-between",
-		pointerEvents: "box-none",
+		paddingHorizontal: sizes.gutter,
 	},
+	clear: { pointerEvents: "box-none" },
+	solid: { backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.border },
 });
 
 export default HeroScreen;

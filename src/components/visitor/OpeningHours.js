@@ -58,7 +58,7 @@ const OpeningHours = ({ restaurant }) => {
 							<View key={weekday} style={styles.day}>
 								<AppText variant={variant}>{capitalised(format.weekday(weekday))}</AppText>
 								<AppText variant={variant} style={[layout.fill, styles.times]}>
-									{shiftsText(restaurant.hours, weekday) || t("hours.closed")}
+									{shiftsText(restaurant.hours, weekday, "\n") || t("hours.closed")}
 								</AppText>
 							</View>
 						);

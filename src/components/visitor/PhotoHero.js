@@ -8,7 +8,7 @@ import Photo from "../global/Photo";
 import Pill from "../global/Pill";
 import SideCarousel from "./SideCarousel";
 
-const HEIGHT = 290;
+export const HERO_HEIGHT = 290;
 const WIDEST = 430;
 
 /** A page's large photo, or its gallery. */
@@ -31,7 +31,7 @@ const PhotoHero = ({ urls, name }) => {
 			<SideCarousel
 				data={urls}
 				renderItem={({ index: position }) => photoAt(position)}
-				height={HEIGHT}
+				height={HERO_HEIGHT}
 				onSnapToItem={setIndex}
 			/>
 			<Pill
@@ -45,7 +45,7 @@ const PhotoHero = ({ urls, name }) => {
 };
 
 const styles = StyleSheet.create({
-	single: { height: HEIGHT },
+	single: { height: HERO_HEIGHT },
 	count: { position: "absolute", right: sizes.gutter, bottom: space.m },
 });
 

@@ -12,7 +12,7 @@ const PhotoRowCard = ({ photoUrl, title, price, priceLabel, footer, onPress, chi
 			<Photo url={photoUrl} size={94} />
 			<View style={styles.texts}>
 				<View style={styles.top}>
-					<AppText variant="heading" style={styles.title}>
+					<AppText variant="heading" style={[styles.title, priceLabel && styles.besideSigns]}>
 						{title}
 					</AppText>
 					<AppText variant="strong" color={colors.primary} aria-label={priceLabel}>
@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
 	// Where the title would get too narrow for a long word, the price goes under it.
 	top: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start", columnGap: space.s },
 	title: { flexGrow: 1, flexShrink: 1, flexBasis: 116 },
+	besideSigns: { flexBasis: 96 },
 	details: { gap: 6, alignItems: "stretch" },
 });
 

@@ -16,7 +16,9 @@ const MOST_CARDS = 8;
 const HEIGHT = 200;
 const CARD_WIDTH = 172;
 
-const renderItem = ({ item }) => <RailCard card={item.card} metres={item.metres} />;
+const renderItem = ({ item, wasDragged }) => (
+	<RailCard card={item.card} metres={item.metres} wasDragged={wasDragged} />
+);
 const keyOf = ({ card }) => card.id;
 
 /** A collection's first restaurants as a carousel, with the way to all of them. */

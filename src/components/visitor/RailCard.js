@@ -9,13 +9,13 @@ import AppText from "../global/AppText";
 import Photo from "../global/Photo";
 import Touchable from "../global/Touchable";
 
-const RailCard = ({ card, metres }) => {
+const RailCard = ({ card, metres, wasDragged }) => {
 	const format = useFormat();
 	const navigation = useNavigation();
 	const where = metres === null ? neighbourhoodLabel(card.neighbourhood) : format.distance(metres);
 	return (
 		<Touchable
-			onPress={() => navigation.navigate("Restaurant", { restaurantId: card.id })}
+			onPress={() => !wasDragged() && navigation.navigate("Restaurant", { restaurantId: card.id })}
 			style={styles.card}
 		>
 			<Photo url={card.photoUrl} style={StyleSheet.absoluteFill} />

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { View } from "react-native";
 import { Carousel } from "react-native-reanimated-carousel";
 import useWidth from "../../hooks/useWidth";
@@ -8,14 +9,24 @@ const sidewaysOnly = (gesture) => {
 	gesture.config.touchAction = "pan-y";
 };
 
-/** A carousel as wide as its parent, for use inside a page that scrolls. */
-const SideCarousel = ({ height, style, ...props }) => {
+/**
+ * A carousel as wide as its parent, for use inside a page that scrolls. An item travels with the
+ * finger, so it is told by `wasDragged()` whether what looks like a tap on it ended a drag.
+ */
+const SideCarousel = ({ height, style, renderItem, ...props }) => {
 	const [width, onLayout] = useWidth();
+	const dragged = useRef(false);
 	return (
-		<View onLayout={onLayout} style={[{ height }, style]}>
+		<View
+			onLayout={onLayout}
+			onStartShouldSetResponderCapture={() => (dragged.current = false)}
+			style={[{ height }, style]}
+		>
 			{width > 0 && (
 				<Carousel
 					loop={false}
+					onScrollStart={() => (dragged.current = true)}
+					renderItem={(info) => renderItem({ ...info, wasDragged: () => dragged.current })}
 					overscrollEnabled={false}
 					onConfigurePanGesture={sidewaysOnly}
 					style={{ width, height }}
