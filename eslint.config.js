@@ -117,6 +117,10 @@ export default [
 						"JSXAttribute[name.name=/^(aria-label|label|title|subtitle|text|message|hint|placeholder|eyebrow)$/] > Literal[value=/[a-z]{2}/i]",
 					message: "Translate this text.",
 				},
+				{
+					selector: "JSXElement > JSXExpressionContainer > Literal[value=' ']",
+					message: "A space outside Text crashes on a phone.",
+				},
 			],
 		},
 	},

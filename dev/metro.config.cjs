@@ -1,5 +1,11 @@
-const { join } = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
+const app = require("../metro.config.cjs");
+
+const config = getDefaultConfig(__dirname);
+
+config.transformer.getTransformOptions = app.transformer.getTransformOptions;
 
 // Expo watches workspaces, and the app's own files are in none of them.
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [join(__dirname, "..")] };
+config.watchFolders = [app.projectRoot];
+
+module.exports = config;

@@ -180,9 +180,9 @@ test("a carousel follows a drag without opening the card under it", async ({ ser
 	};
 	await expect(cards(page, "Cal A")).toBeInViewport();
 	await swipe(cards(page, "Cal A"));
-	await expect(cards(page, "Cal [C-E]")).toBeInViewport({ ratio: 0.9 });
+	await expect(page.getByText("Cal D")).toBeInViewport({ ratio: 0.9 });
 
-	await cards(page, "Cal [C-E]").click();
+	await page.getByText("Cal D").click();
 	await swipe(page.getByRole("img", { name: /^Photo of Cal/ }).first());
 	await expect(text(page, "2 of 2")).toBeVisible();
 });

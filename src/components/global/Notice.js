@@ -51,7 +51,7 @@ const Notice = ({
 						{message}
 					</AppText>
 				)}
-				{isLong && button}{" "}
+				{isLong && button}
 			</View>
 			{!isLong && button}
 		</View>

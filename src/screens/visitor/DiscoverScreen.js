@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
 		borderBottomWidth: 1,
 		borderBottomColor: colors.border,
 	},
-	mood: { flexGrow: 1, paddingHorizontal: 7, gap: 5 },
+	mood: { flexGrow: 1, paddingHorizontal: 5, gap: 4 },
 });
 
 export default DiscoverScreen;
