@@ -26,3 +26,6 @@ export const startMailCatcher = async ({ onMail, port = MAIL_PORT } = {}) => {
 	await once(server, "listening");
 	return { port: server.address().port, close: () => new Promise((done) => smtp.close(done)) };
 };
+
+export const printMail = ({ to, subject, text }) =>
+	console.log(`\nMail to ${to}: ${subject}\n${text}`);

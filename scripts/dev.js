@@ -4,7 +4,7 @@ import open from "open";
 import { APP_PORT, APP_URL, EMULATOR_PORTS, MAIL_PORT } from "../dev/addresses.js";
 import { createEmulatorContext } from "../dev/emulatorContext.js";
 import { LOGINS } from "../dev/logins.js";
-import { startMailCatcher } from "../dev/mailCatcher.js";
+import { printMail, startMailCatcher } from "../dev/mailCatcher.js";
 import { seed } from "../dev/seed.js";
 import { sentPushes } from "../dev/server/fakePushGateway.js";
 import sweepBookings from "../functions/bookings/sweepBookings.js";
@@ -25,9 +25,7 @@ const onProgress = (done, total) => {
 const startServer = async (context) => {
 	const emulators = await startEmulators({ oneProcess: true });
 	console.log("The emulators are running.");
-	await startMailCatcher({
-		onMail: ({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}`),
-	});
+	await startMailCatcher({ onMail: printMail });
 	await seed(context, { photoFolder, onProgress });
 	return emulators;
 };
