@@ -21,6 +21,11 @@ const check = (platform) => {
 	if (!sources.some((source) => /^\/?src\//.test(source)))
 		throw new Stop(`The ${platform} source map names none of the app's files.`);
 
+	// Either fault would close the app as it starts, and no browser would show it.
+	const copiesOf = (path) => sources.filter((source) => source.includes(path)).length;
+	if (copiesOf("/@firebase/app/") !== 1 || copiesOf("/@firebase/auth/dist/rn/index.js") !== 1)
+		throw new Stop(`The ${platform} bundle needs one Firebase app and Auth's build for phones.`);
+
 	const bytes = readFileSync(bundle);
 	const leaks = [
 		...sources.filter((source) => DEV_SOURCE.test(source)),

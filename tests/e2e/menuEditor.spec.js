@@ -2,6 +2,7 @@ import sharp from "sharp";
 import deleteDish from "../../functions/menus/deleteDish.js";
 import { readMenu } from "../../functions/menus/readMenu.js";
 import { addVenue } from "../support/bookings.js";
+import { addRestaurant, addUser } from "../support/fixtures.js";
 import { addKitchen, plainImage } from "../support/kitchen.js";
 import { addSection, localized } from "../support/menus.js";
 import { button, checkbox, expect, field, heading, radio, tab, test, text } from "./phones.js";
@@ -209,4 +210,20 @@ test("two people edit one dish: the second is told, and neither's work is lost",
 		priceCents: 1500,
 		photoUrl: "",
 	});
+});
+
+test("a dish stored without its restaurant's id appears in the editor", async ({
+	server,
+	phone,
+}) => {
+	const manager = await addUser(server, { roles: ["manager"] });
+	const { id } = await addRestaurant(server, { managerIds: [manager.uid] });
+	const section = await server.db
+		.collection("sections")
+		.add({ restaurantId: id, title: { es: "Postres" }, position: 0 });
+	await server.db
+		.collection("dishes")
+		.add({ sectionId: section.id, originalName: "Mel i mató", priceCents: 500, position: 0 });
+	const page = await phone({ path: `/menu-editor/${id}`, login: manager });
+	await expect(button(page, /^Mel i mató/)).toBeVisible();
 });
