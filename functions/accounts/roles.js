@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
+import { FieldValue, GrpcStatus } from "firebase-admin/firestore";
 import { toRecord } from "../domain/records.js";
 import { Refusal } from "../domain/Refusal.js";
 import { userRefOf } from "../server/access.js";
@@ -12,12 +13,17 @@ export const managedBy = (db, uid) =>
 
 /** Copies a profile's roles into its claims, again if they changed meanwhile. */
 export const syncClaims = async ({ db, auth }, uid) => {
+	const ref = userRefOf(db, { uid });
 	let written;
 	for (;;) {
-		const user = toRecord(await userRefOf(db, { uid }).get());
+		const user = toRecord(await ref.get());
 		if (!user || user.deleting || isDeepStrictEqual(user.roles, written)) return;
 		written = user.roles;
 		await auth.setCustomUserClaims(uid, { roles: written });
+		// The app fetches its claims when the profile changes, and may have been quicker than this.
+		await ref.update({ claimsRevision: FieldValue.increment(1) }).catch((error) => {
+			if (error.code !== GrpcStatus.NOT_FOUND) throw error;
+		});
 	}
 };
 

@@ -12,6 +12,7 @@ export const followProfile = (
 ) => {
 	let latest;
 	let creating = false;
+	let rolesSynced = Promise.resolve();
 
 	const fail = (endingReason) => (profileError) =>
 		profileError.reason === endingReason ? onEnded() : onChange({ profileError });
@@ -48,7 +49,10 @@ export const followProfile = (
 		if (creating) onCreated();
 		creating = false;
 		onChange({ profile, profileError: null });
-		syncRoles(profile.roles).catch((profileError) => onChange({ profileError }));
+		// In turn, so that an older token never has the last word.
+		rolesSynced = rolesSynced
+			.then(() => syncRoles(profile.roles))
+			.catch((profileError) => onChange({ profileError }));
 	};
 
 	const stopLanguage = language.subscribe(syncLanguage);

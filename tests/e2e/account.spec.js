@@ -41,13 +41,13 @@ test("a newcomer signs up from the heart, verifies, and fills in the profile", a
 	});
 	await button(page, "Add to favourites").click();
 	await submit(page, { "E-mail": ` ${email.toUpperCase()}` }, "Create an account");
-	await submit(page, { Name: "Emma Clarke", Password: "short" }, "Create account");
+	await submit(page, { Name: "New Guest", Password: "short" }, "Create account");
 	await expect(text(page, "A password needs at least 8 characters.")).toBeVisible();
 	await submit(page, { Password: "long enough" }, "Create account");
 	await expect(button(page, "Remove from favourites")).toBeVisible();
 	const user = await server.auth.getUserByEmail(email);
 	await expect.poll(() => read(server, `favourites/${user.uid}_${restaurantId}`)).not.toBeNull();
-	await profileOf(server, user).toMatchObject({ displayName: "Emma Clarke", allergens: [] });
+	await profileOf(server, user).toMatchObject({ displayName: "New Guest", allergens: [] });
 
 	await button(page, "Back").click();
 	await tab(page, "Profile").click();
@@ -55,7 +55,7 @@ test("a newcomer signs up from the heart, verifies, and fills in the profile", a
 	await button(page, "Send code").click();
 	await field(page, "8-digit code").waitFor();
 	await submit(page, { "8-digit code": codeSentTo(email) }, "Verify");
-	await expect(heading(page, "Emma Clarke")).toBeVisible();
+	await expect(heading(page, "New Guest")).toBeVisible();
 	await expect(button(page, /^(Verify|Editorial|Manage)/)).toHaveCount(0);
 	await grantRole(server, email, "editor");
 	await expect(button(page, /^Editorial/)).toBeVisible();

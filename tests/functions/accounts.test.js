@@ -117,3 +117,16 @@ test("make-editor promotes a verified account and explains a refusal", async () 
 	await assertRoles(user, ["visitor", "editor"], emulators);
 	await deleteAccount(emulators, user);
 });
+
+test("a profile changes once more after its new claims are set, so that the app fetches them", async (t) => {
+	const [user, { id: restaurantId }] = [await addUser(context), await addRestaurant(context)];
+	const changedAt = async () => (await context.db.doc(`users/${user.uid}`).get()).updateTime;
+	const setClaims = context.auth.setCustomUserClaims.bind(context.auth);
+	let whenSet;
+	t.mock.method(context.auth, "setCustomUserClaims", async (...args) => {
+		await setClaims(...args);
+		whenSet = await changedAt();
+	});
+	await assignManager(context, editor, { restaurantId, email: user.email });
+	assert.ok((await changedAt()) > whenSet);
+});
