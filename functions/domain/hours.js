@@ -1,5 +1,8 @@
 import { addDays, madridDate, madridTime, MINUTES_A_DAY, minutesOf, weekdayOf } from "./time.js";
 
+/** The time that a search for a table aims at until the visitor names one. */
+export const USUAL_DINNER = "21:00";
+
 const DINNER_FROM = minutesOf("18:00");
 const LUNCH_FROM = minutesOf("12:00");
 const DAYS_TO_LOOK_AHEAD = 366;

@@ -76,5 +76,3 @@ export const newRestaurantSchema = restaurantSchema.pick([
 ]);
 
 export const coversRule = wholeNumberRule(1, LIMITS.covers, "covers-invalid");
-
-export const slotSchema = object({ weekday, time: timeRule, covers: coversRule });

@@ -1,7 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
+import { USUAL_DINNER } from "../../functions/domain/hours.js";
 import { useOnline, useServices } from "../context/AppContext";
-
-const DINNER = "21:00";
 
 /**
  * A day's free times for a party, and where there are none, the next days with room. With
@@ -28,7 +27,7 @@ const useAvailability = ({ restaurantId, date, partySize, time, bookingId, byPho
 					restaurantIds: [restaurantId],
 					date,
 					partySize,
-					time: time || DINNER,
+					time: time || USUAL_DINNER,
 				})
 			).tables[restaurantId].nextDays,
 		enabled: online && !byPhone && day.data?.length === 0,

@@ -8,6 +8,7 @@ import { parsePrice } from "../../functions/domain/price.js";
 import * as restaurants from "../../functions/domain/restaurantSchemas.js";
 import { timeOfMinutes } from "../../functions/domain/time.js";
 import { parse } from "../../functions/domain/validate.js";
+import { slotFormSchema } from "../../src/utils/slotForm.js";
 
 const text = (length) => "x".repeat(length);
 const list = (length, item) => Array(length).fill(item);
@@ -110,7 +111,7 @@ describe("restaurants", () => {
 		["lat", "outside-barcelona", 41.39, 2.17, 40.42],
 		["priceLevel", "invalid-input", 4, 0, 5],
 	]);
-	testFields(restaurants.slotSchema, [["covers", "covers-invalid", 5000, 5001, 0, 1.5]]);
+	testFields(slotFormSchema, [["covers", "covers-invalid", 5000, 5001, 0, 1.5]]);
 });
 
 test("an optional field may arrive as null, which is how a callable sends undefined", () => {

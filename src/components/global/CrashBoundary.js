@@ -15,7 +15,7 @@ export default class CrashBoundary extends Component {
 	}
 
 	restart = async () => {
-		await this.context.services.persisted.copies.forget((key) => key.startsWith("restaurant/"));
+		await this.context.services.persisted.forgetViewedPages();
 		this.setState({ failed: false });
 	};
 

@@ -2,6 +2,8 @@ import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import Clock from "lucide-react-native/icons/clock";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { USUAL_DINNER } from "../../../functions/domain/hours.js";
+import { LIMITS } from "../../../functions/domain/limits.js";
 import { addDays, madridDate, madridTime, minutesOf } from "../../../functions/domain/time.js";
 import { useFinder } from "../../context/AppContext";
 import useNow from "../../hooks/useNow";
@@ -26,14 +28,13 @@ const ROUGH_TIMES = [
 	"22:00",
 	"23:00",
 ];
-const DINNER = "21:00";
-const LEAD_MINUTES = 60;
+const LEAD_MINUTES = LIMITS.leadHours * 60;
 
 const tableTonight = (now) => {
 	const time = ROUGH_TIMES.find(
-		(each) => each >= DINNER && minutesOf(each) - minutesOf(madridTime(now)) >= LEAD_MINUTES,
+		(each) => each >= USUAL_DINNER && minutesOf(each) - minutesOf(madridTime(now)) >= LEAD_MINUTES,
 	);
-	return { date: addDays(madridDate(now), time ? 0 : 1), time: time ?? DINNER, partySize: 2 };
+	return { date: addDays(madridDate(now), time ? 0 : 1), time: time ?? USUAL_DINNER, partySize: 2 };
 };
 
 /** Narrows the Finder to what is open now, or asks for free tables on a day. */

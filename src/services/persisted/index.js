@@ -1,4 +1,4 @@
-import { createSavedCopies, PERSONAL } from "./savedCopies.js";
+import { createSavedCopies, isViewedPage, PERSONAL } from "./savedCopies.js";
 import { createSettings } from "./settings.js";
 import { createStorage } from "./storage.js";
 
@@ -9,6 +9,7 @@ export const createPersisted = (store, clock, migrations) => {
 	return {
 		settings: createSettings(storage),
 		copies,
+		forgetViewedPages: () => copies.forget(isViewedPage),
 		forgetPersonal: () => copies.forget((key) => key.startsWith(PERSONAL)),
 	};
 };

@@ -7,7 +7,7 @@ export const MOST_BYTES = 3_900_000;
 /** Keys of personal copies start with this. They are wiped on sign-out. */
 export const PERSONAL = "user/";
 
-const isViewedPage = (key) => key.startsWith("restaurant/");
+export const isViewedPage = (key) => key.startsWith("restaurant/");
 const bytesOf = (key, text) => new TextEncoder().encode(key + text).length;
 
 /** Copies of server data for use offline. Changes run one after another, in the order asked. */
