@@ -2,16 +2,16 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import Lock from "lucide-react-native/icons/lock";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet } from "react-native";
 import useErrorText from "../../hooks/useErrorText";
-import { colors, space } from "../../utils/styles/theme";
 import EmptyState from "./EmptyState";
+import Skeleton from "./Skeleton";
 
 /**
  * The loading, error and not-found states of a `source` from `useLive` or `useQuery`. Once there is
- * data, `children(data)` shows it. `missing` is the title for data that does not exist.
+ * data, `children(data)` shows it. `missing` is the title for data that does not exist. Meanwhile
+ * it shows `skeleton`: a shape's name, or a Skeleton of its own.
  */
-const Loadable = ({ source, missing, children }) => {
+const Loadable = ({ source, missing, skeleton = "rows", children }) => {
 	const { t } = useTranslation();
 	const errorText = useErrorText();
 	const { data, error, retry = source.refetch } = source;
@@ -19,15 +19,7 @@ const Loadable = ({ source, missing, children }) => {
 	if (data === null)
 		return <EmptyState icon={SearchX} tone="neutral" title={missing ?? t("reasons.not-found")} />;
 	if (data !== undefined) return children(data);
-	if (!error)
-		return (
-			<ActivityIndicator
-				aria-label={t("loading")}
-				size="large"
-				color={colors.primary}
-				style={styles.spinner}
-			/>
-		);
+	if (!error) return typeof skeleton === "string" ? <Skeleton shape={skeleton} /> : skeleton;
 	return (
 		<EmptyState
 			icon={error.reason === "not-allowed" ? Lock : CloudOff}
@@ -38,9 +30,5 @@ const Loadable = ({ source, missing, children }) => {
 		/>
 	);
 };
-
-const styles = StyleSheet.create({
-	spinner: { flexGrow: 1, padding: space.xl },
-});
 
 export default Loadable;

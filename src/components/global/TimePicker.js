@@ -3,7 +3,7 @@ import Coffee from "lucide-react-native/icons/coffee";
 import Moon from "lucide-react-native/icons/moon";
 import Sun from "lucide-react-native/icons/sun";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { mealOf } from "../../../functions/domain/hours.js";
 import { minutesOf } from "../../../functions/domain/time.js";
 import { useOnline } from "../../context/AppContext";
@@ -11,11 +11,11 @@ import useErrorText from "../../hooks/useErrorText";
 import useFormat from "../../hooks/useFormat";
 import { groupsOf } from "../../utils/lists";
 import layout from "../../utils/styles/layout";
-import { colors } from "../../utils/styles/theme";
 import AppButton from "./AppButton";
 import IconText from "./IconText";
 import { calendarDateOf } from "./MidnightNotice";
 import Notice from "./Notice";
+import Skeleton from "./Skeleton";
 import TimeGrid from "./TimeGrid";
 
 const MEAL_ICONS = { breakfast: Coffee, lunch: Sun, dinner: Moon };
@@ -36,10 +36,7 @@ const TimePicker = ({ availability: { times, error, refresh, nextDays }, table, 
 				action={{ label: t("retry"), onPress: refresh }}
 			/>
 		);
-	if (!times)
-		return (
-			<ActivityIndicator aria-label={t("loading")} color={colors.primary} style={styles.waiting} />
-		);
+	if (!times) return <Skeleton shape="chips" count={12} />;
 
 	if (times.length === 0) {
 		return (
@@ -79,9 +76,5 @@ const TimePicker = ({ availability: { times, error, refresh, nextDays }, table, 
 		</View>
 	));
 };
-
-const styles = StyleSheet.create({
-	waiting: { height: 146 },
-});
 
 export default TimePicker;

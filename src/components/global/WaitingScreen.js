@@ -3,10 +3,10 @@ import Screen from "./Screen";
 import ScreenHeader from "./ScreenHeader";
 
 /** Stands in for a screen whose `source` has no data: loading, failed or not found. */
-const WaitingScreen = ({ source, missing, footer, children, ...header }) => (
+const WaitingScreen = ({ source, missing, skeleton, footer, children, ...header }) => (
 	<Screen header={<ScreenHeader {...header} />} footer={footer}>
 		{children}
-		<Loadable source={source} missing={missing} />
+		<Loadable source={source} missing={missing} skeleton={skeleton} />
 	</Screen>
 );
 

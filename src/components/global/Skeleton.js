@@ -1,0 +1,60 @@
+import { Fragment, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Animated, StyleSheet } from "react-native";
+import { useTheme } from "react-native-paper";
+import { range } from "../../utils/lists";
+import { sizes, space } from "../../utils/styles/theme";
+import SHAPES from "./skeletonShapes";
+
+const HALF_PULSE_MS = 800;
+
+/**
+ * Stands in for content on its way: one of the skeleton shapes, or `children` made of Bones.
+ * `padded` gives it a list's margins.
+ */
+const Skeleton = ({ shape = "rows", count = SHAPES[shape].count, padded, style, children }) => {
+	const { t } = useTranslation();
+	const [opacity] = useState(() => new Animated.Value(1));
+	// Paper's provider follows the phone's "reduce motion" setting.
+	const moves = useTheme().animation.scale > 0;
+	useEffect(() => {
+		if (!moves) return undefined;
+		const fade = (toValue) =>
+			Animated.timing(opacity, {
+				toValue,
+				duration: HALF_PULSE_MS,
+				useNativeDriver: true,
+				isInteraction: false,
+			});
+		const pulse = Animated.loop(Animated.sequence([fade(0.5), fade(1)]));
+		pulse.start();
+		return () => pulse.stop();
+	}, [moves, opacity]);
+
+	const { lead, item, style: arrangement } = SHAPES[shape];
+	return (
+		<Animated.View
+			accessible
+			role="progressbar"
+			aria-label={t("loading")}
+			aria-busy
+			style={[styles.frame, !children && arrangement, padded && styles.padded, style, { opacity }]}
+		>
+			{children ?? (
+				<>
+					{lead}
+					{range(count).map((index) => (
+						<Fragment key={index}>{item}</Fragment>
+					))}
+				</>
+			)}
+		</Animated.View>
+	);
+};
+
+const styles = StyleSheet.create({
+	frame: { flexShrink: 1, overflow: "hidden" },
+	padded: { padding: sizes.gutter, paddingTop: space.m },
+});
+
+export default Skeleton;
