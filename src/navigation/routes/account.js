@@ -7,6 +7,7 @@ import VerifyAddressScreen from "../../screens/auth/VerifyAddressScreen";
 import AboutScreen from "../../screens/visitor/AboutScreen";
 import AllergensScreen from "../../screens/visitor/AllergensScreen";
 import LanguageScreen from "../../screens/visitor/LanguageScreen";
+import PrivacyScreen from "../../screens/visitor/PrivacyScreen";
 
 const roles = ["visitor"];
 
@@ -16,6 +17,7 @@ export default {
 		SignUp: { screen: SignUpScreen, path: "sign-up" },
 		Recover: { screen: RecoverScreen, path: "recover" },
 		Allergens: { screen: AllergensScreen, path: "allergens" },
+		Privacy: { screen: PrivacyScreen, path: "privacy" },
 		AccountDetails: { screen: AccountDetailsScreen, path: "account", roles },
 		VerifyAddress: { screen: VerifyAddressScreen, path: "account/verify", roles },
 		DeleteAccount: { screen: DeleteAccountScreen, path: "account/delete", roles },

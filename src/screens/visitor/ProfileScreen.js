@@ -2,10 +2,12 @@ import ConciergeBell from "lucide-react-native/icons/concierge-bell";
 import Heart from "lucide-react-native/icons/heart";
 import Info from "lucide-react-native/icons/info";
 import Languages from "lucide-react-native/icons/languages";
+import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Store from "lucide-react-native/icons/store";
 import WheatOff from "lucide-react-native/icons/wheat-off";
 import { useTranslation } from "react-i18next";
+import { privacyPolicy } from "../../../functions/domain/privacy/index.js";
 import AppButton from "../../components/global/AppButton";
 import AppText from "../../components/global/AppText";
 import Card from "../../components/global/Card";
@@ -97,7 +99,19 @@ const ProfileScreen = ({ navigation }) => {
 			</RowGroup>
 			{user && <AccountSection user={user} />}
 			<RowGroup>
-				<ListRow icon={Info} tone="neutral" title={t("about.title")} onPress={open("About")} />
+				<ListRow
+					icon={LockKeyhole}
+					tone="neutral"
+					title={privacyPolicy(i18n.language).title}
+					onPress={open("Privacy")}
+				/>
+				<ListRow
+					icon={Info}
+					tone="neutral"
+					title={t("about.title")}
+					subtitle={t("about.credits")}
+					onPress={open("About")}
+				/>
 			</RowGroup>
 		</Screen>
 	);
