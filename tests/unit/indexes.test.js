@@ -1,119 +1,91 @@
 import assert from "node:assert/strict";
-import { readFileSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { test } from "node:test";
 import { TARGET_LANGUAGES } from "../../functions/domain/codes.js";
 import { whereClausesOf } from "../../functions/domain/finder.js";
 import { TEXT_FIELDS } from "../../functions/domain/translation.js";
+import { compareWithIndexes } from "../support/indexNeeds.js";
 import { sourceQueries } from "../support/sourceQueries.js";
 
 // The emulator answers any query, while real Firestore refuses one that no index serves.
-const { indexes, fieldOverrides } = JSON.parse(
-	readFileSync(new URL("../../firestore.indexes.json", import.meta.url)),
-);
+const DEPLOYED = JSON.parse(readFileSync(new URL("../../firestore.indexes.json", import.meta.url)));
 
-// These three are put together at run time, so the source does not show all their clauses.
 const FINDER = [{}, { cuisines: ["tapas"] }, { mood: "cosy" }, { collection: "locals" }].flatMap(
 	(filter) =>
-		[2, 4].map((maxPrice) => ({
-			file: "src/services/guide.js",
-			collection: "restaurants",
-			clauses: [
-				...whereClausesOf({ minPrice: 1, maxPrice, cuisines: [], ...filter }),
-				["name", "asc"],
-			],
-		})),
+		[2, 4].map((maxPrice) => whereClausesOf({ minPrice: 1, maxPrice, cuisines: [], ...filter })),
 );
 
-const INBOX = [[], [["status", "=="]]].flatMap((status) =>
-	["asc", "desc"].map((direction) => ({
-		file: "src/services/manage.js",
-		collection: "bookings",
-		clauses: [["restaurantId", "=="], ...status, ["slotTime", ">="], ["slotTime", direction]],
-	})),
-);
-
-const QUEUE = TARGET_LANGUAGES.map((language) => ({
-	file: "src/services/editorial.js",
-	collection: "restaurants",
-	clauses: [">", "desc"].map((mode) => [`menuSummary.untranslated.${language}`, mode]),
-}));
-
-const LISTED = [...FINDER, ...INBOX, ...QUEUE];
-const FOUND = ["functions", "src/services"].flatMap(sourceQueries);
-const isLegible = ({ clauses }) => clauses.every(([field]) => field);
-const QUERIES = [...LISTED, ...FOUND.filter(isLegible)];
-
-const FILTERS = {
-	"==": "ASCENDING",
-	in: "ASCENDING",
-	"array-contains": "CONTAINS",
-	"array-contains-any": "CONTAINS",
-};
-const ORDERS = { asc: "ASCENDING", desc: "DESCENDING" };
-
-/** An index lists a query's equalities in any order, then its orderings, then its other ranges. */
-const needsOf = ({ clauses }) => {
-	const entries = (kinds) =>
-		clauses.filter(([, mode]) => kinds[mode]).map(([field, mode]) => `${field} ${kinds[mode]}`);
-	const isOrdered = (name) => clauses.some(([field, mode]) => field === name && ORDERS[mode]);
-	const ranges = clauses.filter(([field, mode]) => !FILTERS[mode] && !isOrdered(field));
-	return {
-		filters: entries(FILTERS),
-		order: [...entries(ORDERS), ...new Set(ranges.map(([field]) => `${field} ASCENDING`).sort())],
-	};
+/** The values of the expressions in queries that the source does not spell out. */
+const GIVEN = {
+	"src/services/guide.js: whereClausesOf(filters).map((clause) => where(...clause))": FINDER,
+	"src/services/editorial.js: language": TARGET_LANGUAGES,
+	"src/services/staff.js: part": ["sections", "dishes", "slots"],
 };
 
-const isOn = ({ collectionGroup }, { collection = collectionGroup }) =>
-	collection === collectionGroup;
+const { queries, unread, needless } = sourceQueries(["functions", "src/services"], GIVEN);
+const { unserved, unused, exempt } = compareWithIndexes(queries, DEPLOYED);
 
-const serves = (index, query) => {
-	const { filters, order } = needsOf(query);
-	const head = index.fields.map(
-		(field) => `${field.fieldPath} ${field.order ?? field.arrayConfig}`,
-	);
-	const tail = head.splice(-order.length);
-	return (
-		isOn(index, query) &&
-		tail.join() === order.join() &&
-		filters.every((filter) => head.includes(filter)) &&
-		(query.partial || filters.length === head.length)
-	);
-};
-
-const COMPOUND = QUERIES.filter((query) => {
-	const { filters, order } = needsOf(query);
-	return order.length > 0 && filters.length + order.length > 1;
+test("every query is read whole", () => {
+	assert.deepEqual({ unread, needless }, { unread: [], needless: [] });
 });
 
-test("every compound query has its index", () => {
-	assert.deepEqual(
-		COMPOUND.filter((query) => !indexes.some((index) => serves(index, query))),
-		[],
-	);
+test("every compound query has its index", () => assert.deepEqual(unserved, []));
+
+test("every index has its query", () => assert.deepEqual(unused, []));
+
+test("no query names a field that is exempt from indexing", () => assert.deepEqual(exempt, []));
+
+test("the loss of any index is noticed, and so is the exemption of any queried field", () => {
+	for (const lost of DEPLOYED.indexes) {
+		const indexes = DEPLOYED.indexes.filter((index) => index !== lost);
+		const without = compareWithIndexes(queries, { ...DEPLOYED, indexes });
+		assert.ok(without.unserved.length > unserved.length, JSON.stringify(lost));
+	}
+	for (const query of queries) {
+		for (const [field] of query.clauses) {
+			const fieldOverrides = [
+				{ collectionGroup: query.collection, fieldPath: field.split(".")[0] },
+			];
+			assert.deepEqual(compareWithIndexes([query], { indexes: [], fieldOverrides }).exempt, [
+				query,
+			]);
+		}
+	}
 });
 
-test("a file that computes a field's name has its queries listed here", () => {
-	const isListed = (query) => LISTED.some(({ file }) => file === query.file);
-	assert.deepEqual(
-		FOUND.filter((query) => !isLegible(query) && !isListed(query)),
-		[],
+test("queries are followed through branches, helpers and imports, or else reported", (t) => {
+	const folder = mkdtempSync(join(tmpdir(), "queries-"));
+	t.after(() => rmSync(folder, { recursive: true }));
+	writeFileSync(
+		join(folder, "a.js"),
+		`export const own = (db, name) => db.collection(name).where("uid", "==", 1);`,
 	);
-});
-
-test("every index has its query", () => {
-	assert.deepEqual(
-		indexes.filter((index) => !COMPOUND.some((query) => serves(index, query))),
-		[],
+	writeFileSync(
+		join(folder, "b.js"),
+		`import { own } from "./a.js";
+		own(db, "x").limit(1).orderBy("at", late ? "desc" : "asc").count();
+		own(db, "x").aggregate({ total: AggregateField.sum("size") });
+		query(collection(db, "y"), ...(open ? [where("open", "==", true)] : []), orderBy("name"));
+		somewhere.where("a", "==", 1);
+		clauses.push(where("b", "==", 1));`,
 	);
-});
-
-test("no query names a field that is exempt from indexing", () => {
-	const names = (query, override) =>
-		isOn(override, query) &&
-		query.clauses.some(([field]) => `${field}.`.startsWith(`${override.fieldPath}.`));
+	const found = sourceQueries([folder]);
 	assert.deepEqual(
-		QUERIES.filter((query) => fieldOverrides.some((override) => names(query, override))),
-		[],
+		new Set(found.queries.map(({ collection, clauses }) => [collection, ...clauses].join(" "))),
+		new Set([
+			"x uid,==",
+			"x uid,== at,desc",
+			"x uid,== at,asc",
+			"x uid,== size,aggregate",
+			"y open,== name,asc",
+			"y name,asc",
+		]),
+	);
+	assert.deepEqual(
+		found.unread.map((name) => name.split(": ")[1]),
+		["somewhere", 'where("b", "==", 1)'],
 	);
 });
 
@@ -124,13 +96,14 @@ test("translations, JSON strings and bytes are exempt", () => {
 		dishes: [...TEXT_FIELDS.dish, "translatedFrom", "ingredients"],
 		dishCards: ["name"],
 		publishedMenus: ["json"],
+		menuOutlines: ["json"],
 		guideIndex: ["json"],
 		photos: ["bytes"],
 	};
 	for (const [collection, fields] of Object.entries(bulky)) {
 		for (const field of fields) {
-			const override = fieldOverrides.find(
-				(each) => isOn(each, { collection }) && each.fieldPath === field,
+			const override = DEPLOYED.fieldOverrides.find(
+				(each) => each.collectionGroup === collection && each.fieldPath === field,
 			);
 			assert.deepEqual(override?.indexes, [], `${collection}.${field}`);
 		}
