@@ -7,7 +7,10 @@ import { stateList } from "./server/stateFile.js";
 /** Every `{to, subject, text}` that the catcher has taken. */
 export const caughtMail = stateList("mail");
 
-/** An SMTP server on loopback that keeps what it is sent and passes nothing on. */
+/**
+ * An SMTP server on loopback that keeps what it is sent and passes nothing on. To show a failure,
+ * it refuses addresses at undeliverable.test.
+ */
 export const startMailCatcher = async ({ onMail, port = MAIL_PORT } = {}) => {
 	const keep = async (stream, { envelope }) => {
 		const { subject, text } = await simpleParser(stream);
@@ -19,6 +22,8 @@ export const startMailCatcher = async ({ onMail, port = MAIL_PORT } = {}) => {
 		disabledCommands: ["AUTH", "STARTTLS"],
 		disableReverseLookup: true,
 		closeTimeout: 500,
+		onRcptTo: ({ address }, _session, done) =>
+			done(address.endsWith("@undeliverable.test") ? new Error("No such mailbox") : null),
 		onData: (stream, session, done) => keep(stream, session).then(() => done(), done),
 	});
 	smtp.on("error", (error) => console.error(`Mail catcher: ${error.message}`));

@@ -7,3 +7,4 @@ export * from "./menus/endpoints.js";
 export * from "./messaging/endpoints.js";
 export * from "./restaurants/endpoints.js";
 export * from "./sheets/endpoints.js";
+export * from "./web/endpoints.js";

@@ -23,6 +23,7 @@ startServer({
 	clock: { now: Date.now },
 	push: createPushGateway({ android, ios }),
 	mail,
+	operator: { name: process.env.OPERATOR_NAME, email: process.env.OPERATOR_EMAIL },
 	photoBaseUrl: `https://${REGION}-${process.env.GCLOUD_PROJECT}.cloudfunctions.net/photo`,
 });
 

@@ -11,8 +11,8 @@ export const verificationClaim = async (context, caller) => {
 };
 
 /** Anyone's claim to whichever account has this address. */
-export const recoveryClaim = async ({ auth }, email) => ({
-	purpose: "recover",
+export const addressClaim = async ({ auth }, purpose, email) => ({
+	purpose,
 	uid: (await findAccount(auth, { email }))?.uid,
 	email,
 });

@@ -1,60 +1,100 @@
 import { createHash, randomBytes, randomInt, scrypt, timingSafeEqual } from "node:crypto";
 import { promisify } from "node:util";
+import * as logger from "firebase-functions/logger";
 import { CODE_LENGTH } from "../domain/accountSchemas.js";
 import { LIMITS } from "../domain/limits.js";
 import { toRecord } from "../domain/records.js";
 import { invalid, Refusal } from "../domain/Refusal.js";
 import { HOUR, MINUTE } from "../domain/time.js";
-import { commitOptimistically, unchanged } from "../server/optimistic.js";
-import { saveOver } from "../server/saveOver.js";
+import { commitOptimistically, saveIfUnchanged, updateIfDue } from "../server/optimistic.js";
+import { Overdue } from "../server/within.js";
 
 // A `claim` is `{email, purpose, uid}`, and a code opens only the claim that it was made for. An
 // address with no account has no `uid` and is otherwise treated alike, so no answer reveals it.
 
-const codeRef = (db, { email }) =>
-	db.doc(`codes/${createHash("sha256").update(email).digest("hex")}`);
+const NO_CODE = { triesLeft: 0, requestedAt: [], used: false, sentFor: null };
 
-const hashOf = ({ purpose, uid }, code, salt) =>
-	promisify(scrypt)(JSON.stringify([purpose, uid, code]), salt, 32);
+const digestOf = (text) => createHash("sha256").update(text).digest("hex");
 
-/** Returns a new code, which replaces the address's last one. */
-export const issueCode = async ({ db, clock }, claim) => {
+const codeRef = (db, { email }) => db.doc(`codes/${digestOf(email)}`);
+
+const hashOf = ({ purpose, uid }, salt, ...secrets) =>
+	promisify(scrypt)(JSON.stringify([purpose, uid, ...secrets]), salt, 32);
+
+const isCurrent = (stored, now) => stored?.triesLeft > 0 && stored.expiresAt > now;
+
+const withAnotherRequest = (requestedAt = [], now) => {
+	const recent = requestedAt.filter((time) => time > now - HOUR);
+	if (recent.length < LIMITS.codesPerHour) return [...recent, now];
+	const minutes = Math.ceil((recent[0] + HOUR - now) / MINUTE);
+	throw new Refusal("too-many-codes", { minutes }, "resource-exhausted");
+};
+
+/**
+ * Replaces the address's code and hands the new one to `send`, unless the present one was sent for
+ * this `requestId`. A code that surely was not sent, and that nobody has guessed at, is taken back.
+ */
+export const issueCode = async ({ db, clock }, claim, send, requestId) => {
+	const ref = codeRef(db, claim);
 	const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
 	const salt = randomBytes(16);
-	const hash = await hashOf(claim, code, salt);
-	return commitOptimistically(db, async () => {
-		const snapshot = await codeRef(db, claim).get();
-		const now = clock.now();
-		const recent = (snapshot.get("requestedAt") ?? []).filter((time) => time > now - HOUR);
-		if (recent.length >= LIMITS.codesPerHour) {
-			const minutes = Math.ceil((recent[0] + HOUR - now) / MINUTE);
-			throw new Refusal("too-many-codes", { minutes }, "resource-exhausted");
-		}
+	const hash = await hashOf(claim, salt, code);
+	const sentFor = requestId && digestOf(JSON.stringify([claim.purpose, claim.uid, requestId]));
+
+	const replaced = await commitOptimistically(db, async () => {
+		const snapshot = await ref.get();
+		const [stored, now] = [toRecord(snapshot), clock.now()];
+		if (sentFor && stored?.sentFor === sentFor && !stored.used && isCurrent(stored, now)) return {};
 		const fields = {
+			...NO_CODE,
 			salt,
 			hash,
 			triesLeft: LIMITS.codeTries,
-			requestedAt: [...recent, now],
+			requestedAt: withAnotherRequest(stored?.requestedAt, now),
 			expiresAt: new Date(now + LIMITS.codeMinutes * MINUTE),
 			discardAt: new Date(now + HOUR),
 		};
-		return { result: code, write: saveOver(snapshot, fields) };
-	});
-};
-
-/** Uses the code up, or refuses it. A try is counted before its outcome is told. */
-export const redeemCode = async ({ db, clock }, claim, code) => {
-	const isRight = await commitOptimistically(db, async () => {
-		const snapshot = await codeRef(db, claim).get();
-		const stored = toRecord(snapshot);
-		if (!stored?.triesLeft || stored.expiresAt <= clock.now())
-			throw invalid("code-expired", { field: "code" });
-		const result = timingSafeEqual(stored.hash, await hashOf(claim, code, stored.salt));
-		const triesLeft = result ? 0 : stored.triesLeft - 1;
 		return {
-			result,
-			write: (transaction) => transaction.update(snapshot.ref, { triesLeft }, unchanged(snapshot)),
+			result: { ...NO_CODE, ...snapshot.data() },
+			write: (transaction) => saveIfUnchanged(transaction, snapshot, fields),
 		};
 	});
-	if (!isRight || !claim.uid) throw invalid("code-wrong", { field: "code" });
+	if (!replaced) return;
+
+	const isUntried = (stored) =>
+		salt.equals(stored.salt) && stored.triesLeft === LIMITS.codeTries && !stored.used;
+	const amend = async (fields) =>
+		updateIfDue(await ref.get(), (stored) => isUntried(stored) && fields);
+	try {
+		await send(code);
+	} catch (cause) {
+		if (!(cause instanceof Overdue)) await amend(replaced);
+		logger.error("A code could not be mailed", cause);
+		throw new Refusal("mail-failed", {}, "unavailable");
+	}
+	if (sentFor) await amend({ sentFor });
+};
+
+/**
+ * Uses the code up, or refuses it. A try is counted before its outcome is told. Since an answer can
+ * be lost, a used code still passes for the request that used it: the same claim and `password`.
+ */
+export const redeemCode = async ({ db, clock }, claim, code, password = "") => {
+	const refusal = await commitOptimistically(db, async () => {
+		const snapshot = await codeRef(db, claim).get();
+		const stored = toRecord(snapshot);
+		if (!isCurrent(stored, clock.now())) throw invalid("code-expired", { field: "code" });
+		const { salt, used } = stored;
+		const hashOnceUsed = () => hashOf(claim, salt, code, password);
+		const hash = await (used ? hashOnceUsed() : hashOf(claim, salt, code));
+		const isRight = timingSafeEqual(stored.hash, hash) && Boolean(claim.uid);
+		const fields = isRight
+			? { used: true, hash: used ? hash : await hashOnceUsed() }
+			: { triesLeft: stored.triesLeft - 1 };
+		return {
+			result: !isRight && invalid(used ? "code-expired" : "code-wrong", { field: "code" }),
+			write: (transaction) => saveIfUnchanged(transaction, snapshot, fields),
+		};
+	});
+	if (refusal) throw refusal;
 };

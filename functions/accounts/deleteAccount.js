@@ -1,26 +1,33 @@
 import { NO_DEVICE } from "../messaging/devices.js";
 import { liveUser, userRefOf } from "../server/access.js";
-import { commitOptimistically, unchanged } from "../server/optimistic.js";
+import { commitOptimistically, saveIfUnchanged } from "../server/optimistic.js";
 import { eraseAccount } from "./erase.js";
 import { findAccount } from "./lookUp.js";
 import { ensureProfile } from "./profile.js";
 
-/** Marking the profile shuts the account out at once. Calling again finishes what is left. */
-export default async function deleteAccount(context, caller) {
-	const ref = userRefOf(context.db, caller);
+/**
+ * Marking the profile shuts the account out at once, unless `checkProfile(snapshot)` refuses.
+ * Calling again finishes what is left.
+ */
+export const closeAccount = async (context, account, checkProfile) => {
+	const ref = userRefOf(context.db, account);
 	await commitOptimistically(context.db, async () => {
 		const profile = await ref.get();
-		if (!profile.exists && (await findAccount(context.auth, { uid: caller.uid }))) {
-			await ensureProfile(context, caller);
+		if (!profile.exists && (await findAccount(context.auth, { uid: account.uid }))) {
+			await ensureProfile(context, account);
 			return { stale: true };
 		}
 		if (!profile.exists || profile.get("deleting")) return {};
-		liveUser(profile, caller);
+		checkProfile?.(profile);
 		return {
 			write: (transaction) =>
-				transaction.update(ref, { deleting: true, ...NO_DEVICE }, unchanged(profile)),
+				saveIfUnchanged(transaction, profile, { deleting: true, ...NO_DEVICE }),
 		};
 	});
-	await eraseAccount(context, caller.uid);
+	await eraseAccount(context, account.uid);
+};
+
+export default async function deleteAccount(context, caller) {
+	await closeAccount(context, caller, (profile) => liveUser(profile, caller));
 	return {};
 }

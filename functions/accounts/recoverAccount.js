@@ -3,7 +3,7 @@ import { recoverySchema } from "../domain/accountSchemas.js";
 import { parse } from "../domain/validate.js";
 import { NO_DEVICE } from "../messaging/devices.js";
 import { userRefOf } from "../server/access.js";
-import { recoveryClaim } from "./codeClaims.js";
+import { addressClaim } from "./codeClaims.js";
 import { redeemCode } from "./codes.js";
 import { ensureProfile } from "./profile.js";
 
@@ -20,8 +20,8 @@ const endSignIns = async (context, account) => {
 export default async function recoverAccount(context, _caller, data) {
 	const { auth } = context;
 	const { email, code, password } = parse(recoverySchema, data);
-	const claim = await recoveryClaim(context, email);
-	await redeemCode(context, claim, code);
+	const claim = await addressClaim(context, "recover", email);
+	await redeemCode(context, claim, code, password);
 	await auth.updateUser(claim.uid, { password });
 	await endSignIns(context, claim);
 	// Verified comes last, since it lets the account be given a role.

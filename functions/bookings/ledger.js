@@ -16,7 +16,13 @@ export const tablesHeld = async (db, restaurant, from, until) => {
 		.where("slotTime", "<", new Date(until))
 		.select("status", "slotTime", "date", "time", "partySize")
 		.get();
-	return docs.map((doc) => withServiceDay(toRecord(doc), restaurant.hours));
+	return docs.map((doc) => {
+		const { id, slotTime, date, time, partySize, status } = withServiceDay(
+			toRecord(doc),
+			restaurant.hours,
+		);
+		return { id, slotTime, date, time, partySize, status };
+	});
 };
 
 /** Covers taken by time on a service day, counted from its bookings. */

@@ -38,8 +38,9 @@ export const newProfileSchema = object({
 });
 
 export const codeRequestSchema = object({
-	purpose: string().required().oneOf(["verify", "recover"]),
+	purpose: string().required().oneOf(["verify", "recover", "delete"]),
 	language: languageRule,
+	requestId: omittable(idRule.optional()),
 });
 
 export const codeSchema = object({ code: codeRule });

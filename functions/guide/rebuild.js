@@ -39,7 +39,7 @@ export const rebuildDerived = async (context) => {
 			restaurants.set(id, restaurant);
 		}
 	}
-	for (const collection of ["publishedMenus", "dishCards", "ledgers"]) {
+	for (const collection of ["publishedMenus", "dishCards", "menuOutlines", "ledgers"]) {
 		for await (const page of pagesOf(db.collection(collection).select("restaurantId"))) {
 			for (const doc of page) {
 				const restaurantRef = db.doc(`restaurants/${doc.get("restaurantId")}`);

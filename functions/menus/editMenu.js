@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import { findById, inMenuOrder, photoUrlsOf } from "../domain/menu.js";
+import { outlineOf } from "../domain/menuOutline.js";
 import { summaryOf } from "../domain/publishedMenu.js";
 import { notAllowed, Refusal } from "../domain/Refusal.js";
 import { parse } from "../domain/validate.js";
@@ -71,6 +72,7 @@ export const editMenu = (context, restaurantId, change, { rebuild = false } = {}
 			write: (transaction) => {
 				writeSources(transaction, context, snapshot, before, after);
 				writePublished(transaction, context, carded, after);
+				transaction.set(context.db.doc(`menuOutlines/${restaurantId}`), outlineOf(after));
 				for (const url of attached) keepPhoto(transaction, context, url);
 				for (const url of released) deletePhoto(transaction, context, url);
 			},

@@ -2,8 +2,7 @@ import * as logger from "firebase-functions/logger";
 import { toRecord } from "../domain/records.js";
 import { DAY } from "../domain/time.js";
 import { manages } from "../server/access.js";
-import { commitOptimistically } from "../server/optimistic.js";
-import { saveOver } from "../server/saveOver.js";
+import { commitOptimistically, saveIfUnchanged } from "../server/optimistic.js";
 import { bookingEvent } from "./bookingEvent.js";
 import { bookingPush } from "./compose.js";
 import { DeadToken } from "./DeadToken.js";
@@ -28,7 +27,7 @@ const claimTelling = ({ db, clock }, { id, updateTime }, audience) =>
 		const told = await db.doc(`pushReceipts/${id}_${audience}`).get();
 		if (told.exists && told.get("writtenAt") >= updateTime) return { result: false };
 		const fields = { writtenAt: updateTime, discardAt: new Date(clock.now() + REMEMBERED) };
-		return { result: true, write: saveOver(told, fields) };
+		return { result: true, write: (transaction) => saveIfUnchanged(transaction, told, fields) };
 	});
 
 const deliver = async ({ db, push }, user, { title, body, data }) => {

@@ -6,7 +6,8 @@ let current;
 
 /**
  * What every handler takes first: `db`, `auth`, the gateways `clock`, `push` and `mail`,
- * `photoBaseUrl`, and `trustsPhoto(url)`, which admits photos of another MediaStore than ours.
+ * `operator` (`{name, email}`), `photoBaseUrl`, and `trustsPhoto(url)`, which admits photos of
+ * another MediaStore than ours.
  */
 export const createContext = (app, gateways) => ({
 	db: getFirestore(app),

@@ -1,5 +1,6 @@
 import { setTimeout as pause } from "node:timers/promises";
 import { GrpcStatus } from "firebase-admin/firestore";
+import { toRecord } from "../domain/records.js";
 import { Refusal } from "../domain/Refusal.js";
 
 const LOST_RACE = [
@@ -27,7 +28,7 @@ export const saveIfUnchanged = (transaction, snapshot, fields) =>
  */
 export const commitOptimistically = async (db, decide) => {
 	for (let attempt = 0; attempt < ATTEMPTS; attempt += 1) {
-		const { result, write, stale } = await decide();
+		const { result, write, stale } = await decide(attempt);
 		if (stale) continue;
 		try {
 			if (write)
@@ -40,3 +41,11 @@ export const commitOptimistically = async (db, decide) => {
 	}
 	throw new Refusal("busy", {}, "aborted");
 };
+
+/** Gives a document that was just read the fields, if any, that `dueOf(record)` returns for it. */
+export const updateIfDue = (first, dueOf) =>
+	commitOptimistically(first.ref.firestore, async (attempt) => {
+		const snapshot = attempt === 0 ? first : await first.ref.get();
+		const fields = snapshot.exists && dueOf(toRecord(snapshot));
+		return { write: fields && ((transaction) => saveIfUnchanged(transaction, snapshot, fields)) };
+	});

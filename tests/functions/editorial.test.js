@@ -116,7 +116,16 @@ describe("publishing", () => {
 		assert.deepEqual(await kitchen.call(unpublishRestaurant, kitchen.editor), {
 			id: kitchen.restaurantId,
 			status: "unpublished",
-			bookings: [{ id, slotTime: Date.parse(slotTime), partySize: 2, status: "pending" }],
+			bookings: [
+				{
+					id,
+					slotTime: Date.parse(slotTime),
+					date: "2027-05-14",
+					time: "21:00",
+					partySize: 2,
+					status: "pending",
+				},
+			],
 		});
 		assert.deepEqual(await sizes(), Array(8).fill(0));
 		assert.equal((await kitchen.decide({ id }, "confirmed")).status, "confirmed");

@@ -16,7 +16,9 @@ const pushAt = (language, name, time, fields) =>
 test("every push and mail has its own words in every language", () => {
 	const texts = LANGUAGES.flatMap((language) => {
 		const pushes = Object.keys(en.push).map((name) => pushAt(language, name, "2027-05-14T19:00Z"));
-		const codes = ["verify", "recover"].map((purpose) => codeMail(language, purpose, "01234567"));
+		const codes = ["verify", "recover", "delete"].map((purpose) =>
+			codeMail(language, purpose, "01234567"),
+		);
 		for (const { body } of pushes) assert.match(body, /^Can Pere · .*14.*21:00 · .*4.*\n.+$/);
 		for (const { text } of codes) assert.match(text, /^.+\n\n01234567\n\n.*15.*\n\n.+$/);
 		const mails = [...codes, noAccountMail(language)];

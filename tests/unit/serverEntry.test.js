@@ -29,13 +29,14 @@ test("its gateways read their settings when they first send", async () => {
 	await assert.rejects(push.send("abc", "", "", { platform: "ios" }), /APNS_BUNDLE_ID is not set/);
 });
 
-test("each secret is bound to one function and has a value for the emulator", () => {
+test("each secret is bound only where it is used and has a value for the emulator", () => {
 	const bound = Object.entries(endpoints).flatMap(([name, { __endpoint }]) =>
 		Array.from(__endpoint.secretEnvironmentVariables, ({ key }) => [key, name]),
 	);
 	assert.deepEqual(bound, [
 		["APNS_KEY", "notifyBooking"],
 		["SMTP_PASSWORD", "requestCode"],
+		["SMTP_PASSWORD", "web"],
 	]);
 	const local = parseEnv(
 		readFileSync(new URL("../../dev/server/.secret.local", import.meta.url), "utf8"),

@@ -51,9 +51,13 @@ export default {
 			subject: "Stellen Sie Ihr Taula-Konto wieder her",
 			text: "Geben Sie diesen Code in Taula ein, um ein neues Passwort zu wählen. Auf Ihren anderen Geräten werden Sie abgemeldet.",
 		},
+		delete: {
+			subject: "Löschen Sie Ihr Taula-Konto",
+			text: "Geben Sie diesen Code auf der Löschseite von Taula ein, um Ihr Konto endgültig zu löschen. Künftige Reservierungen werden storniert. Der Code gilt für nichts anderes.",
+		},
 		noAccount: {
 			subject: "Kein Taula-Konto mit dieser Adresse",
-			text: "Jemand wollte ein Taula-Konto mit dieser Adresse wiederherstellen, aber es gibt keines. Versuchen Sie eine andere Ihrer Adressen oder erstellen Sie ein Konto in der App.",
+			text: "Jemand wollte ein Taula-Konto mit dieser Adresse wiederherstellen oder löschen, aber es gibt keines. Versuchen Sie eine andere Ihrer Adressen oder erstellen Sie ein Konto in der App.",
 		},
 		expiry: (minutes) =>
 			`Er gilt einmalig und ${minutes} Minuten lang. Geben Sie ihn an niemanden weiter.`,

@@ -45,9 +45,13 @@ export default {
 			subject: "Recover your Taula account",
 			text: "Enter this code in Taula to choose a new password. You will be signed out on your other devices.",
 		},
+		delete: {
+			subject: "Delete your Taula account",
+			text: "Enter this code on Taula's deletion page to delete your account for good. Your future bookings will be cancelled. The code serves for nothing else.",
+		},
 		noAccount: {
 			subject: "No Taula account has this address",
-			text: "Someone asked to recover a Taula account with this address, but there is none. Try another address of yours, or create an account in the app.",
+			text: "Someone asked to recover or delete a Taula account with this address, but there is none. Try another address of yours, or create an account in the app.",
 		},
 		expiry: (minutes) => `It works once, within ${minutes} minutes. Do not share it with anyone.`,
 		notYou: "If you did not ask for this, you can ignore this message.",

@@ -51,9 +51,13 @@ export default {
 			subject: "Recupera tu cuenta de Taula",
 			text: "Introduce este código en Taula para elegir una contraseña nueva. Se cerrará la sesión en tus otros dispositivos.",
 		},
+		delete: {
+			subject: "Elimina tu cuenta de Taula",
+			text: "Introduce este código en la página de eliminación de Taula para eliminar tu cuenta para siempre. Se cancelarán tus reservas futuras. El código no sirve para nada más.",
+		},
 		noAccount: {
 			subject: "No hay ninguna cuenta de Taula con este correo",
-			text: "Alguien ha pedido recuperar una cuenta de Taula con este correo, pero no existe ninguna. Prueba con otro correo tuyo o crea una cuenta en la aplicación.",
+			text: "Alguien ha pedido recuperar o eliminar una cuenta de Taula con este correo, pero no existe ninguna. Prueba con otro correo tuyo o crea una cuenta en la aplicación.",
 		},
 		expiry: (minutes) =>
 			`Solo sirve una vez y caduca en ${minutes} minutos. No lo compartas con nadie.`,

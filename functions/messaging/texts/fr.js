@@ -48,9 +48,13 @@ export default {
 			subject: "Récupérez votre compte Taula",
 			text: "Saisissez ce code dans Taula pour choisir un nouveau mot de passe. Vos autres appareils seront déconnectés.",
 		},
+		delete: {
+			subject: "Supprimez votre compte Taula",
+			text: "Saisissez ce code sur la page de suppression de Taula pour supprimer définitivement votre compte. Vos réservations à venir seront annulées. Ce code ne sert à rien d’autre.",
+		},
 		noAccount: {
 			subject: "Aucun compte Taula n’utilise cette adresse",
-			text: "Quelqu’un a demandé à récupérer un compte Taula avec cette adresse, mais il n’en existe aucun. Essayez une autre de vos adresses ou créez un compte dans l’application.",
+			text: "Quelqu’un a demandé à récupérer ou à supprimer un compte Taula avec cette adresse, mais il n’en existe aucun. Essayez une autre de vos adresses ou créez un compte dans l’application.",
 		},
 		expiry: (minutes) =>
 			`Il est valable une seule fois, pendant ${minutes} minutes. Ne le communiquez à personne.`,

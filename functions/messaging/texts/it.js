@@ -48,9 +48,13 @@ export default {
 			subject: "Recupera il tuo account Taula",
 			text: "Inserisci questo codice in Taula per scegliere una nuova password. Gli altri tuoi dispositivi verranno disconnessi.",
 		},
+		delete: {
+			subject: "Elimina il tuo account Taula",
+			text: "Inserisci questo codice nella pagina di eliminazione di Taula per eliminare per sempre il tuo account. Le prenotazioni future verranno annullate. Il codice non serve ad altro.",
+		},
 		noAccount: {
 			subject: "Nessun account Taula usa questo indirizzo",
-			text: "Qualcuno ha chiesto di recuperare un account Taula con questo indirizzo, ma non ne esiste nessuno. Prova un altro tuo indirizzo o crea un account nell’app.",
+			text: "Qualcuno ha chiesto di recuperare o eliminare un account Taula con questo indirizzo, ma non ne esiste nessuno. Prova un altro tuo indirizzo o crea un account nell’app.",
 		},
 		expiry: (minutes) =>
 			`Vale una sola volta, entro ${minutes} minuti. Non condividerlo con nessuno.`,
