@@ -20,12 +20,13 @@ export const outlineOf = (menu) => ({
 	json: JSON.stringify(menu.sections.map(({ id }) => [id, dishesIn(menu, id).map(rowOf)])),
 });
 
-/** An outline's dishes, each `{id, sectionId, translationStatus, isComplete}`. */
+/** An outline's dishes, each `{id, sectionId, position, translationStatus, isComplete}`. */
 export const dishesOfOutline = ({ json }) =>
 	JSON.parse(json).flatMap(([sectionId, rows]) =>
-		rows.map(([id, letters, gaps]) => ({
+		rows.map(([id, letters, gaps], position) => ({
 			id,
 			sectionId,
+			position,
 			translationStatus: Object.fromEntries(
 				TARGET_LANGUAGES.map((language, index) => [language, STATUSES[letters[index]]]),
 			),

@@ -17,12 +17,14 @@ const useRestaurantFields = (restaurant, groups, { extra, onSaved }) => {
 	const { staff } = useServices();
 	const toast = useToast();
 	const [initialValues] = useState({ ...picked(restaurant, groups.flat()), ...extra });
+	// What was sent without an answer may be stored, so it is sent again even if it was changed back.
+	const [sent] = useState(() => new Set());
 	return useForm({
 		initialValues,
 		validationSchema: restaurantSchema.pick(groups.flat()),
 		onSubmit: async (values) => {
-			const edited = differences(initialValues, values);
-			const changed = groups.filter((names) => names.some((name) => edited.includes(name)));
+			for (const name of differences(initialValues, values)) sent.add(name);
+			const changed = groups.filter((names) => names.some((name) => sent.has(name)));
 			await staff.saveRestaurant({
 				restaurantId: restaurant.id,
 				...picked(values, changed.flat()),

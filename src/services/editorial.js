@@ -3,6 +3,7 @@ import {
 	doc,
 	documentId,
 	endAt,
+	getCountFromServer,
 	limit,
 	orderBy,
 	query,
@@ -10,8 +11,17 @@ import {
 	startAt,
 	where,
 } from "firebase/firestore";
+import { findById } from "../../functions/domain/menu.js";
+import { dishesOfOutline } from "../../functions/domain/menuOutline.js";
 import { glossaryId } from "../../functions/domain/translation.js";
+import { chunks } from "../utils/lists";
+import { PATIENCE_MS } from "../utils/waits";
 import { read, watch } from "./firestore";
+import { within } from "./refusals";
+
+const VALUES_PER_QUERY = 30;
+
+const asOne = (stops) => () => stops.forEach((stop) => stop());
 
 const byName = (db, status, after) =>
 	query(
@@ -38,6 +48,7 @@ export const createEditorialService = ({ db, callables }) => ({
 		"createRestaurant",
 		"publishRestaurant",
 		"unpublishRestaurant",
+		"listStandingBookings",
 		"saveTranslation",
 		"listManagers",
 		"assignManager",
@@ -65,6 +76,34 @@ export const createEditorialService = ({ db, callables }) => ({
 			observer,
 		),
 
+	/** Follows a menu's `dishesOfOutline`, or null where it has no outline. */
+	watchOutline: (restaurantId, { next, error }) =>
+		watch(doc(db, "menuOutlines", encodeURIComponent(restaurantId)), {
+			next: (outline) => next(outline && dishesOfOutline(outline)),
+			error,
+		}),
+
+	countDishes: async (sections) => {
+		let total = 0;
+		for (const some of chunks(sections, VALUES_PER_QUERY)) {
+			const ids = some.map(({ id }) => id);
+			const dishes = query(collection(db, "dishes"), where("sectionId", "in", ids));
+			total += (await within(PATIENCE_MS.answer, getCountFromServer(dishes))).data().count;
+		}
+		return total;
+	},
+
+	/** `next` hears `[id, dish]` pairs, some at a time. A dish that is gone is null. */
+	watchDishes: (dishIds, { next, error }) =>
+		asOne(
+			chunks(dishIds, VALUES_PER_QUERY).map((ids) =>
+				watch(query(collection(db, "dishes"), where(documentId(), "in", ids)), {
+					next: (dishes) => next(ids.map((id) => [id, findById(dishes, id) ?? null])),
+					error,
+				}),
+			),
+		),
+
 	/** Follows a Map from each Spanish ingredient to its known translations, or to null. */
 	watchGlossary: (ingredients, { next, error }) => {
 		const known = new Map();
@@ -74,6 +113,6 @@ export const createEditorialService = ({ db, callables }) => ({
 				error,
 			}),
 		);
-		return () => stops.forEach((stop) => stop());
+		return asOne(stops);
 	},
 });

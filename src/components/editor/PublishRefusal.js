@@ -5,9 +5,11 @@ import { gapsOf } from "../../../functions/domain/completeness.js";
 import { findById } from "../../../functions/domain/menu.js";
 import useErrorText from "../../hooks/useErrorText";
 import { colors } from "../../utils/styles/theme";
+import { gotNoAnswer } from "../../utils/waits";
 import AppText from "../global/AppText";
 import Card from "../global/Card";
 import IconText from "../global/IconText";
+import Notice from "../global/Notice";
 import FailingDishCard from "./FailingDishCard";
 
 /** Why the server refused to publish, until that is mended. */
@@ -20,6 +22,7 @@ const PublishRefusal = ({ menu, refusal }) => {
 		? !dish || !gapsOf(dish).includes(gap)
 		: refusal.reason === "menu-empty" && menu.dishes.length > 0;
 	if (isMended) return null;
+	if (gotNoAnswer(refusal)) return <Notice tone="alert" message={errorText(refusal)} />;
 
 	return (
 		<Card role="alert" aria-live="polite" style={styles.card}>

@@ -11,18 +11,18 @@ import ListRow from "../global/ListRow";
 import Notice from "../global/Notice";
 import SheetModal from "../global/SheetModal";
 
-/** The bookings that a restaurant keeps after leaving the guide. */
-const StandingBookingsModal = ({ bookings, onClose }) => {
-	const { t } = useTranslation("editorial");
+/** Bookings as an editor may see them: when and for how many, but not whose. */
+const StandingBookingsModal = ({ title, message, bookings, onClose }) => {
+	const { t } = useTranslation();
 	const format = useFormat();
 	return (
 		<SheetModal
 			tall
-			title={t("unpublish.standing", { count: bookings.length })}
+			title={title}
 			onClose={onClose}
 			footer={<AppButton label={t("done")} onPress={onClose} />}
 		>
-			<Notice tone="warning" message={t("unpublish.standingHint")} />
+			<Notice tone="warning" message={message} />
 			<CardList
 				data={[...bookings].sort((a, b) => a.slotTime - b.slotTime)}
 				contentContainerStyle={styles.flush}

@@ -59,6 +59,7 @@ const PublishChecklistScreen = ({ navigation, route }) => {
 	const isLive = menu.restaurant.status === "published";
 	const failing = menu.dishes.filter((dish) => gapsOf(dish).length > 0);
 	const hidden = failing.filter((dish) => !isShown(dish)).length;
+	const standing = unpublish.data?.bookings ?? [];
 	const action = isLive
 		? { variant: "danger", label: t("unpublish.action"), onPress: askToUnpublish }
 		: { label: t("publish.action"), onPress: () => publish.mutate() };
@@ -114,8 +115,13 @@ const PublishChecklistScreen = ({ navigation, route }) => {
 				ListFooterComponentStyle={styles.bottom}
 				ListFooterComponent={<BookingReadiness restaurant={menu.restaurant} />}
 			/>
-			{unpublish.data?.bookings.length > 0 && (
-				<StandingBookingsModal bookings={unpublish.data.bookings} onClose={unpublish.reset} />
+			{standing.length > 0 && (
+				<StandingBookingsModal
+					title={t("unpublish.standing", { count: standing.length })}
+					message={t("unpublish.standingHint")}
+					bookings={standing}
+					onClose={unpublish.reset}
+				/>
 			)}
 		</Screen>
 	);
