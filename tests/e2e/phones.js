@@ -19,13 +19,17 @@ export const test = base.extend({
 		if (process.env.E2E_OWNS_EMULATORS) context.clock.reset();
 	},
 
-	/** `openPhone`, for as many phones as a test needs. An uncaught error on one fails the test. */
+	/**
+	 * `openPhone`, for as many phones as a test needs. `prepare(page)` runs before the app loads.
+	 * An uncaught error on a phone fails the test.
+	 */
 	phone: async ({ browser, server: _emptied }, use) => {
 		const pages = [];
 		const errors = [];
-		await use(async ({ path = "/", ...options } = {}) => {
+		await use(async ({ path = "/", prepare, ...options } = {}) => {
 			const page = await openPhone(browser, { ...options, path: null });
 			pages.push(page.on("pageerror", (error) => errors.push(error.message)));
+			await prepare?.(page);
 			await page.goto(path, { timeout: 90_000 });
 			return page;
 		});

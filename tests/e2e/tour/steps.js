@@ -1,0 +1,54 @@
+import { withDishFields } from "../../../functions/domain/menu.js";
+import { editMenu } from "../../../functions/menus/editMenu.js";
+
+// A step is `({page, t, ids, server}) => Promise`. Controls are named by their texts' keys.
+
+const startOf = (text) =>
+	new RegExp(
+		`^${text
+			.split(/{{.*?}}/)
+			.map((part) => part.replace(/[$()*+.?[\\\]^{|}]/g, "\\$&"))
+			.join(".*")}`,
+	);
+
+/** The first control of a role in the sheet or dialog in front, or else on the screen. */
+const control = async ({ page, t }, role, key) => {
+	const layer = page.locator("[aria-modal=true]").last();
+	const scope = (await layer.count()) > 0 ? layer : page;
+	return scope.getByRole(role, { name: typeof key === "string" ? startOf(t(key)) : key }).first();
+};
+
+export const tap =
+	(key, role = "button") =>
+	async (tour) =>
+		(await control(tour, role, key)).click();
+
+export const type =
+	(key, text, role = "textbox") =>
+	async (tour) =>
+		(await control(tour, role, key)).fill(text);
+
+export const upload = (name, content) => async (tour) => {
+	const [chooser] = await Promise.all([
+		tour.page.waitForEvent("filechooser"),
+		tap("sheets:choose")(tour),
+	]);
+	const buffer = Buffer.from(typeof content === "string" ? content : await content(tour));
+	await chooser.setFiles({ name, mimeType: "application/octet-stream", buffer });
+	await (await control(tour, "heading", "sheets:review")).waitFor();
+};
+
+export const goOffline = ({ page }) => page.context().setOffline(true);
+
+/** Stands in for a callable until the next stop: `reply` gets Playwright's route. */
+export const intercept =
+	(callable, reply) =>
+	({ page }) =>
+		page.route(`**/${callable}`, reply);
+
+export const editDishMeanwhile = ({ server, ids }) =>
+	editMenu(server, ids.restaurant, (menu) =>
+		withDishFields(menu, ids.dish, {
+			priceCents: menu.dishes.find(({ id }) => id === ids.dish).priceCents + 10,
+		}),
+	);
