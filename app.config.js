@@ -1,65 +1,65 @@
-const LANES = {
-	development: { name: "Taula Dev", id: "app.taula.dev" },
-	testing: { name: "Taula Test", id: "app.taula.testing" },
-	production: { name: "Taula", id: "app.taula" },
-};
+import { LANGUAGES } from "./functions/domain/codes.js";
+import project from "./package.json" with { type: "json" };
+import { laneOf } from "./release/lanes.js";
+import { PRIVACY_MANIFEST } from "./release/privacyManifest.js";
+import { UNUSED_PERMISSIONS } from "./release/unusedPermissions.js";
+import english from "./src/locales/en/system.json" with { type: "json" };
+import { colors } from "./src/utils/styles/theme.js";
 
 const { env } = process;
-const lane = LANES[env.APP_ENV ?? "production"];
-if (!lane) throw new Error(`APP_ENV must be one of ${Object.keys(LANES).join(", ")}.`);
-
-// An app built without these would close as it starts.
-const unset = ["FIREBASE_API_KEY", "FIREBASE_PROJECT_ID", "FIREBASE_APP_ID"].filter(
-	(name) => !env[name],
-);
-if (env.EAS_BUILD && unset.length > 0) throw new Error(`Set ${unset.join(", ")} for this build.`);
-
-const TEAL = "#0B5F66";
+const lane = laneOf(env);
 
 export default {
 	name: lane.name,
 	slug: "taula",
 	scheme: "taula",
-	version: "1.0.0",
+	version: project.version,
 	orientation: "portrait",
 	userInterfaceStyle: "light",
 	icon: "./assets/icon.png",
 	ios: {
 		bundleIdentifier: lane.id,
 		config: { usesNonExemptEncryption: false },
-		infoPlist: { CFBundleAllowMixedLocalizations: true },
+		// A phone in any other language shows the English permission texts.
+		infoPlist: { CFBundleAllowMixedLocalizations: true, ...english.ios },
+		privacyManifests: PRIVACY_MANIFEST,
 	},
 	android: {
 		package: lane.id,
-		adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: TEAL },
+		adaptiveIcon: {
+			foregroundImage: "./assets/adaptive-icon.png",
+			monochromeImage: "./assets/monochrome-icon.png",
+			backgroundColor: colors.primary,
+		},
 		googleServicesFile: env.GOOGLE_SERVICES_JSON,
 		// Saved allergens are health data, so they stay out of cloud backups.
 		allowBackup: false,
-		blockedPermissions: ["READ_CALENDAR", "WRITE_CALENDAR", "SYSTEM_ALERT_WINDOW"].map(
-			(name) => `android.permission.${name}`,
-		),
+		blockedPermissions: UNUSED_PERMISSIONS,
 	},
 	locales: Object.fromEntries(
-		["en", "es", "fr", "it", "de", "ru", "ko"].map((language) => [
-			language,
-			`./src/locales/${language}/system.json`,
-		]),
+		LANGUAGES.map((language) => [language, `./src/locales/${language}/system.json`]),
 	),
 	plugins: [
 		"expo-font",
-		"expo-localization",
+		["expo-localization", { supportedLocales: LANGUAGES, supportsRTL: false }],
 		[
 			"expo-splash-screen",
-			{ image: "./assets/splash.png", imageWidth: 120, backgroundColor: "#F8F7F4" },
+			{ image: "./assets/splash.png", imageWidth: 120, backgroundColor: colors.ground },
 		],
-		["expo-notifications", { icon: "./assets/notification-icon.png", color: TEAL }],
+		["expo-notifications", { icon: "./assets/notification-icon.png", color: colors.primary }],
 		[
 			"expo-location",
 			{
 				locationAlwaysAndWhenInUsePermission: false,
 				locationAlwaysPermission: false,
+				locationFullAccuracyPermission: false,
 				motionUsagePermission: false,
 			},
+		],
+		// From iOS 17 on, the system's form for a new event needs no permission at all.
+		[
+			"expo-calendar",
+			{ writeOnlyAccess: true, writeOnlyCalendarPermission: false, remindersPermission: false },
 		],
 		["expo-image-picker", { microphonePermission: false }],
 		[
@@ -77,6 +77,7 @@ export default {
 			projectId: env.FIREBASE_PROJECT_ID,
 			appId: env.FIREBASE_APP_ID,
 		},
+		operator: { name: env.OPERATOR_NAME, email: env.OPERATOR_EMAIL },
 		hasMapsKey: {
 			android: Boolean(env.GOOGLE_MAPS_ANDROID_KEY),
 			ios: Boolean(env.GOOGLE_MAPS_IOS_KEY),
