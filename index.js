@@ -10,7 +10,7 @@ import { createMediaStore } from "./src/services/mediaStore";
 import PhoneMap from "./src/services/PhoneMap";
 import { createPushGateway } from "./src/services/pushGateway";
 
-const { firebase: config, hasMapsKey } = Constants.expoConfig.extra;
+const { firebase: config, hasMapsKey, operator } = Constants.expoConfig.extra;
 const firebase = connectFirebase(config, { persistence: phonePersistence() });
 
 const services = createServices({
@@ -19,6 +19,7 @@ const services = createServices({
 	clock: { now: Date.now },
 	files,
 	media: createMediaStore(firebase),
+	operator,
 	push: createPushGateway(),
 	// Google's map crashes without its key.
 	Map: hasMapsKey[Platform.OS] ? PhoneMap : null,

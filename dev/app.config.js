@@ -1,9 +1,9 @@
 import app from "../app.config.js";
 
-const { name, slug, scheme, orientation, userInterfaceStyle } = app;
+const { slug, scheme, orientation, userInterfaceStyle } = app;
 
 export default {
-	name,
+	name: "Taula",
 	slug,
 	scheme,
 	orientation,

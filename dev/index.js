@@ -16,6 +16,7 @@ import { createFakeCalendar } from "./app/fakeCalendar";
 import { createFakeMediaStore } from "./app/fakeMediaStore";
 import { createFakePushGateway } from "./app/fakePushGateway";
 import { options, takeLogin } from "./app/options";
+import { OPERATOR } from "./operator.js";
 
 // The emulators are wherever the page came from: this computer, or its address on the network.
 const { hostname } = window.location;
@@ -42,7 +43,7 @@ const standIns = {
 // Within reach of the browser's console and of tests.
 window.taula = standIns;
 
-const services = createServices({ firebase, ...standIns });
+const services = createServices({ firebase, operator: OPERATOR, ...standIns });
 
 const login = takeLogin();
 Promise.resolve(

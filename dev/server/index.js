@@ -3,6 +3,7 @@ import { lazyGateway } from "../../functions/messaging/gateway.js";
 import { startServer } from "../../functions/server/context.js";
 import { OPTIONS } from "../../functions/server/endpoint.js";
 import { LOOPBACK, MAIL_PORT, PHOTO_BASE_URL } from "../addresses.js";
+import { OPERATOR } from "../operator.js";
 import { devClock } from "./clock.js";
 import { fakePushGateway } from "./fakePushGateway.js";
 
@@ -15,6 +16,7 @@ startServer({
 	clock: devClock,
 	push: fakePushGateway,
 	mail,
+	operator: OPERATOR,
 	photoBaseUrl: PHOTO_BASE_URL,
 	trustsPhoto: (url) => url.startsWith("memory://"),
 });

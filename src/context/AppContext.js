@@ -12,6 +12,7 @@ const hookFor = (name) =>
 
 export const useAllergens = hookFor("allergens");
 export const useConnection = hookFor("connection");
+export const useDrafts = hookFor("drafts");
 export const useFeedback = hookFor("feedback");
 export const useFinder = hookFor("finder");
 export const useGuideStore = hookFor("guide");

@@ -81,7 +81,7 @@ export const createGuideStore = ({ guide, persisted, clock }) =>
 
 			/** Forgets a restaurant that turned out not to be published. */
 			drop: (restaurantId) => {
-				persisted.copies.forget((key) => restaurantIdOf(key) === restaurantId);
+				persisted.forgetViewedPages(restaurantId);
 				if (!get().catalogue?.byId.has(restaurantId)) return;
 				for (const [shardId, { cards }] of shards) {
 					const others = cards.filter(({ id }) => id !== restaurantId);

@@ -1,6 +1,7 @@
 import { PERSONAL } from "../services/persisted/savedCopies";
 import { createAllergensStore } from "./allergensStore";
 import { createConnectionStore } from "./connectionStore";
+import { createDraftsStore } from "./draftsStore";
 import { createFeedbackStore } from "./feedbackStore";
 import { createFinderStore } from "./finderStore";
 import { createGuideStore } from "./guideStore";
@@ -32,6 +33,7 @@ export const createStores = async (services) => {
 		connection,
 		session,
 		allergens: createAllergensStore(services, settings, session),
+		drafts: createDraftsStore(services, session),
 		feedback,
 		finder: createFinderStore(services),
 		guide: createGuideStore(services),

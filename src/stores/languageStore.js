@@ -4,7 +4,14 @@ import { createI18n } from "../config/i18n";
 
 export const createLanguageStore = async ({ device, persisted }, settings) => {
 	const deviceLanguage = device.languages().find((code) => LANGUAGES.includes(code)) ?? null;
-	const i18n = await createI18n(settings.language ?? deviceLanguage ?? "en");
+	// The phone's settings offer a language for each app, and the later of the two choices counts.
+	const isSwitched =
+		Boolean(deviceLanguage && settings.deviceLanguage) &&
+		deviceLanguage !== settings.deviceLanguage;
+	const chosen = settings.language && (isSwitched ? deviceLanguage : settings.language);
+	if (chosen && deviceLanguage !== settings.deviceLanguage)
+		persisted.settings.save({ deviceLanguage, language: chosen });
+	const i18n = await createI18n(chosen ?? deviceLanguage ?? "en");
 	return createStore((set, get) => ({
 		i18n,
 		deviceLanguage,
@@ -20,7 +27,7 @@ export const createLanguageStore = async ({ device, persisted }, settings) => {
 		choose: (language) => {
 			get().preview(language);
 			set({ isChosen: true });
-			persisted.settings.save({ language });
+			persisted.settings.save({ deviceLanguage, language });
 		},
 	}));
 };

@@ -1,3 +1,4 @@
+import { OPERATOR } from "../../dev/operator.js";
 import { createPersisted } from "../../src/services/persisted";
 
 export { memoryStore } from "../support/memoryStore.js";
@@ -73,7 +74,9 @@ export const fakeServices = ({ user, store, overrides }) => {
 		clock,
 		Map: overrides.Map ?? null,
 		newId: () => `new-${(ids += 1)}`,
+		operator: OPERATOR,
 		persisted: createPersisted(store, clock),
+		reconnect: jest.fn(),
 		...Object.fromEntries(
 			SERVICES.map((name) => [name, service({ ...defaults[name], ...overrides[name] })]),
 		),

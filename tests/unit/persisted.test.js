@@ -37,7 +37,7 @@ test("what version 1 stored opens whole", async () => {
 		JSON.stringify({ version: 1, savedAt: 5, data }),
 	]);
 	const persisted = open(memoryStore(new Map(stored)));
-	assert.deepEqual(await persisted.settings.load(), settings);
+	assert.deepEqual(await persisted.settings.load(), { ...settings, deviceLanguage: null });
 	for (const [key, data] of Object.entries(copies))
 		assert.deepEqual((await persisted.copies.read(key)).data, data, key);
 });

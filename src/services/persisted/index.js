@@ -1,4 +1,4 @@
-import { createSavedCopies, isViewedPage, PERSONAL } from "./savedCopies.js";
+import { createSavedCopies, PERSONAL } from "./savedCopies.js";
 import { createSettings } from "./settings.js";
 import { createStorage } from "./storage.js";
 
@@ -9,7 +9,8 @@ export const createPersisted = (store, clock, migrations) => {
 	return {
 		settings: createSettings(storage),
 		copies,
-		forgetViewedPages: () => copies.forget(isViewedPage),
+		forgetViewedPages: (restaurantId) =>
+			copies.forget((key) => key.startsWith(`restaurant/${restaurantId}/`)),
 		forgetPersonal: () => copies.forget((key) => key.startsWith(PERSONAL)),
 	};
 };

@@ -7,7 +7,8 @@ export const MOST_BYTES = 3_900_000;
 /** Keys of personal copies start with this. They are wiped on sign-out. */
 export const PERSONAL = "user/";
 
-export const isViewedPage = (key) => key.startsWith("restaurant/");
+// Viewed pages go first, then the guide, and last the user's own data, which may be unsaved work.
+const worthOf = (key) => ["guide/", PERSONAL].findIndex((prefix) => key.startsWith(prefix));
 const bytesOf = (key, text) => new TextEncoder().encode(key + text).length;
 
 /** Copies of server data for use offline. Changes run one after another, in the order asked. */
@@ -34,11 +35,9 @@ export const createSavedCopies = (storage, clock) => {
 		return storage.remove(key);
 	};
 
-	// The oldest go first, and viewed pages before the guide and the user's own data.
 	const makeRoom = async (sizes, needed) => {
 		const candidates = [...sizes].sort(
-			([a, first], [b, second]) =>
-				isViewedPage(b) - isViewedPage(a) || first.savedAt - second.savedAt,
+			([a, first], [b, second]) => worthOf(a) - worthOf(b) || first.savedAt - second.savedAt,
 		);
 		let total = candidates.reduce((sum, [, { bytes }]) => sum + bytes, needed);
 		for (const [key, { bytes }] of candidates) {

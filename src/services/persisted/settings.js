@@ -4,8 +4,11 @@ import { allergensRule } from "../../../functions/domain/validate.js";
 
 export const SETTINGS_KEY = "settings";
 
+const language = string().oneOf(LANGUAGES).nullable().default(null);
+
 const SCHEMA = {
-	language: string().oneOf(LANGUAGES).nullable().default(null),
+	language,
+	deviceLanguage: language,
 	allergens: allergensRule.default([]),
 	neighbourhood: string().nullable().default(null),
 	usesLocation: boolean().default(false),

@@ -6,6 +6,12 @@ const text = string().required();
 // A menu has up to 400 dishes, so a plain test stands in for a schema of each.
 const isDish = (dish) => [dish?.allergens, dish?.traces, dish?.ingredients].every(Array.isArray);
 
+const isDraft = (entries) =>
+	Array.isArray(entries) &&
+	entries.every((entry) =>
+		[entry?.field, entry?.source, entry?.target].every((part) => typeof part === "string"),
+	);
+
 const SHAPES = [
 	[/^guide\/shard/, object({ json: text })],
 	[/^guide\/checked$/, object()],
@@ -23,6 +29,10 @@ const SHAPES = [
 		}),
 	],
 	[/^user\/.+\/(bookings|favourites)$/, list.of(object({ restaurantId: text }))],
+	[
+		/^user\/[^/]+\/translations\//,
+		object().test((drafts) => Object.values(drafts ?? {}).every(isDraft)),
+	],
 ];
 
 /** Whether a saved copy is what its key promises. One that is not counts as absent. */
