@@ -7,10 +7,17 @@ import useForm from "./useForm";
  * cast by `schema`, to `onCode`. `sentTo` is the address that the code went to, or null before.
  */
 const useCodeForm = ({ purpose, initialValues, requestSchema, schema, onCode }) => {
-	const { account } = useServices();
+	const { account, newId } = useServices();
 	const language = useLanguage((state) => state.language);
 	const [sentTo, setSentTo] = useState(null);
-	const request = (email) => account.requestCode({ purpose, language, email });
+
+	// The id changes only with an answer, so a retry does not replace a code that is on its way.
+	const [requestId, setRequestId] = useState(newId);
+	const request = async (email) => {
+		const sent = await account.requestCode({ purpose, language, email, requestId });
+		setRequestId(newId());
+		return sent;
+	};
 
 	const form = useForm({
 		initialValues: { code: "", ...initialValues },

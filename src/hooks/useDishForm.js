@@ -3,6 +3,7 @@ import { findById } from "../../functions/domain/menu.js";
 import { useServices, useSession } from "../context/AppContext";
 import { dishFormSchema, fieldsOf, stalesTranslations, valuesOf } from "../utils/dishForm";
 import { changedParts, theirChanges } from "../utils/dishMerge";
+import { gotNoAnswer } from "../utils/waits";
 import useDiscardGuard from "./useDiscardGuard";
 import useForm from "./useForm";
 import useFormat from "./useFormat";
@@ -27,6 +28,13 @@ const useDishForm = ({ menu, dishId, sectionId, onSaved }) => {
 	const theirs = lastHeard && valuesOf(stored ?? { ...lastHeard, photoUrl: base.photoUrl }, amount);
 	const [saved, setSaved] = useState(null);
 
+	// A save whose answer was lost may turn up in the menu, and is then nobody else's change.
+	const [unanswered, setUnanswered] = useState([]);
+	if (stored && unanswered.some((sent) => changedParts(sent, theirs).length === 0)) {
+		setBase(theirs);
+		setUnanswered([]);
+	}
+
 	const form = useForm({
 		initialValues: base,
 		validationSchema: dishFormSchema,
@@ -35,9 +43,11 @@ const useDishForm = ({ menu, dishId, sectionId, onSaved }) => {
 			const fields = fieldsOf(values, isEditor);
 			// The form lacks nothing of the dish as last heard, so that is the revision it builds on.
 			const revision = stored?.revision ?? null;
-			await picker.attach([fields.photoUrl], () =>
-				staff.saveDish({ ...fields, restaurantId, dishId: id, revision }),
-			);
+			const save = () => staff.saveDish({ ...fields, restaurantId, dishId: id, revision });
+			await picker.attach([fields.photoUrl], save).catch((error) => {
+				if (gotNoAnswer(error)) setUnanswered((earlier) => [...earlier, mine]);
+				throw error;
+			});
 			setSaved(fields);
 		},
 	});

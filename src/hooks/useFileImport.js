@@ -14,10 +14,10 @@ const useFileImport = (send) => {
 	const checkAgain = () => dryRun.mutate(file);
 
 	const realRun = useMutation({
-		mutationFn: () => send({ ...file, dryRun: false, previewId: dryRun.data.previewId }),
+		mutationFn: ({ previewId }) => send({ ...file, dryRun: false, previewId }),
 	});
 	const apply = () =>
-		realRun.mutate(undefined, {
+		realRun.mutate(dryRun.data, {
 			onSuccess: ({ applied }) => (applied ? dryRun.reset() : checkAgain()),
 			onError: ({ reason }) => reason === "preview-outdated" && checkAgain(),
 		});
@@ -46,7 +46,8 @@ const useFileImport = (send) => {
 		apply,
 		isApplying: realRun.isPending,
 		failure: realRun.error,
-		result: realRun.data?.applied ? realRun.data : null,
+		// The preview tells what was done: to a retry, the server says that nothing was left to change.
+		result: realRun.data?.applied ? realRun.variables : null,
 		reset,
 	};
 };

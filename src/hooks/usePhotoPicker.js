@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useServices } from "../context/AppContext";
+import { PATIENCE_MS } from "../utils/waits";
 
 /**
  * A form's photos for one restaurant. `choose("gallery" | "camera")` picks, resizes and uploads one,
@@ -24,7 +25,6 @@ const usePhotoPicker = (restaurantId, onUploaded) => {
 	}, [media, photoPicker, loose, underWay]);
 
 	const upload = async (picture) => {
-		if (!picture) return null;
 		setUnsent(null);
 		const file = await photoPicker.prepare(picture);
 		setUnsent(picture);
@@ -34,17 +34,32 @@ const usePhotoPicker = (restaurantId, onUploaded) => {
 		return url;
 	};
 
-	const { mutate, isPending, error } = useMutation({
-		mutationFn: (getPicture) => tracked(getPicture().then(upload)),
-		onSuccess: (url) => url && onUploaded(url),
+	const sending = useMutation({
+		mutationFn: (picture) => tracked(upload(picture)),
+		onSuccess: (url) => onUploaded(url),
+	});
+	const picking = useMutation({
+		mutationFn: (source) => photoPicker.pick(source),
+		onSuccess: (picture) => picture && sending.mutate(picture),
 	});
 
+	// The system's picker may never answer. The form stops waiting, and still takes a late picture.
+	const { isPending: isPicking, reset: stopWaiting } = picking;
+	useEffect(() => {
+		if (!isPicking) return undefined;
+		const timer = setTimeout(stopWaiting, PATIENCE_MS.transfer);
+		return () => clearTimeout(timer);
+	}, [isPicking, stopWaiting]);
+
 	return {
-		busy: isPending,
-		error,
+		busy: isPicking || sending.isPending,
+		error: picking.error ?? sending.error,
 		unsent: unsent !== null,
-		choose: (source) => mutate(() => photoPicker.pick(source)),
-		send: () => mutate(async () => unsent),
+		choose: (source) => picking.mutate(source),
+		send: () => {
+			picking.reset();
+			sending.mutate(unsent);
+		},
 		attach: (urls, save) =>
 			tracked(
 				save().then((result) => {

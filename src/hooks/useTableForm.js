@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { gotNoAnswer } from "../utils/waits";
 import useAvailability from "./useAvailability";
 import useForm from "./useForm";
 
@@ -15,7 +16,7 @@ const useTableForm = ({ restaurantId, changing, byPhone, onSubmit, ...options })
 				await onSubmit(values);
 			} catch (error) {
 				// A request that got no answer may have taken the table, and sending it again finds that out.
-				if (error.reason !== "unreachable") availability.refresh();
+				if (!gotNoAnswer(error)) availability.refresh();
 				throw error;
 			}
 		},
@@ -31,7 +32,7 @@ const useTableForm = ({ restaurantId, changing, byPhone, onSubmit, ...options })
 	});
 
 	const { setFieldValue } = form;
-	const isUnchecked = Boolean(time && !availability.offer) && form.status?.reason !== "unreachable";
+	const isUnchecked = Boolean(time && !availability.offer) && !gotNoAnswer(form.status);
 	const isTimeGone = isUnchecked && availability.times !== undefined;
 	useEffect(() => {
 		if (isTimeGone) setFieldValue("time", "");

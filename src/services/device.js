@@ -27,6 +27,7 @@ export const device = {
 	},
 	openSettings: () => Linking.openSettings(),
 	call: (phone) => open(`tel:${encodeURIComponent(phone)}`),
+	write: (address) => open(`mailto:${encodeURI(address)}`),
 	directions: ({ lat, lng, name }) => {
 		const label = encodeURIComponent(name.replace(/[()]/g, ""));
 		return open(

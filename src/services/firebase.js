@@ -2,22 +2,19 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { initializeApp } from "firebase/app";
 import { getReactNativePersistence, initializeAuth } from "firebase/auth";
 import { disableNetwork, enableNetwork, getFirestore } from "firebase/firestore";
-import { getFunctions, httpsCallableFromURL } from "firebase/functions";
+import { getFunctions } from "firebase/functions";
 import { REGION } from "../../functions/domain/codes.js";
+import { createCall } from "./calls";
 import { device } from "./device";
-import { rethrowAsRefusal } from "./refusals";
-
-const CALL_TIMEOUT_MS = 45_000;
-
-// The SDK would send an undefined field as null.
-const withoutUndefined = (data = {}) => JSON.parse(JSON.stringify(data));
 
 // Left alone, Firestore waits up to a minute before it tries a connection that has come back.
+// Both steps are queued together, so that no read comes between them and fails.
+const reconnect = (db) => Promise.all([disableNetwork(db), enableNetwork(db)]);
+
 const reconnectWithThePhone = (db) => {
 	let wasOnline = true;
 	device.watchConnection((online) => {
-		// Queued together, so that no read comes between them and fails.
-		if (online && !wasOnline) Promise.all([disableNetwork(db), enableNetwork(db)]);
+		if (online && !wasOnline) reconnect(db);
 		wasOnline = online;
 	});
 };
@@ -33,16 +30,13 @@ export const connectFirebase = (
 	const auth = initializeAuth(app, { persistence });
 	const db = getFirestore(app);
 	reconnectWithThePhone(db);
-	const functions = getFunctions(app, REGION);
-	const call = (name, data) =>
-		httpsCallableFromURL(functions, `${functionsUrl}/${name}`, { timeout: CALL_TIMEOUT_MS })(
-			withoutUndefined(data),
-		).then((response) => response.data, rethrowAsRefusal);
+	const call = createCall({ auth, functions: getFunctions(app, REGION), functionsUrl });
 	return {
 		auth,
 		db,
 		functionsUrl,
 		call,
+		reconnect: () => reconnect(db),
 		/** A method for each named function. */
 		callables: (...names) =>
 			Object.fromEntries(names.map((name) => [name, (data) => call(name, data)])),

@@ -1,28 +1,28 @@
 import { getDocFromServer, getDocsFromServer, onSnapshot } from "firebase/firestore";
 import { toRecord } from "../../functions/domain/records.js";
 import { Refusal } from "../../functions/domain/Refusal.js";
-import { toRefusal, within } from "./refusals";
+import { PATIENCE_MS } from "../utils/waits.js";
+import { rethrowAsUnconfirmed, toRefusal, within } from "./refusals.js";
 
-const WRITE_TIMEOUT_MS = 15_000;
-const READ_TIMEOUT_MS = 60_000;
 const CACHE_GRACE_MS = 1500;
 
 const contentOf = (snapshot) => (snapshot.docs ? snapshot.docs.map(toRecord) : toRecord(snapshot));
 
 /**
  * Follows a document or a query, and returns the function that stops. `next` hears only what the
- * server has confirmed: cut off from it, the SDK answers from its cache, which may be empty, and
- * that is reported to `error` as "unreachable". `next` follows again once the server is back.
+ * server has said, with this phone's own writes laid over it. Cut off, the SDK answers from a cache
+ * that may be empty, or on a stalled connection not at all: `error` hears of either as
+ * "unreachable", and `next` follows again once the server is back.
  */
 export const watch = (source, { next, error }) => {
-	let timer;
+	const giveUp = () => error(new Refusal("unreachable"));
+	let timer = setTimeout(giveUp, PATIENCE_MS.answer);
 	const unsubscribe = onSnapshot(
 		source,
 		{ includeMetadataChanges: true },
 		(snapshot) => {
 			clearTimeout(timer);
-			if (snapshot.metadata.fromCache)
-				timer = setTimeout(() => error(new Refusal("unreachable")), CACHE_GRACE_MS);
+			if (snapshot.metadata.fromCache) timer = setTimeout(giveUp, CACHE_GRACE_MS);
 			else next(contentOf(snapshot));
 		},
 		(failure) => {
@@ -44,13 +44,13 @@ export const watchIfAllowed = (source, { next, error }) =>
 	});
 
 /** A document's record, or a query's records, from the server. */
-export const read = (source) =>
+export const read = (source, patience = PATIENCE_MS.answer) =>
 	within(
-		READ_TIMEOUT_MS,
+		patience,
 		(source.type === "document" ? getDocFromServer(source) : getDocsFromServer(source)).then(
 			contentOf,
 		),
 	);
 
-/** Awaits a write, which the SDK would leave pending for as long as the server is out of reach. */
-export const write = (pending) => within(WRITE_TIMEOUT_MS, pending);
+/** Awaits a write for a limited time. The SDK goes on trying it for as long as the app runs. */
+export const write = (pending) => within(PATIENCE_MS.answer, pending).catch(rethrowAsUnconfirmed);

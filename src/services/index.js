@@ -12,7 +12,7 @@ import { createPersisted } from "./persisted";
 import { photoPicker } from "./photoPicker";
 import { createStaffService } from "./staff";
 
-/** `gateways` are what an entry point chooses: calendar, clock, files, media, push and Map. */
+/** `gateways` are what an entry point chooses: calendar, clock, files, media, operator, push, Map. */
 export const createServices = ({ firebase, ...gateways }) => ({
 	device,
 	location,
@@ -32,5 +32,6 @@ export const createServices = ({ firebase, ...gateways }) => ({
 	),
 	staff: createStaffService(firebase),
 	newId: () => doc(collection(firebase.db, "ids")).id,
+	reconnect: firebase.reconnect,
 	...gateways,
 });

@@ -7,6 +7,8 @@ import {
 } from "expo-image-picker";
 import { LIMITS } from "../../functions/domain/limits.js";
 import { Refusal } from "../../functions/domain/Refusal.js";
+import { PATIENCE_MS } from "../utils/waits";
+import { within } from "./refusals";
 
 const PHOTOS = { mediaTypes: ["images"] };
 const QUALITIES = [0.8, 0.5, 0.25];
@@ -39,6 +41,19 @@ const encode = async (image) => {
 	throw new Refusal("photo-too-large");
 };
 
+const resize = async ({ uri, width, height }) => {
+	if (Math.max(width, height) > MOST_SOURCE_PIXELS) throw new Refusal("photo-too-many-pixels");
+	const context = ImageManipulator.manipulate(uri, {
+		maxWidth: LIMITS.photoPixels,
+		maxHeight: LIMITS.photoPixels,
+	});
+	const image = await context
+		.renderAsync()
+		.catch(refuse("photo-type"))
+		.finally(() => context.release());
+	return encode(image).finally(() => image.release());
+};
+
 export const photoPicker = {
 	/** A picture from the "gallery" or the "camera", or null if none was chosen. */
 	pick: async (source) => pictureOf(await OPENERS[source]()),
@@ -47,16 +62,5 @@ export const photoPicker = {
 	recover: () => getPendingResultAsync().then(pictureOf, () => null),
 
 	/** The picture as a MediaStore's file. Encoding it anew turns it upright and drops its GPS data. */
-	prepare: async ({ uri, width, height }) => {
-		if (Math.max(width, height) > MOST_SOURCE_PIXELS) throw new Refusal("photo-too-many-pixels");
-		const context = ImageManipulator.manipulate(uri, {
-			maxWidth: LIMITS.photoPixels,
-			maxHeight: LIMITS.photoPixels,
-		});
-		const image = await context
-			.renderAsync()
-			.catch(refuse("photo-type"))
-			.finally(() => context.release());
-		return encode(image).finally(() => image.release());
-	},
+	prepare: (picture) => within(PATIENCE_MS.answer, resize(picture), "photo-type"),
 };

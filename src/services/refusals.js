@@ -8,6 +8,7 @@ const REASONS = {
 	// A callable that never reached the server fails as "internal" too.
 	internal: "unreachable",
 	"network-request-failed": "unreachable",
+	"resource-exhausted": "busy",
 };
 
 /** Every failure leaves the services as a Refusal, whose reason the app can translate. */
@@ -19,6 +20,11 @@ export const toRefusal = (error) => {
 
 export const rethrowAsRefusal = (error) => {
 	throw toRefusal(error);
+};
+
+/** For a write: without an answer, nobody can tell whether it was made. */
+export const rethrowAsUnconfirmed = (refusal) => {
+	throw refusal.reason === "unreachable" ? new Refusal("unconfirmed") : refusal;
 };
 
 /** The promise's outcome, or a refusal for this reason once the time is up. */

@@ -3,7 +3,7 @@ const sameRoles = (a, b) => a.length === b.length && a.every((role) => b.include
 /**
  * Follows a signed-in user's profile, and returns the function that stops. It creates a missing
  * profile, fetches the claims again when the roles change, and writes the app's language to it.
- * `onEnded` means that the account is gone or no longer admits this sign-in.
+ * `onEnded({deleted})` means that the account is gone, or no longer admits this sign-in.
  */
 export const followProfile = (
 	{ account, language },
@@ -14,15 +14,15 @@ export const followProfile = (
 	let creating = false;
 	let rolesSynced = Promise.resolve();
 
-	const fail = (endingReason) => (profileError) =>
-		profileError.reason === endingReason ? onEnded() : onChange({ profileError });
+	const fail = (endingReason, ending) => (profileError) =>
+		profileError.reason === endingReason ? onEnded(ending) : onChange({ profileError });
 
 	// The server makes no profile for a deleted account, which is how the app learns of one.
 	const create = () => {
 		creating = true;
 		account
 			.createProfile({ displayName, language: language.getState().language })
-			.catch(fail("sign-in-required"));
+			.catch(fail("sign-in-required", { deleted: Boolean(latest) }));
 	};
 
 	const syncRoles = async (granted) => {
@@ -56,7 +56,10 @@ export const followProfile = (
 	};
 
 	const stopLanguage = language.subscribe(syncLanguage);
-	const stopProfile = account.watchProfile(uid, { next, error: fail("not-allowed") });
+	const stopProfile = account.watchProfile(uid, {
+		next,
+		error: fail("not-allowed", { deleted: false }),
+	});
 	return () => {
 		stopLanguage();
 		stopProfile();

@@ -1,4 +1,6 @@
 import { createStore } from "zustand";
+import { within } from "../services/refusals";
+import { PATIENCE_MS } from "../utils/waits";
 import { followProfile } from "./followProfile";
 
 const SAVED_KEY = "user/session";
@@ -11,7 +13,7 @@ const hasAnswer = ({ user, profile, profileError }) => !user || profile || profi
  * long to say; `settled` tells that it has.
  */
 export const createSessionStore = async (
-	{ account, persisted },
+	{ account, persisted, reconnect },
 	{ language, feedback, onProfileCreated },
 ) => {
 	const saved = (await persisted.copies.read(SAVED_KEY))?.data;
@@ -19,6 +21,7 @@ export const createSessionStore = async (
 	return createStore((set, get, { subscribe }) => {
 		let stopProfile;
 		let newcomer;
+		let deletedUid;
 
 		const update = (uid, changes) => {
 			if (get().user?.uid !== uid) return;
@@ -39,9 +42,18 @@ export const createSessionStore = async (
 				{
 					onChange: (changes) => update(uid, changes),
 					onCreated: onProfileCreated,
-					onEnded: () => get().user?.uid === uid && account.signOut(),
+					onEnded: ({ deleted }) => {
+						if (deleted) deletedUid = uid;
+						if (get().user?.uid === uid) account.signOut();
+					},
 				},
 			);
+		};
+
+		const sayWhyEnded = ({ uid }) => {
+			const { t } = language.getState().i18n;
+			const why = uid === deletedUid ? t("account:deletion.done") : t("account:signInEnded");
+			feedback.getState().toast(why);
 		};
 
 		const onUser = (user) => {
@@ -51,8 +63,7 @@ export const createSessionStore = async (
 				set({ ...SIGNED_OUT, user });
 				set({ leaving: false });
 				persisted.forgetPersonal();
-				if (!user && !before.leaving)
-					feedback.getState().toast(language.getState().i18n.t("account:signInEnded"));
+				if (!user && !before.leaving) sayWhyEnded(before.user);
 			}
 			set({ settled: true });
 			if (!user) return;
@@ -60,10 +71,10 @@ export const createSessionStore = async (
 			follow(user);
 		};
 
-		const profileAnswered = () =>
+		const until = (holds) =>
 			new Promise((resolve) => {
 				const stop = subscribe((state) => {
-					if (!hasAnswer(state)) return;
+					if (!holds(state)) return;
 					stop();
 					resolve();
 				});
@@ -81,8 +92,12 @@ export const createSessionStore = async (
 		// The rules admit nothing without the profile, so the screen underneath waits for it.
 		const enterBy = (method) => (form) =>
 			whileBusy("signingIn", async () => {
-				onUser(await account[method](form));
-				if (!hasAnswer(get())) await profileAnswered();
+				const user = await account[method](form);
+				onUser(user);
+				if (hasAnswer(get())) return;
+				await within(PATIENCE_MS.answer, until(hasAnswer)).catch((profileError) =>
+					update(user.uid, { profileError }),
+				);
 			});
 
 		const leaveAfter = async (step) => {
@@ -94,6 +109,12 @@ export const createSessionStore = async (
 			} finally {
 				set({ leaving: false });
 			}
+		};
+
+		// Where the answer is lost, the end of the profile tells just as well.
+		const erase = () => {
+			const { uid } = get().user;
+			return Promise.race([account.deleteAccount(), until(() => uid === deletedUid)]);
 		};
 
 		return {
@@ -114,6 +135,7 @@ export const createSessionStore = async (
 			},
 
 			retryProfile: () => {
+				reconnect();
 				unfollow();
 				follow(get().user);
 			},
@@ -126,7 +148,7 @@ export const createSessionStore = async (
 			},
 
 			signOut: () => leaveAfter(),
-			deleteAccount: () => whileBusy("deleting", () => leaveAfter(account.deleteAccount)),
+			deleteAccount: () => whileBusy("deleting", () => leaveAfter(erase)),
 		};
 	});
 };

@@ -5,9 +5,13 @@ import Spinner from "react-native-loading-spinner-overlay";
 import { isLive } from "../../../functions/domain/bookingStatus.js";
 import { usePush, useSession } from "../../context/AppContext";
 import useMyBookings from "../../hooks/useMyBookings";
+import useLingering from "../../hooks/useLingering";
 import { colors, space } from "../../utils/styles/theme";
 import AppText from "./AppText";
 import Card from "./Card";
+
+// On iOS, a modal that is closed while it is still opening stays for good.
+const OPENING_MS = 400;
 
 /**
  * The app's one spinner overlay. It also asks for the notification permission, the first time that
@@ -15,7 +19,8 @@ import Card from "./Card";
  */
 const SessionHost = () => {
 	const { t } = useTranslation("account");
-	const { busy, roles, profile } = useSession();
+	const { roles, profile, ...session } = useSession();
+	const busy = useLingering(session.busy, OPENING_MS);
 	const askOnce = usePush((push) => push.askOnce);
 	const hasBooking = useMyBookings().data?.some(isLive);
 	const awaitsNews = !busy && profile?.notifications && (hasBooking || roles.includes("manager"));
