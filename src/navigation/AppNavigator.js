@@ -14,7 +14,7 @@ import TabNavigator from "./TabNavigator";
 
 const ROUTES = { Tabs: { screen: TabNavigator }, ...ROOT_ROUTES };
 
-const AppNavigator = () => {
+const AppNavigator = ({ initialState }) => {
 	const { push } = useServices();
 	const hasLanguage = useLanguage((state) => state.isChosen);
 	const navigation = useNavigationContainerRef();
@@ -34,6 +34,7 @@ const AppNavigator = () => {
 		<NavigationContainer
 			ref={navigation}
 			linking={linking}
+			initialState={initialState}
 			theme={navigationTheme}
 			documentTitle={{ enabled: false }}
 			onReady={() => setReady(true)}

@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { Fragment } from "react";
 import RoleGate from "./RoleGate";
+import ScreenBoundary from "./ScreenBoundary";
 
 const Stack = createNativeStackNavigator();
 
@@ -8,12 +8,12 @@ const Stack = createNativeStackNavigator();
 const subjectOf = ({ params }) => [params?.restaurantId, params?.dishId, params?.bookingId].join();
 
 const StackNavigator = ({ routes }) => {
-	const frame = ({ route, children }) => {
+	const frame = ({ navigation, route, children }) => {
 		const { roles } = routes[route.name];
 		return (
-			<Fragment key={subjectOf(route)}>
+			<ScreenBoundary key={subjectOf(route)} navigation={navigation} route={route}>
 				{roles ? <RoleGate roles={roles}>{children}</RoleGate> : children}
-			</Fragment>
+			</ScreenBoundary>
 		);
 	};
 	return (
