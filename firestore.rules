@@ -138,13 +138,21 @@ service cloud.firestore {
 		}
 
 		match /dishes/{dishId} {
-			allow read: if isStaffOf(resource.data.restaurantId)
+			allow read: if holdsRole("editor") || isStaffOf(resource.data.restaurantId)
 				|| isStaffOf(stored("sections", resource.data.sectionId).restaurantId);
 		}
 
 		match /bookings/{bookingId} {
 			allow read: if isOwner(resource.data.userId)
 				|| isManagerOf(stored("restaurants", resource.data.restaurantId));
+		}
+
+		match /ledgers/{ledgerId} {
+			allow read: if isManagerOf(stored("restaurants", resource.data.restaurantId));
+		}
+
+		match /menuOutlines/{restaurantId} {
+			allow read: if holdsRole("editor");
 		}
 
 		match /glossary/{ingredient} {

@@ -1,30 +1,59 @@
 import { useMemo } from "react";
+import { lastBookableDate } from "../../functions/domain/availability.js";
 import { LIVE_STATUSES } from "../../functions/domain/bookingStatus.js";
-import { inConflict } from "../utils/serviceDay";
+import { spansInConflict } from "../utils/conflicts";
+import { dayOfService, spanOfService, withDays } from "../utils/serviceDay";
+import { sumOf } from "../utils/sums";
+import { together } from "./useLive";
+import useManageView from "./useManageView";
 import useNow from "./useNow";
-import useRestaurantBookings from "./useRestaurantBookings";
+
+/** Follows the guests booked for each time from today on, or within the dates `from` and `to`. */
+const useBookedTimes = (restaurant, { from = "", to }, now) => {
+	const { hours } = restaurant;
+	const [, first] = [from, dayOfService(hours, now)].sort();
+	// No ledger lies beyond the last bookable date.
+	const [lastLedger] = [lastBookableDate(now), to].sort();
+	const source = useManageView("watchSittings", restaurant, {
+		hours,
+		from: first,
+		to: lastLedger < first ? first : lastLedger,
+		until: to && spanOfService(hours, to).until,
+	});
+	const data = useMemo(() => source.data && withDays(hours, source.data), [source.data, hours]);
+	return { ...source, data };
+};
 
 /**
- * Follows the coming bookings that have one of the `conflicts` with a `restaurant` and its `slots`,
- * which need not be saved yet. `from` and `to` narrow the dates. Where there are too many bookings
- * to check, `cutAt` is the date that the check reached.
+ * Finds the coming bookings that would have one of the `conflicts` with these `hours`, `closure` and
+ * `slots`, which need not be saved yet: their `count`, and the `spans` of time that hold them.
  */
-const useAffectedBookings = ({ restaurant, slots, conflicts, from, to }) => {
+const useAffectedBookings = ({ restaurant, conflicts, hours, closure, slots }) => {
 	const now = useNow();
-	const { data, error, retry, isCut } = useRestaurantBookings(restaurant, {
-		statuses: LIVE_STATUSES,
-		from,
-		to,
-	});
-	const all = useMemo(
-		() => inConflict(restaurant, slots ?? [], data ?? []),
-		[restaurant, slots, data],
+	const booked = useBookedTimes(restaurant, closure ?? {}, now);
+	const inConflict = useMemo(
+		() =>
+			spansInConflict(
+				{ hours: hours ?? restaurant.hours, closures: closure ? [closure] : restaurant.closures },
+				slots ?? [],
+				booked.data?.filter(({ slotTime }) => slotTime > now) ?? [],
+			),
+		[restaurant, hours, closure, slots, booked.data, now],
+	);
+	const spans = inConflict.filter(({ conflict }) => conflicts.includes(conflict));
+	const totals = useManageView(
+		"watchTotals",
+		restaurant,
+		spans.length > 0 && { statuses: LIVE_STATUSES, spans },
+	);
+	const { data, error, retry } = together(
+		spans.length > 0 ? [booked, totals] : [booked],
+		spans.map((span, index) => ({ ...span, parties: totals.data?.[index].parties })),
 	);
 	return {
-		affected: all.filter(
-			({ conflict, slotTime }) => conflicts.includes(conflict) && slotTime > now,
-		),
-		cutAt: isCut ? data.at(-1)?.date : undefined,
+		spans: data ?? [],
+		count: sumOf(data ?? [], "parties"),
+		isChecking: !data && !error,
 		failed: !data && Boolean(error),
 		retry,
 	};

@@ -1,42 +1,36 @@
 import { useMemo, useState } from "react";
+import { BOOKING_STATUSES } from "../../functions/domain/bookingStatus.js";
 import { INBOX_PAGE, INBOX_TABS, withGuest } from "../utils/inbox";
+import { spanOfService } from "../utils/serviceDay";
+import useManageView from "./useManageView";
 import useRestaurantBookings from "./useRestaurantBookings";
 
-const MOST_LISTED = 8 * INBOX_PAGE;
+const ALL_PENDING = { ...INBOX_TABS.pending, spans: [{}] };
 
-/** How many requests wait for an answer, counted up to a page. */
+/** How many requests wait for an answer. */
 export const usePendingCount = (restaurant) =>
-	useRestaurantBookings(restaurant, { ...INBOX_TABS.pending, most: INBOX_PAGE }).data?.length ?? 0;
+	useManageView("watchTotals", restaurant, ALL_PENDING).data?.[0].parties ?? 0;
 
-/**
- * A tab of the inbox. Across all days it is read by pages, and `more` is set while another can be
- * had. One `date` is read whole, and a `search` finds its guests whichever tab they are in.
- */
+/** A tab of the inbox, for all days or one `date`. A `search` finds that day's guests in any tab. */
 const useInbox = (restaurant, { tab, date, search }) => {
-	const [{ most, earlier }, setPage] = useState({ most: INBOX_PAGE });
-	const source = useRestaurantBookings(
-		restaurant,
-		date ? { from: date, to: date } : { ...INBOX_TABS[tab], most },
-	);
-	const isGrowing = Boolean(earlier) && !source.data && source.error?.reason !== "not-allowed";
-	const bookings = isGrowing ? earlier : source.data;
-	const data = useMemo(
-		() =>
-			bookings &&
-			(search
-				? withGuest(bookings, search)
-				: bookings.filter(({ status }) => INBOX_TABS[tab].statuses.includes(status))),
-		[bookings, search, tab],
-	);
+	const span = date && spanOfService(restaurant.hours, date);
+	const listed = useRestaurantBookings(restaurant, {
+		...INBOX_TABS[tab],
+		...span,
+		size: INBOX_PAGE,
+	});
 
-	// A longer list is read from its start, so doubling keeps the reads in proportion to its length.
-	const more = () => setPage({ most: 2 * most, earlier: bookings });
-	return {
-		...source,
-		data,
-		isGrowing,
-		more: !date && source.isCut && most < MOST_LISTED ? more : undefined,
-	};
+	// Firestore cannot look inside a name. So the first search reads the day, and later ones reuse it.
+	const [searchedDate, setSearchedDate] = useState(null);
+	if (search && searchedDate !== date) setSearchedDate(date);
+	if (searchedDate && searchedDate !== date) setSearchedDate(null);
+	const day = useRestaurantBookings(
+		restaurant,
+		searchedDate === date && { statuses: BOOKING_STATUSES, ...span },
+	);
+	const found = useMemo(() => day.data && withGuest(day.data, search), [day.data, search]);
+
+	return search ? { ...day, data: found } : listed;
 };
 
 export default useInbox;

@@ -1,42 +1,18 @@
 import { useMemo } from "react";
-import { withServiceDay } from "../../functions/domain/availability.js";
-import { BOOKING_STATUSES } from "../../functions/domain/bookingStatus.js";
 import { useServices } from "../context/AppContext";
-import { coversOn, endOfService, startOfDay } from "../utils/serviceDay";
-import { together, useMine } from "./useLive";
-import { useStaffPart } from "./useStaffData";
-
-const MOST_FOLLOWED = 2000;
+import { withDays } from "../utils/serviceDay";
+import { useMine } from "./useLive";
+import useManageView from "./useManageView";
 
 /**
- * Follows a restaurant's bookings for its manager, in order of time, from one service date to
- * another if given. `isCut` tells that there may be more than the `most` that were read.
+ * Follows a restaurant's bookings for its manager, in order of time and `size` at a time. `more` is
+ * set while further ones can be had.
  */
-const useRestaurantBookings = (
-	restaurant,
-	{ statuses = BOOKING_STATUSES, from, to, newestFirst = false, most = MOST_FOLLOWED },
-) => {
-	const { manage } = useServices();
-	const { id: restaurantId, hours } = restaurant;
-	const request = {
-		restaurantId,
-		statuses,
-		from: from && startOfDay(from),
-		until: to && endOfService(restaurant, to),
-		newestFirst,
-		most,
-	};
-	const source = useMine(`inbox/${JSON.stringify(request)}`, (observer) =>
-		manage.watchBookings(request, observer),
-	);
-	const data = useMemo(
-		() =>
-			source.data
-				?.map((booking) => withServiceDay(booking, hours))
-				.filter(({ date }) => date >= (from ?? date) && date <= (to ?? date)),
-		[source.data, hours, from, to],
-	);
-	return { ...source, data, isCut: source.data?.length === most };
+const useRestaurantBookings = (restaurant, request) => {
+	const { data: pages, ...source } = useManageView("watchBookings", restaurant, request);
+	const { hours } = restaurant;
+	const data = useMemo(() => pages && withDays(hours, pages.items), [pages, hours]);
+	return { ...source, data, more: pages?.more, isGrowing: Boolean(pages?.isGrowing) };
 };
 
 /** One of the restaurant's bookings, or null where it has none with this id. */
@@ -47,22 +23,8 @@ export const useRestaurantBooking = ({ id, hours }, bookingId) => {
 	);
 	return {
 		...source,
-		data: data && (data.restaurantId === id ? withServiceDay(data, hours) : null),
+		data: data && (data.restaurantId === id ? withDays(hours, [data])[0] : null),
 	};
-};
-
-/** Follows a service day's `coversOn`. */
-export const useDayCovers = (restaurant, date) => {
-	const sources = [
-		useStaffPart("slots", restaurant.id),
-		useRestaurantBookings(restaurant, { from: date, to: date }),
-	];
-	const [slots, bookings] = sources.map(({ data }) => data);
-	const covers = useMemo(
-		() => slots && bookings && coversOn(restaurant, slots, date, bookings),
-		[restaurant, slots, date, bookings],
-	);
-	return together(sources, covers);
 };
 
 export default useRestaurantBookings;

@@ -1,7 +1,7 @@
 import { BOOKING_STATUSES, isLive } from "../../functions/domain/bookingStatus.js";
 import { normalise } from "../../functions/domain/text.js";
 
-export const INBOX_PAGE = 100;
+export const INBOX_PAGE = 20;
 
 export const INBOX_TABS = {
 	pending: { statuses: ["pending"] },
@@ -9,8 +9,8 @@ export const INBOX_TABS = {
 	past: { statuses: BOOKING_STATUSES.filter((status) => !isLive({ status })), newestFirst: true },
 };
 
-/** A count of bookings of which only the first page was read. */
-export const pageCount = (count) => (count < INBOX_PAGE ? count : `${INBOX_PAGE - 1}+`);
+/** A count that fits a badge. */
+export const badgeCount = (count) => (count < 100 ? count : "99+");
 
 /** The bookings whose guest's name holds every word of a text, or whose phone number holds it. */
 export const withGuest = (bookings, text) => {

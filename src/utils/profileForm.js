@@ -29,8 +29,6 @@ const asStored = (value) => (typeof value === "string" ? value.trim() : JSON.str
 export const differences = (a, b) =>
 	Object.keys(a).filter((name) => asStored(a[name]) !== asStored(b[name]));
 
-/** The fields that a form and someone else have both changed since it was `opened`, differently. */
-export const clashes = (opened, mine, stored) =>
-	differences(opened, mine).filter((name) =>
-		[opened, mine].every((profile) => differences(profile, stored).includes(name)),
-	);
+/** Those of the `names` that someone else has changed: they are stored as in no `known` profile. */
+export const clashes = (names, known, stored) =>
+	names.filter((name) => known.every((profile) => differences(profile, stored).includes(name)));

@@ -1,15 +1,9 @@
-import { coversTaken, sittingsOn } from "../../functions/domain/availability.js";
-import { isLive } from "../../functions/domain/bookingStatus.js";
-import {
-	closureOn,
-	mealOf,
-	serviceMinutes,
-	shiftsOn,
-	spanOf,
-} from "../../functions/domain/hours.js";
+import { closureOn, serviceMinutes, shiftsOn, spanOf } from "../../functions/domain/hours.js";
 import {
 	addDays,
 	instantOf,
+	madridDate,
+	madridTime,
 	MINUTES_A_DAY,
 	minutesOf,
 	timeOfMinutes,
@@ -17,64 +11,42 @@ import {
 } from "../../functions/domain/time.js";
 import { groupsOf } from "./lists.js";
 
-const NEXT_NOON = MINUTES_A_DAY + minutesOf("12:00");
+const END_OF_NIGHT = minutesOf("05:00");
 
-export const startOfDay = (date) => instantOf(date, "00:00");
-
-/** An instant after all of a service day's bookings, also those made under longer hours. */
-export const endOfService = ({ hours }, date) => {
-	const ends = shiftsOn(hours, weekdayOf(date)).map((shift) => spanOf(shift).end);
-	return instantOf(addDays(date, 1), timeOfMinutes(Math.max(NEXT_NOON, ...ends)));
+/**
+ * The instant at which one service day gives way to `date`: the end of the night, unless the hours
+ * say otherwise. So a booking in the small hours keeps its day when its shift is shortened.
+ */
+export const startOfService = (hours, date) => {
+	const spansOn = (day) => shiftsOn(hours, weekdayOf(day)).map(spanOf);
+	const minutes = Math.max(
+		Math.min(END_OF_NIGHT, ...spansOn(date).map(({ start }) => start)),
+		...spansOn(addDays(date, -1)).map(({ end }) => end - MINUTES_A_DAY),
+	);
+	// The hour that the clocks skip ends at 03:00.
+	return instantOf(date, timeOfMinutes(minutes)) ?? instantOf(date, "03:00");
 };
 
-const totalsOf = (entries) => ({
-	booked: entries.reduce((sum, { partySize = 0 }) => sum + partySize, 0),
-	covers: entries.reduce((sum, { covers = 0 }) => sum + covers, 0),
+export const spanOfService = (hours, date) => ({
+	from: startOfService(hours, date),
+	until: startOfService(hours, addDays(date, 1)),
 });
 
-/** A day's covers `booked` and on offer, in all and by meal. Guests who have eaten still count. */
-export const coversOn = (restaurant, slots, date, bookings) => {
-	const midnight = startOfDay(addDays(date, 1));
-	const parties = bookings
-		.filter((booking) => isLive(booking) || booking.status === "completed")
-		.map(({ time, slotTime, partySize }) => ({
-			partySize,
-			minutes: minutesOf(time) + (slotTime < midnight ? 0 : MINUTES_A_DAY),
-		}));
-	const entries = [...sittingsOn(restaurant, slots, date), ...parties].sort(
-		(a, b) => a.minutes - b.minutes,
-	);
-	return {
-		...totalsOf(entries),
-		parties: parties.length,
-		meals: groupsOf(entries, ({ minutes }) => mealOf(minutes)).map(([meal, ofMeal]) => ({
-			meal,
-			...totalsOf(ofMeal),
-		})),
-	};
+/** The service day whose span holds an instant. */
+export const dayOfService = (hours, instant) => {
+	const date = madridDate(instant);
+	return instant < startOfService(hours, date) ? addDays(date, -1) : date;
 };
+
+/** Gives a list that is sorted by `slotTime` the `date` and `time` under which managers find it. */
+export const withDays = (hours, list) =>
+	groupsOf(list, ({ slotTime }) => slotTime).flatMap(([slotTime, items]) => {
+		const when = { date: dayOfService(hours, slotTime), time: madridTime(slotTime) };
+		return items.map((item) => ({ ...item, ...when }));
+	});
 
 /** Why the restaurant is shut at a booking's time, "closed" or "outsideHours", or else null. */
 export const whyShut = (restaurant, { date, time }) => {
 	if (closureOn(restaurant, date)) return "closed";
 	return serviceMinutes(restaurant.hours, weekdayOf(date), time) === null ? "outsideHours" : null;
 };
-
-/**
- * The live bookings that these hours, closures and slots would not have taken, each with its
- * `conflict`: "closed", "outsideHours", "noSlot" or "overCovers".
- */
-export const inConflict = (restaurant, slots, bookings) =>
-	groupsOf(bookings.filter(isLive), ({ date }) => date).flatMap(([date, ofDay]) => {
-		const sittings = sittingsOn(restaurant, slots, date);
-		const taken = coversTaken(ofDay);
-		const conflictAt = (time) => {
-			const sitting = sittings.find((each) => each.time === time);
-			if (!sitting) return whyShut(restaurant, { date, time }) ?? "noSlot";
-			return taken[time] > sitting.covers ? "overCovers" : null;
-		};
-		return groupsOf(ofDay, ({ time }) => time).flatMap(([time, atTime]) => {
-			const conflict = conflictAt(time);
-			return conflict ? atTime.map((booking) => ({ ...booking, conflict })) : [];
-		});
-	});

@@ -51,6 +51,23 @@ export const copyOfDay = (slots, source, targets) => [
 export const isOutsideHours = (hours, { weekday, time }) =>
 	serviceMinutes(hours, weekday, time) === null;
 
+/** The times of day that `isOutsideHours`, as `{from, until}` with the `weekdays` that share them. */
+export const rangesOutside = (hours) => {
+	const gaps = range(7).flatMap((weekday) => {
+		const shifts = shiftsOn(hours, weekday);
+		const edges = [...new Set(["00:00", ...shifts.flatMap(({ open, close }) => [open, close])])];
+		return edges
+			.sort()
+			.map((time, index) => ({ weekday, time, until: edges[index + 1] }))
+			.filter((gap) => isOutsideHours(hours, gap));
+	});
+	return groupsOf(gaps, ({ time, until }) => `${time} ${until}`).map(([, same]) => ({
+		from: same[0].time,
+		until: same[0].until,
+		weekdays: same.map(({ weekday }) => weekday),
+	}));
+};
+
 /** A weekday's slots in the order of its service, with those after midnight last. */
 export const slotsOn = (hours, slots, weekday) => {
 	const placeOf = ({ time }) => serviceMinutes(hours, weekday, time) ?? minutesOf(time);

@@ -74,6 +74,9 @@ const DOCUMENTS = {
 	},
 	"bookings/one": { get: MANAGER, edit: { status: "confirmed" } },
 	"bookings/byPhone": { get: MANAGER },
+	"ledgers/one": { get: MANAGER, edit: { taken: {} } },
+	"ledgers/absent": {},
+	"menuOutlines/one": { get: EDITOR },
 	"glossary/one": { get: EDITOR },
 	...Object.fromEntries(PUBLIC_COLLECTIONS.map((name) => [`${name}/one`, { get: EVERYONE }])),
 	...Object.fromEntries(SERVER_COLLECTIONS.map((name) => [`${name}/one`, {}])),
@@ -81,7 +84,7 @@ const DOCUMENTS = {
 
 const OPEN = ["restaurantId", "==", "open"];
 const PUBLISHED = ["status", "==", "published"];
-const PRIVATE = ["users", "favourites", "bookings", ...SERVER_COLLECTIONS];
+const PRIVATE = ["users", "favourites", "bookings", "ledgers", ...SERVER_COLLECTIONS];
 
 // Who may list a collection with these filters.
 const QUERIES = [
@@ -108,11 +111,16 @@ const QUERIES = [
 	[MANAGER, "bookings", OPEN],
 	[MANAGER, "bookings", OPEN, ["status", "in", ["pending"]], ["slotTime", ">=", new Date(0)]],
 	[NOBODY, "bookings", ["restaurantId", "in", ["open", "rival"]]],
+	[MANAGER, "ledgers", OPEN, ["date", ">=", "2027-05-14"]],
+	[NOBODY, "ledgers", ["restaurantId", "in", ["open", "rival"]]],
 	[LIVING, "favourites", ["userId", "==", "ME"]],
 	[NOBODY, "favourites", ["userId", "==", "stranger"]],
 	[NOBODY, "favourites", OPEN],
 	[EVERYONE, "dishCards", ["words", "array-contains", "pulpo"]],
-	...["restaurants", "slots", "sections", "dishes", "glossary"].map((name) => [EDITOR, name]),
+	...["restaurants", "slots", "sections", "dishes", "glossary", "menuOutlines"].map((name) => [
+		EDITOR,
+		name,
+	]),
 	...PUBLIC_COLLECTIONS.map((name) => [EVERYONE, name]),
 	...PRIVATE.map((name) => [NOBODY, name]),
 ];

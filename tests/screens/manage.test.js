@@ -2,7 +2,9 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { withDefaults } from "../../functions/domain/records.js";
 import { Refusal } from "../../functions/domain/Refusal.js";
 import { HOUR } from "../../functions/domain/time.js";
+import { createManageViews } from "../../src/services/manageViews";
 import { range } from "../../src/utils/lists";
+import { memoryQueries } from "../support/memoryQueries";
 import { feed, NOW } from "./fakeServices";
 import { aRestaurant } from "./guideData";
 import { press, renderApp, type } from "./renderApp";
@@ -20,13 +22,13 @@ const aBooking = (id, fields) =>
 		partySize: 2,
 		status: "pending",
 		slotTime: NOW + 9 * HOUR,
+		updatedAt: 0,
 		...fields,
 	});
 
-/** Opens a page of Manage. `stored.next(bookings)` replaces what its queries answer from. */
+/** Opens a page of Manage, whose views read from `queries`. */
 const open = async (page, { bookings = [], role = "manager", ...services } = {}) => {
-	const stored = feed(bookings);
-	const answer = (select, { next }) => stored({ next: (all) => next(select(all)) });
+	const queries = memoryQueries({ bookings, slots: [slot] });
 	const rendered = await renderApp({
 		path: page ? `manage/remei/${page}` : "manage",
 		user: { roles: ["visitor", role] },
@@ -37,13 +39,8 @@ const open = async (page, { bookings = [], role = "manager", ...services } = {})
 			},
 			manage: {
 				watchRestaurants: feed([restaurant]),
-				watchBooking: (id, observer) =>
-					answer((all) => all.find((each) => each.id === id), observer),
-				watchBookings: ({ statuses, most }, observer) =>
-					answer(
-						(all) => all.filter(({ status }) => statuses.includes(status)).slice(0, most),
-						observer,
-					),
+				watchBooking: (id, observer) => feed(bookings.find((each) => each.id === id))(observer),
+				...createManageViews(queries),
 			},
 			bookings: {
 				getAvailability: async () => ({
@@ -53,7 +50,7 @@ const open = async (page, { bookings = [], role = "manager", ...services } = {})
 			...services,
 		},
 	});
-	return { ...rendered, stored };
+	return { ...rendered, queries };
 };
 
 const buttons = (name) => screen.queryAllByRole("button", { name });
@@ -88,23 +85,60 @@ test("a booking offers only the moves that are due, and none offline", async () 
 });
 
 test("a reason being typed outlives its booking's card", async () => {
-	const { stored } = await open("inbox", { bookings: [aBooking("a", { rebookedAt: NOW })] });
+	const { queries } = await open("inbox", { bookings: [aBooking("a", { rebookedAt: NOW })] });
 	await screen.findByText("Changed by the guest");
 	await press("Decline");
 	await type("Reason (optional)", "We are full.");
-	await act(() => stored.next([]));
+	await act(() => queries.store({ bookings: [] }));
 	expect(screen.getByDisplayValue("We are full.")).toBeOnTheScreen();
 });
 
-test("of 1,000 bookings on a day few are drawn, and a link or a search leads to any", async () => {
-	await open("inbox?bookingId=999", { bookings: range(1000).map((index) => aBooking(`${index}`)) });
-	await screen.findByText("Guest 999");
-	expect(screen.queryAllByText("Confirm").length).toBeLessThan(50);
-	await press(/2,000 of 20 covers/);
-	await press("Past", "tab");
-	await type("Name or phone", "guest 870");
-	await screen.findByText("Guest 870");
-	expect(buttons("Confirm")).toHaveLength(1);
+describe("with 1,000 bookings on a day and no ledger", () => {
+	const bookings = range(1000).map((index) => aBooking(`${index}`));
+
+	test("the home reads a few documents, and its figures follow a change", async () => {
+		const { queries } = await open("", { bookings });
+		await screen.findByText("2,000 of 20");
+		await screen.findByText("1,000 requests are waiting for an answer");
+		expect(queries.reads()).toBeLessThanOrEqual(20);
+
+		const cancelled = aBooking("999", { status: "cancelled", updatedAt: NOW });
+		await act(() => queries.store({ bookings: [...bookings.slice(0, -1), cancelled] }));
+		await screen.findByText("1,998 of 20");
+		await screen.findByText("999 requests are waiting for an answer");
+		expect(queries.reads()).toBeLessThanOrEqual(6);
+	});
+
+	test("the inbox and a day read a page, and a link or a search leads to any guest", async () => {
+		const { queries } = await open("inbox?bookingId=999", { bookings });
+		await screen.findByText("Guest 999");
+		await screen.findByText("2,000 of 20 covers");
+		expect(queries.reads()).toBeLessThanOrEqual(30);
+
+		await press(/2,000 of 20 covers/);
+		await screen.findByText("2,000 of 20 covers");
+		expect(queries.reads()).toBeLessThanOrEqual(30);
+
+		await type("Name or phone", "guest 870");
+		await screen.findByText("Guest 870");
+		queries.reads();
+		await press("Past", "tab");
+		await type("Name or phone", "guest 871");
+		await screen.findByText("Guest 871");
+		expect(buttons("Confirm")).toHaveLength(1);
+		expect(queries.reads()).toBeLessThanOrEqual(10);
+	});
+
+	test("the slot editor counts those affected, and reads the ones that it lists", async () => {
+		const { queries } = await open("slots", { bookings });
+		const rows = () => buttons(/More guests than covers/);
+		await screen.findAllByText(/^1,?000 existing bookings are affected/);
+		await waitFor(() => expect(rows()).toHaveLength(5));
+		expect(queries.reads()).toBeLessThanOrEqual(25);
+		await press("Show more");
+		await waitFor(() => expect(rows()).toHaveLength(30));
+		expect(queries.reads()).toBe(25);
+	});
 });
 
 test("slots that could not be saved stay, and are sent again under the same ids", async () => {
@@ -138,6 +172,22 @@ test("an editor's profile form sends only the changed fields", async () => {
 		restaurantId: "remei",
 		photoUrls: ["photo:b", "photo:a"],
 		hours: [{ weekday: 5, open: "19:30", close: "01:00" }],
+	});
+});
+
+test("after a save that got no answer, a field that is typed back is sent again", async () => {
+	const { staff } = await open("profile");
+	staff.saveRestaurant.mockRejectedValueOnce(new Refusal("unconfirmed"));
+	await type("Name", "Can Nou");
+	await press("Save");
+	await screen.findByText(/couldn't reach Taula/);
+	await act(() => staff.watchRestaurant.next({ ...restaurant, name: "Can Nou" }));
+	await type("Name", restaurant.name);
+	await press("Save");
+	await screen.findByText("Saved");
+	expect(staff.saveRestaurant).toHaveBeenLastCalledWith({
+		restaurantId: "remei",
+		name: restaurant.name,
 	});
 });
 

@@ -26,7 +26,8 @@ const ACCOUNTS = {
 
 export const EVERYONE = ["signedOut", ...Object.keys(ACCOUNTS)];
 export const PUBLIC_COLLECTIONS = ["publishedMenus", "guideIndex", "dishCards"];
-export const SERVER_COLLECTIONS = ["ledgers", "photos", "codes", "pushReceipts", "unheardOf"];
+export const SERVER_COLLECTIONS = ["photos", "codes", "pushReceipts", "sweeps", "unheardOf"];
+const STAFF_COLLECTIONS = ["glossary", "ledgers", "menuOutlines", "sections"];
 export const SLOT = { restaurantId: "open", weekday: 5, time: "21:00", covers: 20 };
 
 export const favouriteOf = (userId, restaurantId = "open") => ({
@@ -50,7 +51,7 @@ const DOCUMENTS = {
 		Object.entries({ ...ACCOUNTS, stranger: { claims: [] } }).flatMap(accountDocuments),
 	),
 	...Object.fromEntries(
-		[...PUBLIC_COLLECTIONS, ...SERVER_COLLECTIONS, "glossary", "sections"].map((name) => [
+		[...PUBLIC_COLLECTIONS, ...SERVER_COLLECTIONS, ...STAFF_COLLECTIONS].map((name) => [
 			`${name}/one`,
 			{ restaurantId: "open" },
 		]),
@@ -92,6 +93,8 @@ export const startRules = async () => {
 			(error) => (error.code === "permission-denied" ? false : Promise.reject(error)),
 		);
 	return {
+		db,
+		clients,
 		allows,
 		/** Whether the rules let `uid` make `write(reference)`, which is then undone. */
 		allowsWrite: async (uid, path, write) => {

@@ -142,5 +142,5 @@ test("a profile clashes only in fields that both people changed differently", ()
 	const mine = { ...opened, name: "B", address: "B", cuisines: ["thai"] };
 	const stored = { name: "C", address: "B", phone: "C", cuisines: ["tapas"] };
 	assert.deepEqual(differences(opened, mine), ["name", "address", "cuisines"]);
-	assert.deepEqual(clashes(opened, mine, stored), ["name"]);
+	assert.deepEqual(clashes(differences(opened, mine), [opened, mine], stored), ["name"]);
 });

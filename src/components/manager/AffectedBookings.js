@@ -1,52 +1,46 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import useAffectedBookings from "../../hooks/useAffectedBookings";
-import useFormat from "../../hooks/useFormat";
-import { dotted } from "../../utils/formats";
 import layout from "../../utils/styles/layout";
-import { colors, space } from "../../utils/styles/theme";
+import { sumOf } from "../../utils/sums";
 import AppButton from "../global/AppButton";
-import Icon from "../global/Icon";
-import ListRow from "../global/ListRow";
 import Notice from "../global/Notice";
-import RowGroup from "../global/RowGroup";
-import InboxCard from "./InboxCard";
+import AffectedRows from "./AffectedRows";
 import TurnDownModal from "./TurnDownModal";
 
 const FIRST_ROWS = 5;
 const MORE_ROWS = 25;
 
-/** Lists what `useAffectedBookings` finds. Each row unfolds into its card from the inbox. */
+/** Lists what `useAffectedBookings` finds, and reads only the rows that it shows. */
 const AffectedBookings = (plan) => {
 	const { t } = useTranslation("manage");
-	const format = useFormat();
 	const [rows, setRows] = useState(FIRST_ROWS);
 	const [openId, setOpenId] = useState(null);
 	const [turningDown, setTurningDown] = useState(null);
-	const { affected, cutAt, failed, retry } = useAffectedBookings(plan);
+	const { spans, count, isChecking, failed, retry } = useAffectedBookings(plan);
 
-	const rowOf = (booking) => {
-		const isOpen = booking.id === openId;
+	const rowsOf = (span, index) => {
+		const left = rows - sumOf(spans.slice(0, index), "parties");
 		return (
-			<View key={booking.id}>
-				<ListRow
-					title={format.table(booking)}
-					subtitle={dotted(booking.guestName, t(`conflicts.${booking.conflict}`))}
-					aria-expanded={isOpen}
-					trailing={<Icon of={isOpen ? ChevronUp : ChevronDown} color={colors.muted} />}
-					onPress={() => setOpenId(isOpen ? null : booking.id)}
+			left > 0 && (
+				<AffectedRows
+					key={span.from}
+					restaurant={plan.restaurant}
+					span={span}
+					rows={left}
+					openId={openId}
+					onOpen={setOpenId}
+					onTurnDown={setTurningDown}
 				/>
-				{isOpen && <InboxCard booking={booking} onTurnDown={setTurningDown} style={styles.card} />}
-			</View>
+			)
 		);
 	};
 
 	return (
 		<>
+			{isChecking && <Notice tone="neutral" message={t("affected.checking")} />}
 			{failed && (
 				<Notice
 					tone="neutral"
@@ -54,37 +48,28 @@ const AffectedBookings = (plan) => {
 					action={{ label: t("retry"), onPress: retry }}
 				/>
 			)}
-			{affected.length > 0 && (
+			{count > 0 && (
 				<View style={layout.stack}>
 					<Notice
 						tone="warning"
 						icon={TriangleAlert}
-						title={t("affected.title", { count: affected.length })}
+						title={t("affected.title", { count })}
 						message={t("affected.kept")}
 					/>
-					<RowGroup>
-						{affected.slice(0, rows).map(rowOf)}
-						{affected.length > rows && (
-							<AppButton
-								variant="text"
-								compact
-								label={t("affected.more")}
-								onPress={() => setRows(rows + MORE_ROWS)}
-							/>
-						)}
-					</RowGroup>
+					{spans.map(rowsOf)}
+					{count > rows && (
+						<AppButton
+							variant="text"
+							compact
+							label={t("affected.more")}
+							onPress={() => setRows(rows + MORE_ROWS)}
+						/>
+					)}
 				</View>
-			)}
-			{cutAt && (
-				<Notice tone="neutral" message={t("affected.cut", { date: format.date(cutAt, "day") })} />
 			)}
 			{turningDown && <TurnDownModal {...turningDown} onClose={() => setTurningDown(null)} />}
 		</>
 	);
 };
-
-const styles = StyleSheet.create({
-	card: { borderWidth: 0, paddingTop: space.xs },
-});
 
 export default AffectedBookings;

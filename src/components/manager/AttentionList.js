@@ -5,10 +5,9 @@ import Inbox from "lucide-react-native/icons/inbox";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Utensils from "lucide-react-native/icons/utensils";
 import { useTranslation } from "react-i18next";
+import useFormat from "../../hooks/useFormat";
 import { usePendingCount } from "../../hooks/useInbox";
-import { useStaffPart } from "../../hooks/useStaffData";
-import { pageCount } from "../../utils/inbox";
-import { isOutsideHours, plannedSlots } from "../../utils/slotPlan";
+import useSlotProblems from "../../hooks/useSlotProblems";
 import ListRow from "../global/ListRow";
 import RowGroup from "../global/RowGroup";
 import Section from "../global/Section";
@@ -16,17 +15,17 @@ import Section from "../global/Section";
 /** What keeps guests waiting or away, each one tap from the screen that mends it. */
 const AttentionList = ({ restaurant, onOpen }) => {
 	const { t } = useTranslation("manage");
+	const format = useFormat();
 	const { hours, menuSummary, status } = restaurant;
 	const pending = usePendingCount(restaurant);
-	const slots = useStaffPart("slots", restaurant.id).data;
-	const outside = plannedSlots(slots ?? []).filter((slot) => isOutsideHours(hours, slot));
+	const { hasNone, outside } = useSlotProblems(restaurant);
 	const isPublished = status === "published";
 
 	const items = [
 		pending > 0 && {
 			icon: Inbox,
 			tone: "alert",
-			title: t("attention.pending", { count: pending, number: pageCount(pending) }),
+			title: t("attention.pending", { count: pending, number: format.number(pending) }),
 			onPress: () => onOpen("Inbox"),
 		},
 		hours.length === 0 && {
@@ -34,17 +33,16 @@ const AttentionList = ({ restaurant, onOpen }) => {
 			title: t("attention.noHours"),
 			onPress: () => onOpen("RestaurantProfile", { at: "hours" }),
 		},
-		slots?.length === 0 && {
+		hasNone && {
 			icon: CalendarClock,
 			title: t("attention.noSlots"),
 			onPress: () => onOpen("Slots"),
 		},
-		hours.length > 0 &&
-			outside.length > 0 && {
-				icon: TriangleAlert,
-				title: t("attention.outsideHours", { count: outside.length }),
-				onPress: () => onOpen("Slots", { weekday: String(outside[0].weekday) }),
-			},
+		outside.length > 0 && {
+			icon: TriangleAlert,
+			title: t("attention.outsideHours", { count: outside.length }),
+			onPress: () => onOpen("Slots", { weekday: String(outside[0].weekday) }),
+		},
 		!isPublished &&
 			menuSummary.dishCount === 0 && {
 				icon: Utensils,

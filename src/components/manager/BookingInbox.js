@@ -13,7 +13,7 @@ import useNow from "../../hooks/useNow";
 import useServiceDate from "../../hooks/useServiceDate";
 import { useStaffRestaurant } from "../../hooks/useStaffData";
 import { dotted } from "../../utils/formats";
-import { INBOX_TABS, pageCount } from "../../utils/inbox";
+import { INBOX_TABS, badgeCount } from "../../utils/inbox";
 import layout from "../../utils/styles/layout";
 import { space } from "../../utils/styles/theme";
 import CalendarModal from "../global/CalendarModal";
@@ -52,7 +52,7 @@ const BookingInbox = ({ restaurant, tab, date, linkedId, onChange }) => {
 	const tabs = Object.keys(INBOX_TABS).map((value) => ({
 		value,
 		label: t(`inbox.tabs.${value}`),
-		badge: value === "pending" ? pageCount(pending) : 0,
+		badge: value === "pending" ? badgeCount(pending) : 0,
 	}));
 
 	const header = (
@@ -90,9 +90,8 @@ const BookingInbox = ({ restaurant, tab, date, linkedId, onChange }) => {
 	return (
 		<Screen scroll={false} savedAt={savedAt} header={header}>
 			<InboxList
-				key={`${tab} ${date}`}
 				restaurant={restaurant}
-				view={{ tab, date, search: date ? search : "" }}
+				view={{ tab, date, search: date ? search.trim() : "" }}
 				linkedId={linkedId}
 				onPickDate={pickDate}
 				onTurnDown={setTurningDown}

@@ -55,11 +55,7 @@ const ClosuresForm = ({ restaurant }) => {
 	const { from, to } = form.values;
 	const max = addDays(today, DAYS_AHEAD);
 	const bookingsIn = (closure) => (
-		<AffectedBookings
-			restaurant={{ ...restaurant, closures: [closure] }}
-			conflicts={["closed"]}
-			{...closure}
-		/>
+		<AffectedBookings restaurant={restaurant} closure={closure} conflicts={["closed"]} />
 	);
 
 	return (

@@ -1,13 +1,15 @@
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import useDayCovers from "../../hooks/useDayCovers";
 import useErrorText from "../../hooks/useErrorText";
 import useFormat from "../../hooks/useFormat";
-import { useDayCovers } from "../../hooks/useRestaurantBookings";
 import layout from "../../utils/styles/layout";
 import { colors, sizes, space } from "../../utils/styles/theme";
 import AppText from "../global/AppText";
+import Bone from "../global/Bone";
 import Notice from "../global/Notice";
 import Progress from "../global/Progress";
+import Skeleton from "../global/Skeleton";
 import Touchable from "../global/Touchable";
 
 /** How full today is, in all and by meal. */
@@ -15,7 +17,7 @@ const CoversCard = ({ restaurant, date, onPress }) => {
 	const { t } = useTranslation("manage");
 	const format = useFormat();
 	const errorText = useErrorText();
-	const { data: day, error, retry } = useDayCovers(restaurant, date);
+	const { data: day, error, retry } = useDayCovers(restaurant, date, { byMeal: true });
 
 	if (!day && error)
 		return (
@@ -28,9 +30,9 @@ const CoversCard = ({ restaurant, date, onPress }) => {
 		);
 	if (!day)
 		return (
-			<View style={[styles.card, styles.waiting]}>
-				<ActivityIndicator aria-label={t("loading")} color={colors.onPrimary} />
-			</View>
+			<Skeleton>
+				<Bone height={132} radius={sizes.radius} />
+			</Skeleton>
 		);
 
 	return (
@@ -82,7 +84,6 @@ const styles = StyleSheet.create({
 		borderRadius: sizes.radius,
 		backgroundColor: colors.primary,
 	},
-	waiting: { minHeight: 132, justifyContent: "center" },
 	line: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: space.s },
 	wide: { flexGrow: 1, flexShrink: 1 },
 	meals: { alignItems: "flex-end", columnGap: space.l },

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
+import useDayCovers from "../../hooks/useDayCovers";
 import useFormat from "../../hooks/useFormat";
-import { useDayCovers } from "../../hooks/useRestaurantBookings";
 import AppText from "../global/AppText";
 
 /** "46 of 70 covers", counted over the whole day whatever the list beside it shows. */

@@ -4,8 +4,8 @@ import { useUserId } from "../../context/AppContext";
 import useFormat from "../../hooks/useFormat";
 import { capitalised, WEEK } from "../../utils/formats";
 import { shiftsText } from "../../utils/shiftsText";
+import BookingsOutsideHours from "../editor/BookingsOutsideHours";
 import ListRow from "../global/ListRow";
-import Notice from "../global/Notice";
 import RowGroup from "../global/RowGroup";
 import Section from "../global/Section";
 import AffectedBookings from "./AffectedBookings";
@@ -39,9 +39,9 @@ const HoursEditor = ({ restaurant, hours, onChange }) => {
 			</RowGroup>
 			{wasEdited &&
 				(seesBookings ? (
-					<AffectedBookings restaurant={planned} conflicts={["outsideHours"]} />
+					<AffectedBookings restaurant={restaurant} hours={hours} conflicts={["outsideHours"]} />
 				) : (
-					<Notice message={t("hours.keptForManagers")} />
+					<BookingsOutsideHours restaurant={planned} />
 				))}
 			{editing !== null && (
 				<ShiftsModal

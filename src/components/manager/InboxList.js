@@ -2,18 +2,17 @@ import Inbox from "lucide-react-native/icons/inbox";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
 import useInbox from "../../hooks/useInbox";
 import { useRestaurantBooking } from "../../hooks/useRestaurantBookings";
 import { groupsOf } from "../../utils/lists";
-import { colors } from "../../utils/styles/theme";
 import CardList from "../global/CardList";
 import EmptyState from "../global/EmptyState";
 import Loadable from "../global/Loadable";
-import Notice from "../global/Notice";
 import DayHeading from "./DayHeading";
 import InboxCard from "./InboxCard";
+import InboxSkeleton from "./InboxSkeleton";
 import LinkedBooking from "./LinkedBooking";
+import NextPage from "./NextPage";
 
 /** The bookings of a `view`, `{tab, date, search}`, by service day. */
 const InboxList = ({ restaurant, view, linkedId, onPickDate, onTurnDown }) => {
@@ -41,24 +40,11 @@ const InboxList = ({ restaurant, view, linkedId, onPickDate, onTurnDown }) => {
 		/>
 	);
 
-	const footer = () => {
-		if (inbox.isGrowing && inbox.error)
-			return (
-				<Notice
-					tone="neutral"
-					message={t("loadFailed")}
-					action={{ label: t("retry"), onPress: inbox.retry }}
-				/>
-			);
-		if (inbox.more || inbox.isGrowing)
-			return <ActivityIndicator aria-label={t("loading")} color={colors.primary} />;
-		return inbox.isCut ? <Notice message={t(date ? "inbox.dayCut" : "inbox.listCut")} /> : null;
-	};
-
 	return (
-		<Loadable source={inbox}>
+		<Loadable source={inbox} skeleton={<InboxSkeleton padded />}>
 			{() => (
 				<CardList
+					key={`${tab} ${date}`}
 					sections={sections}
 					renderSectionHeader={({ section }) =>
 						!continuesLinkedDay(section) && (
@@ -84,8 +70,8 @@ const InboxList = ({ restaurant, view, linkedId, onPickDate, onTurnDown }) => {
 						) : null
 					}
 					ListEmptyComponent={linkedId ? null : empty}
-					ListFooterComponent={footer()}
-					onEndReached={inbox.more}
+					ListFooterComponent={inbox.more || inbox.isGrowing ? <NextPage source={inbox} /> : null}
+					onEndReached={() => inbox.more?.()}
 					initialNumToRender={8}
 					windowSize={5}
 				/>

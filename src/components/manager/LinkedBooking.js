@@ -6,13 +6,14 @@ import Loadable from "../global/Loadable";
 import Notice from "../global/Notice";
 import DayHeading from "./DayHeading";
 import InboxCard from "./InboxCard";
+import InboxSkeleton from "./InboxSkeleton";
 
 /** The booking that a notification led to. It stands above the list, however far down it belongs. */
 const LinkedBooking = ({ restaurant, source, onPickDate, onTurnDown }) => {
 	const { t } = useTranslation("manage");
 	if (source.data === null) return <Notice tone="neutral" message={t("inbox.linkedMissing")} />;
 	return (
-		<Loadable source={source}>
+		<Loadable source={source} skeleton={<InboxSkeleton count={1} />}>
 			{(booking) => (
 				<View style={layout.stack}>
 					<DayHeading

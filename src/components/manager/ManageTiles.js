@@ -7,18 +7,14 @@ import Inbox from "lucide-react-native/icons/inbox";
 import PhoneIncoming from "lucide-react-native/icons/phone-incoming";
 import Store from "lucide-react-native/icons/store";
 import { useTranslation } from "react-i18next";
-import { inMenuOrder } from "../../../functions/domain/menu.js";
 import { usePendingCount } from "../../hooks/useInbox";
-import { useStaffPart } from "../../hooks/useStaffData";
-import { pageCount } from "../../utils/inbox";
+import { badgeCount } from "../../utils/inbox";
 import TileGrid from "../global/TileGrid";
 
 const ManageTiles = ({ restaurant, onOpen }) => {
 	const { t } = useTranslation("manage");
 	const pending = usePendingCount(restaurant);
-	const sections = useStaffPart("sections", restaurant.id).data ?? [];
-	const [firstSection] = inMenuOrder({ sections, dishes: [] }).sections;
-	const { dishCount } = restaurant.menuSummary;
+	const { dishCount, sectionCount } = restaurant.menuSummary;
 
 	const tile = (name, icon, screen, more) => ({
 		icon,
@@ -32,7 +28,7 @@ const ManageTiles = ({ restaurant, onOpen }) => {
 		<TileGrid
 			tiles={[
 				tile("inbox", Inbox, "Inbox", {
-					badge: pending > 0 && t("home.pending", { number: pageCount(pending) }),
+					badge: pending > 0 && t("home.pending", { number: badgeCount(pending) }),
 				}),
 				tile(
 					"menu",
@@ -43,12 +39,7 @@ const ManageTiles = ({ restaurant, onOpen }) => {
 				tile("slots", CalendarClock, "Slots"),
 				tile("profile", Store, "RestaurantProfile"),
 				// A dish needs a section, and the menu editor is where the first one is made.
-				tile(
-					"addDish",
-					Camera,
-					"MenuEditor",
-					firstSection && { onPress: () => onOpen("DishForm", { sectionId: firstSection.id }) },
-				),
+				tile("addDish", Camera, sectionCount > 0 ? "DishForm" : "MenuEditor"),
 				tile("importMenu", FileUp, "MenuImport"),
 				tile("phoneBooking", PhoneIncoming, "PhoneBooking"),
 				tile("closures", CalendarOff, "Closures"),

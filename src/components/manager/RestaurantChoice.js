@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { usePendingCount } from "../../hooks/useInbox";
 import { dotted } from "../../utils/formats";
-import { pageCount } from "../../utils/inbox";
+import { badgeCount } from "../../utils/inbox";
 import { neighbourhoodLabel } from "../../utils/neighbourhoods";
 import { colors, sizes } from "../../utils/styles/theme";
 import StaffRestaurantRow from "../global/StaffRestaurantRow";
@@ -18,7 +18,7 @@ const RestaurantChoice = ({ restaurant, chosen, onPress }) => {
 			restaurant={restaurant}
 			subtitle={dotted(
 				neighbourhoodLabel(restaurant.neighbourhood),
-				pending > 0 && t("home.pending", { number: pageCount(pending) }),
+				pending > 0 && t("home.pending", { number: badgeCount(pending) }),
 			)}
 			onPress={onPress}
 			style={[styles.choice, chosen && styles.chosen]}

@@ -7,6 +7,7 @@ import useDiscardGuard from "../../hooks/useDiscardGuard";
 import useForm from "../../hooks/useForm";
 import usePhotoPicker from "../../hooks/usePhotoPicker";
 import { clashes, differences, profileOf } from "../../utils/profileForm";
+import { gotNoAnswer } from "../../utils/waits";
 import FormSubmit from "../global/FormSubmit";
 import Screen from "../global/Screen";
 import ScreenHeader from "../global/ScreenHeader";
@@ -24,6 +25,11 @@ const RestaurantProfileForm = ({ restaurant, hoursFirst }) => {
 	const toast = useToast();
 	// Kept apart from Formik, whose reset would lose what is typed while a save is under way.
 	const [saved, setSaved] = useState(() => profileOf(restaurant));
+	// Saves that got no answer. Any of them may be what is stored, so their fields are sent again.
+	const [unconfirmed, setUnconfirmed] = useState([]);
+	const namesToSend = (values) => [
+		...new Set([values, ...unconfirmed].flatMap((each) => differences(saved, each))),
+	];
 
 	const mayOverwrite = (names) =>
 		names.length === 0 ||
@@ -40,11 +46,19 @@ const RestaurantProfileForm = ({ restaurant, hoursFirst }) => {
 		initialValues: saved,
 		validationSchema: schema,
 		onSubmit: async (values) => {
-			if (!(await mayOverwrite(clashes(saved, values, profileOf(restaurant))))) return;
-			const changes = differences(saved, values).map((name) => [name, values[name]]);
-			await picker.attach(values.photoUrls, () =>
-				staff.saveRestaurant({ restaurantId: restaurant.id, ...Object.fromEntries(changes) }),
-			);
+			const names = namesToSend(values);
+			const known = [saved, values, ...unconfirmed];
+			if (!(await mayOverwrite(clashes(names, known, profileOf(restaurant))))) return;
+			const changes = Object.fromEntries(names.map((name) => [name, values[name]]));
+			try {
+				await picker.attach(values.photoUrls, () =>
+					staff.saveRestaurant({ restaurantId: restaurant.id, ...changes }),
+				);
+			} catch (error) {
+				if (gotNoAnswer(error)) setUnconfirmed([...unconfirmed, values]);
+				throw error;
+			}
+			setUnconfirmed([]);
 			setSaved(values);
 			toast(t("saved"));
 		},
@@ -55,7 +69,7 @@ const RestaurantProfileForm = ({ restaurant, hoursFirst }) => {
 			photoUrls: [...new Set([...values.photoUrls, url])],
 		})),
 	);
-	const isChanged = differences(saved, form.values).length > 0;
+	const isChanged = namesToSend(form.values).length > 0;
 	useDiscardGuard(isChanged || picker.busy);
 
 	const hoursEditor = (

@@ -42,8 +42,8 @@ const SlotEditor = ({ restaurant, firstWeekday }) => {
 		},
 	});
 	const slots = useMemo(() => stored && plannedSlots(stored, form.values), [stored, form.values]);
-	const plan = { restaurant, slots, conflicts: ["noSlot", "overCovers"] };
-	const { affected } = useAffectedBookings(plan);
+	const plan = { restaurant, slots, conflicts: slots ? ["noSlot", "overCovers"] : [] };
+	const affected = useAffectedBookings(plan);
 	const page = useRef(null);
 	useDiscardGuard(form.dirty);
 
@@ -63,10 +63,10 @@ const SlotEditor = ({ restaurant, firstWeekday }) => {
 				scrollRef={page}
 				footer={
 					<>
-						{affected.length > 0 && (
+						{affected.count > 0 && (
 							<Notice
 								tone="warning"
-								title={t("affected.title", { count: affected.length })}
+								title={t("affected.title", { count: affected.count })}
 								action={{ label: t("affected.show"), onPress: () => page.current.scrollToEnd() }}
 							/>
 						)}

@@ -20,6 +20,7 @@ const DishFormScreen = ({ route: { params } }) => {
 		return (
 			<WaitingScreen
 				source={menu ? { data: null } : source}
+				skeleton="form"
 				missing={menu && t("reasons.dish-not-found")}
 				title={dishId ? t("dish.edit") : t("dish.new")}
 			/>

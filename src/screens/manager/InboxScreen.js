@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { isDate } from "../../../functions/domain/time.js";
 import BookingInbox from "../../components/manager/BookingInbox";
+import InboxSkeleton from "../../components/manager/InboxSkeleton";
 import ManagedRestaurant from "../../components/manager/ManagedRestaurant";
 import { INBOX_TABS } from "../../utils/inbox";
 
@@ -8,7 +9,11 @@ const InboxScreen = ({ navigation, route }) => {
 	const { t } = useTranslation("manage");
 	const { restaurantId, bookingId, tab, date } = route.params;
 	return (
-		<ManagedRestaurant restaurantId={restaurantId} title={t("inbox.title")}>
+		<ManagedRestaurant
+			restaurantId={restaurantId}
+			title={t("inbox.title")}
+			skeleton={<InboxSkeleton />}
+		>
 			{(restaurant) => (
 				<BookingInbox
 					restaurant={restaurant}

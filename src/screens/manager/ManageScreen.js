@@ -28,7 +28,8 @@ const ManageScreen = ({ navigation, route }) => {
 	const restaurant = findById(restaurants, route.params?.restaurantId) ?? restaurants[0];
 	const today = useServiceDate(restaurant);
 
-	if (!source.data) return <WaitingScreen title={t("home.title")} source={source} />;
+	if (!source.data)
+		return <WaitingScreen title={t("home.title")} source={source} skeleton="tiles" />;
 	if (!restaurant)
 		return (
 			<Screen header={<ScreenHeader title={t("home.title")} />}>

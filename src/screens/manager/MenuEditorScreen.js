@@ -6,7 +6,8 @@ import { useStaffMenu } from "../../hooks/useStaffData";
 const MenuEditorScreen = ({ route }) => {
 	const { t } = useTranslation("menuEditor");
 	const source = useStaffMenu(route.params.restaurantId);
-	if (!source.data) return <WaitingScreen source={source} title={t("title")} />;
+	if (!source.data)
+		return <WaitingScreen source={source} title={t("title")} skeleton="photoRows" />;
 	return <MenuEditor stored={source.data} savedAt={source.savedAt} />;
 };
 

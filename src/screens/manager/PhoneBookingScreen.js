@@ -6,7 +6,11 @@ import PhoneBookingForm from "../../components/manager/PhoneBookingForm";
 const PhoneBookingScreen = ({ route: { params } }) => {
 	const { t } = useTranslation("manage");
 	return (
-		<ManagedRestaurant restaurantId={params.restaurantId} title={t("phoneBooking.title")}>
+		<ManagedRestaurant
+			restaurantId={params.restaurantId}
+			title={t("phoneBooking.title")}
+			skeleton="form"
+		>
 			{(restaurant) => (
 				<PhoneBookingForm
 					restaurant={restaurant}

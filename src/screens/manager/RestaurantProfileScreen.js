@@ -5,7 +5,12 @@ import RestaurantProfileForm from "../../components/manager/RestaurantProfileFor
 const RestaurantProfileScreen = ({ route: { params } }) => {
 	const { t } = useTranslation("manage");
 	return (
-		<ManagedRestaurant editorsToo restaurantId={params.restaurantId} title={t("profile.title")}>
+		<ManagedRestaurant
+			editorsToo
+			restaurantId={params.restaurantId}
+			title={t("profile.title")}
+			skeleton="form"
+		>
 			{(restaurant) => (
 				<RestaurantProfileForm restaurant={restaurant} hoursFirst={params.at === "hours"} />
 			)}

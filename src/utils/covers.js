@@ -1,0 +1,40 @@
+import { mealOf } from "../../functions/domain/hours.js";
+import { instantsFrom } from "../../functions/domain/time.js";
+import { groupsOf, range } from "./lists.js";
+import { spanOfService } from "./serviceDay.js";
+import { sumOf } from "./sums.js";
+
+const HOURS_BY_MEAL = groupsOf(
+	range(24).map((hour) => hour * 60),
+	mealOf,
+);
+
+/** A service day cut into `{meal, from, until}`. The small hours belong to dinner. */
+export const mealSpans = (hours, date) => {
+	const day = spanOfService(hours, date);
+	const instantAt = instantsFrom(date);
+	const starts = HOURS_BY_MEAL.map(([, [minutes]]) => Math.max(day.from, instantAt(minutes)));
+	return HOURS_BY_MEAL.map(([meal], index) => ({
+		meal,
+		from: starts[index],
+		until: starts[index + 1] ?? day.until,
+	}));
+};
+
+/** Covers `booked` and on offer, in all and in each of the `spans` that has any. */
+export const coversIn = (spans, totals, sittings) => {
+	const parts = spans.map(({ meal, from, until }, index) => ({
+		meal,
+		booked: totals[index].guests,
+		covers: sumOf(
+			sittings.filter(({ slotTime }) => from <= slotTime && slotTime < until),
+			"covers",
+		),
+	}));
+	return {
+		booked: sumOf(parts, "booked"),
+		covers: sumOf(parts, "covers"),
+		parties: sumOf(totals, "parties"),
+		meals: parts.filter(({ booked, covers }) => booked + covers > 0),
+	};
+};
