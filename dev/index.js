@@ -15,6 +15,7 @@ import BrowserMap from "./app/BrowserMap";
 import { createFakeCalendar } from "./app/fakeCalendar";
 import { createFakeMediaStore } from "./app/fakeMediaStore";
 import { createFakePushGateway } from "./app/fakePushGateway";
+import { startMeter } from "./app/meter";
 import { options, takeLogin } from "./app/options";
 import { OPERATOR } from "./operator.js";
 
@@ -41,7 +42,7 @@ const standIns = {
 };
 
 // Within reach of the browser's console and of tests.
-window.taula = standIns;
+window.taula = { ...standIns, takeCount: options.meter && startMeter() };
 
 const services = createServices({ firebase, operator: OPERATOR, ...standIns });
 

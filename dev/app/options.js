@@ -2,6 +2,7 @@
 export const options = {
 	clockOffset: 0,
 	fakeMedia: false,
+	meter: false,
 	refusePush: false,
 	...JSON.parse(localStorage.getItem("taulaDev")),
 };

@@ -1,3 +1,4 @@
+import { getFirestore } from "firebase-admin/firestore";
 import { onCall } from "firebase-functions/https";
 import { lazyGateway } from "../../functions/messaging/gateway.js";
 import { startServer } from "../../functions/server/context.js";
@@ -6,6 +7,7 @@ import { LOOPBACK, MAIL_PORT, PHOTO_BASE_URL } from "../addresses.js";
 import { OPERATOR } from "../operator.js";
 import { devClock } from "./clock.js";
 import { fakePushGateway } from "./fakePushGateway.js";
+import { meterRequests } from "./meter.js";
 
 const mail = lazyGateway(async () => {
 	const { createMailer } = await import("../../functions/messaging/mailer.js");
@@ -20,6 +22,8 @@ startServer({
 	photoBaseUrl: PHOTO_BASE_URL,
 	trustsPhoto: (url) => url.startsWith("memory://"),
 });
+
+if (process.env.METER) meterRequests(getFirestore());
 
 export * from "../../functions/endpoints.js";
 

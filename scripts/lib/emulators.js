@@ -18,9 +18,9 @@ export const logTrouble = (line) => TROUBLE.test(line) && console.error(line);
 /**
  * Starts the Auth, Firestore and Functions emulators, empty, on loopback. By default the emulator
  * starts a process for each function and each concurrent call, which takes seconds; `oneProcess`
- * serves all calls in turn from a single one.
+ * serves all calls in turn from a single one. The functions see `env`.
  */
-export const startEmulators = async ({ oneProcess = false, log = logTrouble } = {}) => {
+export const startEmulators = async ({ oneProcess = false, log = logTrouble, env } = {}) => {
 	requireEmulatorTools();
 	await requireFreePorts({ ...EMULATOR_PORTS, ...(oneProcess && { debugger: INSPECTOR_PORT }) });
 	rmSync(STATE_FOLDER, { recursive: true, force: true });
@@ -39,7 +39,12 @@ export const startEmulators = async ({ oneProcess = false, log = logTrouble } = 
 	// With CI set, the CLI fetches no announcements.
 	const child = start("firebase", args, {
 		stdio: "pipe",
-		env: { CI: "true", FUNCTIONS_DISCOVERY_TIMEOUT: "60", ...(oneProcess && FRESH_CONNECTIONS) },
+		env: {
+			CI: "true",
+			FUNCTIONS_DISCOVERY_TIMEOUT: "60",
+			...(oneProcess && FRESH_CONNECTIONS),
+			...env,
+		},
 	});
 
 	let lastLines = [];
