@@ -1,6 +1,7 @@
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import Clock from "lucide-react-native/icons/clock";
 import EyeOff from "lucide-react-native/icons/eye-off";
+import ImagePlus from "lucide-react-native/icons/image-plus";
 import Inbox from "lucide-react-native/icons/inbox";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Utensils from "lucide-react-native/icons/utensils";
@@ -16,7 +17,7 @@ import Section from "../global/Section";
 const AttentionList = ({ restaurant, onOpen }) => {
 	const { t } = useTranslation("manage");
 	const format = useFormat();
-	const { hours, menuSummary, status } = restaurant;
+	const { hours, menuSummary, photoUrls, status } = restaurant;
 	const pending = usePendingCount(restaurant);
 	const { hasNone, outside } = useSlotProblems(restaurant);
 	const isPublished = status === "published";
@@ -55,6 +56,11 @@ const AttentionList = ({ restaurant, onOpen }) => {
 				count: menuSummary.hiddenCount,
 			}),
 			onPress: () => onOpen("MenuEditor"),
+		},
+		photoUrls.length === 0 && {
+			icon: ImagePlus,
+			title: t("attention.noPhotos"),
+			onPress: () => onOpen("RestaurantProfile"),
 		},
 	].filter(Boolean);
 

@@ -12,6 +12,7 @@ import { usePendingCount } from "../../hooks/useInbox";
 import useNow from "../../hooks/useNow";
 import useServiceDate from "../../hooks/useServiceDate";
 import { useStaffRestaurant } from "../../hooks/useStaffData";
+import useTextScale from "../../hooks/useTextScale";
 import { dotted } from "../../utils/formats";
 import { INBOX_TABS, badgeCount } from "../../utils/inbox";
 import layout from "../../utils/styles/layout";
@@ -34,6 +35,7 @@ const BookingInbox = ({ restaurant, tab, date, linkedId, onChange }) => {
 	const { t } = useTranslation("manage");
 	const format = useFormat();
 	const navigation = useNavigation();
+	const { isLarge } = useTextScale();
 	const now = useNow();
 	const today = useServiceDate(restaurant);
 	const pending = usePendingCount(restaurant);
@@ -72,14 +74,14 @@ const BookingInbox = ({ restaurant, tab, date, linkedId, onChange }) => {
 			tabs={<TabStrip tabs={tabs} value={tab} onChange={(value) => onChange({ tab: value })} />}
 		>
 			{date && (
-				<View style={layout.row}>
+				<View style={layout.wrap}>
 					<Chip
 						icon={X}
 						label={format.date(date, "day")}
 						aria-label={t("inbox.allDays", { date: format.date(date, "day") })}
 						onPress={() => pickDate(undefined)}
 					/>
-					<View style={layout.fill}>
+					<View style={isLarge ? styles.ownLine : layout.fill}>
 						<SearchField label={t("inbox.search")} value={search} onChangeText={setSearch} />
 					</View>
 				</View>
@@ -113,6 +115,7 @@ const BookingInbox = ({ restaurant, tab, date, linkedId, onChange }) => {
 
 const styles = StyleSheet.create({
 	actions: { flexDirection: "row", marginRight: -space.m },
+	ownLine: { width: "100%" },
 });
 
 export default BookingInbox;

@@ -12,7 +12,9 @@ const ClosureCard = ({ closure: { from, to }, disabled, onRemove }) => {
 	const { t } = useTranslation("manage");
 	const format = useFormat();
 	const confirm = useConfirm();
-	const dates = [...new Set([from, to])].map((date) => format.date(date, "dated")).join(" – ");
+	const first = format.date(from, from.slice(0, 4) === to.slice(0, 4) ? "day" : "dated");
+	const last = format.date(to, "dated");
+	const dates = from === to ? last : `${first} – ${last}`;
 
 	const ask = async () => {
 		const question = {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import useDayCovers from "../../hooks/useDayCovers";
 import useErrorText from "../../hooks/useErrorText";
 import useFormat from "../../hooks/useFormat";
+import useTextScale from "../../hooks/useTextScale";
 import layout from "../../utils/styles/layout";
 import { colors, sizes, space } from "../../utils/styles/theme";
 import AppText from "../global/AppText";
@@ -12,9 +13,12 @@ import Progress from "../global/Progress";
 import Skeleton from "../global/Skeleton";
 import Touchable from "../global/Touchable";
 
+const NARROWEST_MEAL = 130;
+
 /** How full today is, in all and by meal. */
 const CoversCard = ({ restaurant, date, onPress }) => {
 	const { t } = useTranslation("manage");
+	const { scale } = useTextScale();
 	const format = useFormat();
 	const errorText = useErrorText();
 	const { data: day, error, retry } = useDayCovers(restaurant, date, { byMeal: true });
@@ -55,7 +59,7 @@ const CoversCard = ({ restaurant, date, onPress }) => {
 			</View>
 			<View style={[layout.wrap, styles.meals]}>
 				{day.meals.map(({ meal, booked, covers }) => (
-					<View key={meal} style={styles.meal}>
+					<View key={meal} style={[styles.meal, { flexBasis: NARROWEST_MEAL * scale }]}>
 						<View style={styles.line}>
 							<AppText variant="label" color={colors.onPrimary} style={styles.wide}>
 								{t(`meals.${meal}`)}
@@ -87,7 +91,7 @@ const styles = StyleSheet.create({
 	line: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: space.s },
 	wide: { flexGrow: 1, flexShrink: 1 },
 	meals: { alignItems: "flex-end", columnGap: space.l },
-	meal: { flexGrow: 1, flexBasis: 130, gap: 6 },
+	meal: { flexGrow: 1, gap: 6 },
 });
 
 export default CoversCard;

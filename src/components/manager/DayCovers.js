@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
+import { closureOn } from "../../../functions/domain/hours.js";
 import useDayCovers from "../../hooks/useDayCovers";
 import useFormat from "../../hooks/useFormat";
+import { dotted } from "../../utils/formats";
 import AppText from "../global/AppText";
 
 /** "46 of 70 covers", counted over the whole day whatever the list beside it shows. */
@@ -17,7 +19,10 @@ const DayCovers = ({ restaurant, date }) => {
 						booked: format.number(day.booked),
 						total: format.number(day.covers),
 					})
-				: t("guests", { count: day.booked })}
+				: dotted(
+						closureOn(restaurant, date) && t("hours.closed"),
+						t("guests", { count: day.booked }),
+					)}
 		</AppText>
 	);
 };

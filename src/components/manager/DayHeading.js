@@ -34,7 +34,12 @@ const DayHeading = ({ restaurant, date, withCovers, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-	heading: { minHeight: sizes.target, marginBottom: -space.s, gap: space.xs },
+	heading: {
+		minHeight: sizes.target,
+		marginBottom: -space.s,
+		paddingVertical: space.s,
+		gap: space.xs,
+	},
 	texts: { flex: 1, justifyContent: "space-between", rowGap: 0 },
 });
 

@@ -1,5 +1,5 @@
 import { useFormikContext } from "formik";
-import { useCallback, useEffect, useEffectEvent, useRef } from "react";
+import { useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../utils/styles/theme";
 import DishAllergenFields from "./DishAllergenFields";
@@ -10,53 +10,23 @@ import DishTextFields from "./DishTextFields";
 import IngredientsField from "./IngredientsField";
 import SpecialityFields from "./SpecialityFields";
 
-/** The dish form's fields. A save that they stop scrolls the `page` to the first one at fault. */
-const DishFields = ({ menu, picker, isNew, isEditor, page }) => {
-	const { values, errors, isSubmitting, submitCount, setValues } = useFormikContext();
-	const views = useRef([]);
+const DishFields = ({ menu, picker, isNew, isEditor }) => {
+	const { values, isSubmitting, setValues } = useFormikContext();
 	const { allergens, traces, noListedAllergens } = values;
 	const change = useCallback(
 		(changes) => setValues((current) => ({ ...current, ...changes })),
 		[setValues],
 	);
 
-	const groups = [
-		{ names: ["photoUrl"], fields: <DishPhotoField picker={picker} /> },
-		{ names: ["sectionId"], fields: <DishSectionField menu={menu} /> },
-		{
-			names: ["originalName", "name", "description"],
-			fields: <DishTextFields namesFollow={isNew} />,
-		},
-		{ names: ["priceCents", "portion"], fields: <DishPriceFields /> },
-		{ names: ["ingredients"], fields: <IngredientsField /> },
-		{
-			names: ["allergens", "traces"],
-			fields: (
-				<DishAllergenFields {...{ allergens, traces, noListedAllergens }} onChange={change} />
-			),
-		},
-		isEditor && { names: ["localNote"], fields: <SpecialityFields /> },
-	].filter(Boolean);
-
-	const showFault = useEffectEvent(() => {
-		const first = groups.findIndex(({ names }) => names.some((name) => errors[name]));
-		views.current[first]?.measureLayout(page.current.getInnerViewRef(), (_x, y) =>
-			page.current?.scrollTo({ y: y - space.l }),
-		);
-	});
-	useEffect(() => void (!isSubmitting && showFault()), [isSubmitting, submitCount]);
-
 	return (
 		<View style={[styles.spaced, isSubmitting && styles.sent]}>
-			{groups.map(({ names, fields }, index) => (
-				<View
-					key={names[0]}
-					ref={(view) => void (views.current[index] = view)}
-					style={styles.spaced}
-				>
-					{fields}
-				</View>
-			))}
+			<DishPhotoField picker={picker} />
+			<DishSectionField menu={menu} />
+			<DishTextFields namesFollow={isNew} />
+			<DishPriceFields />
+			<IngredientsField />
+			<DishAllergenFields {...{ allergens, traces, noListedAllergens }} onChange={change} />
+			{isEditor && <SpecialityFields />}
 		</View>
 	);
 };

@@ -20,7 +20,6 @@ const DishForm = ({ menu, dishId, sectionId, onAnother }) => {
 	const online = useOnline();
 	const toast = useToast();
 	const isPublished = menu.restaurant.status === "published";
-	const page = useRef(null);
 	const wantsAnother = useRef(false);
 
 	const dishForm = useDishForm({
@@ -46,7 +45,6 @@ const DishForm = ({ menu, dishId, sectionId, onAnother }) => {
 		<FormikProvider value={form}>
 			<Screen
 				white
-				scrollRef={page}
 				header={
 					<ScreenHeader
 						title={dishId ? t("dish.edit") : t("dish.new")}
@@ -60,7 +58,7 @@ const DishForm = ({ menu, dishId, sectionId, onAnother }) => {
 				{dishId && stored && (
 					<DishGaps dish={stored} isPublished={isPublished} style={styles.gaps} />
 				)}
-				<DishFields menu={menu} picker={picker} isNew={!dishId} isEditor={isEditor} page={page} />
+				<DishFields menu={menu} picker={picker} isNew={!dishId} isEditor={isEditor} />
 				{!dishId && (
 					<AppButton
 						variant="outline"

@@ -71,7 +71,7 @@ const DishPriceFields = () => {
 };
 
 const styles = StyleSheet.create({
-	unit: { flexGrow: 1, flexBasis: "40%" },
+	unit: { flexGrow: 1, minWidth: "46%" },
 });
 
 export default DishPriceFields;

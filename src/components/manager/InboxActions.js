@@ -25,6 +25,7 @@ const InboxActions = ({ booking, onTurnDown }) => {
 			title: t("noShow.title"),
 			message: t("noShow.message", { name: booking.guestName }),
 			action: t("noShow.action"),
+			dismiss: t("noShow.keep"),
 			destructive: true,
 		};
 		if (await confirm(question)) move.mutate(status);

@@ -8,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { useServices } from "../../context/AppContext";
 import useAction from "../../hooks/useAction";
 import useFormat from "../../hooks/useFormat";
+import useTextScale from "../../hooks/useTextScale";
 import layout from "../../utils/styles/layout";
 import { colors, sizes, space } from "../../utils/styles/theme";
 import AllergenPills from "../global/AllergenPills";
@@ -25,6 +26,7 @@ import InboxActions from "./InboxActions";
 const InboxCard = ({ restaurant, booking, onTurnDown, style }) => {
 	const { t } = useTranslation("manage");
 	const format = useFormat();
+	const { isLarge } = useTextScale();
 	const { device } = useServices();
 	const call = useAction(() => device.call(booking.guestPhone));
 	const name = booking.guestName || t("inbox.deletedGuest");
@@ -32,13 +34,13 @@ const InboxCard = ({ restaurant, booking, onTurnDown, style }) => {
 
 	return (
 		<Card role="group" aria-label={name} style={style}>
-			<View style={layout.wideRow}>
+			<View style={isLarge ? layout.stack : layout.wideRow}>
 				<View style={styles.time}>
 					<AppText variant="heading" color={colors.primary}>
 						{booking.time}
 					</AppText>
 				</View>
-				<View style={styles.guest}>
+				<View style={[styles.guest, !isLarge && layout.fill]}>
 					<View style={[layout.tightWrap, styles.apart]}>
 						<AppText variant="heading" style={layout.shrink}>
 							{name}
@@ -107,7 +109,7 @@ const styles = StyleSheet.create({
 		borderRadius: sizes.radius,
 		backgroundColor: colors.tint,
 	},
-	guest: { flex: 1, gap: space.xs },
+	guest: { gap: space.xs },
 	apart: { justifyContent: "space-between" },
 	facts: { columnGap: space.m },
 	// A full-size target that takes the room of one line.

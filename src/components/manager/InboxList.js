@@ -30,8 +30,28 @@ const InboxList = ({ restaurant, view, linkedId, onPickDate, onTurnDown }) => {
 
 	const continuesLinkedDay = ({ key }) => key === sections[0].key && key === linked.data?.date;
 
+	const header = () => {
+		if (linkedId)
+			return (
+				<LinkedBooking
+					restaurant={restaurant}
+					source={linked}
+					onPickDate={onPickDate}
+					onTurnDown={onTurnDown}
+				/>
+			);
+		// An empty tab must not look like an empty day.
+		const isBareDay = date && !search && sections.length === 0;
+		return isBareDay ? <DayHeading withCovers restaurant={restaurant} date={date} /> : null;
+	};
+
 	const empty = search ? (
-		<EmptyState icon={SearchX} tone="neutral" title={t("nothingFound", { text: search })} />
+		<EmptyState
+			icon={SearchX}
+			tone="neutral"
+			title={t("nothingFound", { text: search })}
+			message={t("inbox.searchedDay")}
+		/>
 	) : (
 		<EmptyState
 			icon={Inbox}
@@ -59,16 +79,7 @@ const InboxList = ({ restaurant, view, linkedId, onPickDate, onTurnDown }) => {
 					renderItem={({ item }) => (
 						<InboxCard restaurant={restaurant} booking={item} onTurnDown={onTurnDown} />
 					)}
-					ListHeaderComponent={
-						linkedId ? (
-							<LinkedBooking
-								restaurant={restaurant}
-								source={linked}
-								onPickDate={onPickDate}
-								onTurnDown={onTurnDown}
-							/>
-						) : null
-					}
+					ListHeaderComponent={header()}
 					ListEmptyComponent={linkedId ? null : empty}
 					ListFooterComponent={inbox.more || inbox.isGrowing ? <NextPage source={inbox} /> : null}
 					onEndReached={() => inbox.more?.()}

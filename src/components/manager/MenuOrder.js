@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { dishesIn, findById } from "../../../functions/domain/menu.js";
 import { useOnline } from "../../context/AppContext";
+import useTextScale from "../../hooks/useTextScale";
 import layout from "../../utils/styles/layout";
 import { colors, space, tones } from "../../utils/styles/theme";
 import AppButton from "../global/AppButton";
@@ -26,6 +27,7 @@ const STEPS = [
 /** The editor while it reorders the sections, or the dishes of one. Back ends it, as Done does. */
 const MenuOrder = ({ menu, sectionId, edit, onDone }) => {
 	const { t } = useTranslation("menuEditor");
+	const { isLarge } = useTextScale();
 	const online = useOnline();
 	const [tab, setTab] = useState(sectionId);
 	usePreventRemove(true, onDone);
@@ -42,11 +44,11 @@ const MenuOrder = ({ menu, sectionId, edit, onDone }) => {
 	const renderItem = ({ item, index }) => {
 		const title = section ? item.originalName : item.title.es;
 		return (
-			<Card role="listitem" style={[layout.row, styles.row]}>
+			<Card role="listitem" style={[layout.wrap, styles.row]}>
 				<AppText variant="label" color={colors.muted} center style={styles.place}>
 					{index + 1}
 				</AppText>
-				<AppText variant="strong" style={layout.fill}>
+				<AppText variant="strong" style={[layout.fill, isLarge && styles.ownLine]}>
 					{title}
 				</AppText>
 				{STEPS.map(({ name, icon, by }) => (
@@ -92,7 +94,8 @@ const MenuOrder = ({ menu, sectionId, edit, onDone }) => {
 };
 
 const styles = StyleSheet.create({
-	row: { padding: space.s },
+	row: { padding: space.s, justifyContent: "flex-end" },
+	ownLine: { minWidth: "75%" },
 	place: { minWidth: 24 },
 });
 

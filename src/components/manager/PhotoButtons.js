@@ -54,7 +54,7 @@ const PhotoButtons = ({
 };
 
 const styles = StyleSheet.create({
-	button: { flexGrow: 1, flexBasis: 120 },
+	button: { flexGrow: 1, minWidth: "46%" },
 });
 
 export default PhotoButtons;

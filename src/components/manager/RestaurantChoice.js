@@ -1,3 +1,4 @@
+import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { usePendingCount } from "../../hooks/useInbox";
@@ -5,6 +6,7 @@ import { dotted } from "../../utils/formats";
 import { badgeCount } from "../../utils/inbox";
 import { neighbourhoodLabel } from "../../utils/neighbourhoods";
 import { colors, sizes } from "../../utils/styles/theme";
+import Icon from "../global/Icon";
 import StaffRestaurantRow from "../global/StaffRestaurantRow";
 
 /** A restaurant in the switcher, with the requests that wait there. */
@@ -20,6 +22,7 @@ const RestaurantChoice = ({ restaurant, chosen, onPress }) => {
 				neighbourhoodLabel(restaurant.neighbourhood),
 				pending > 0 && t("home.pending", { number: badgeCount(pending) }),
 			)}
+			trailing={chosen && <Icon of={Check} color={colors.primary} />}
 			onPress={onPress}
 			style={[styles.choice, chosen && styles.chosen]}
 		/>

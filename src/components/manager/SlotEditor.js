@@ -77,7 +77,8 @@ const SlotEditor = ({ restaurant, firstWeekday }) => {
 				<Notice
 					tone="neutral"
 					icon={Clock}
-					message={shifts ? t("slots.open", { shifts }) : t("slots.closed")}
+					title={shifts && t("profile.hours")}
+					message={shifts || t("slots.closed")}
 					action={{
 						label: t("slots.editHours"),
 						onPress: () => navigation.navigate("RestaurantProfile", { restaurantId, at: "hours" }),

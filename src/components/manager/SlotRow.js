@@ -3,6 +3,7 @@ import Trash from "lucide-react-native/icons/trash";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import useTextScale from "../../hooks/useTextScale";
 import layout from "../../utils/styles/layout";
 import { colors, space } from "../../utils/styles/theme";
 import AppText from "../global/AppText";
@@ -11,24 +12,27 @@ import IconText from "../global/IconText";
 
 const SlotRow = ({ slot: { time, covers }, isOutside, onEdit, onRemove }) => {
 	const { t } = useTranslation("manage");
+	const { isLarge } = useTextScale();
 	return (
 		<View style={styles.row}>
-			<AppText
-				variant="heading"
-				color={isOutside ? colors.accentText : colors.primary}
-				style={styles.time}
-			>
-				{time}
-			</AppText>
-			<View style={layout.fill}>
-				<AppText>{t("covers.count", { count: covers })}</AppText>
-				{isOutside && (
-					<IconText
-						icon={TriangleAlert}
-						color={colors.accentText}
-						text={t("conflicts.outsideHours")}
-					/>
-				)}
+			<View style={[layout.fill, !isLarge && layout.row]}>
+				<AppText
+					variant="heading"
+					color={isOutside ? colors.accentText : colors.primary}
+					style={styles.time}
+				>
+					{time}
+				</AppText>
+				<View style={layout.shrink}>
+					<AppText>{t("covers.count", { count: covers })}</AppText>
+					{isOutside && (
+						<IconText
+							icon={TriangleAlert}
+							color={colors.accentText}
+							text={t("conflicts.outsideHours")}
+						/>
+					)}
+				</View>
 			</View>
 			<IconButton
 				icon={Pencil}
@@ -48,7 +52,7 @@ const SlotRow = ({ slot: { time, covers }, isOutside, onEdit, onRemove }) => {
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", padding: space.xs, paddingLeft: 14 },
-	time: { minWidth: 52, marginRight: space.s },
+	time: { minWidth: 52 },
 });
 
 export default SlotRow;

@@ -2,6 +2,7 @@ import { FormikProvider } from "formik";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import useForm from "../../hooks/useForm";
+import useTextScale from "../../hooks/useTextScale";
 import { SLOT_STEPS, slotFormSchema, timesOf } from "../../utils/slotForm";
 import { isOutsideHours } from "../../utils/slotPlan";
 import layout from "../../utils/styles/layout";
@@ -17,6 +18,7 @@ import TimeRangeFields from "./TimeRangeFields";
 /** Describes new slots for a weekday, starting from the `suggested` ones, or edits one `slot`. */
 const SlotsModal = ({ hours, weekday, slot, suggested, onDone, onClose }) => {
 	const { t } = useTranslation("manage");
+	const { isLarge } = useTextScale();
 	const form = useForm({
 		initialValues: {
 			several: !slot,
@@ -58,7 +60,7 @@ const SlotsModal = ({ hours, weekday, slot, suggested, onDone, onClose }) => {
 				)}
 				{several ? (
 					<>
-						<View style={layout.wideRow}>
+						<View style={isLarge ? layout.stack : layout.wideRow}>
 							<AppText variant="label">{t("slots.every")}</AppText>
 							<Segmented
 								label={t("slots.every")}
@@ -68,7 +70,7 @@ const SlotsModal = ({ hours, weekday, slot, suggested, onDone, onClose }) => {
 								}))}
 								value={step}
 								onChange={(value) => form.setFieldValue("step", value)}
-								style={layout.fill}
+								style={!isLarge && layout.fill}
 							/>
 						</View>
 						<TimeRangeFields

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { hasAllergenDeclaration } from "../../../functions/domain/completeness.js";
 import { useOnline } from "../../context/AppContext";
 import useFormat from "../../hooks/useFormat";
+import useTextScale from "../../hooks/useTextScale";
 import layout from "../../utils/styles/layout";
 import { colors, sizes, space } from "../../utils/styles/theme";
 import AllergenPills from "../global/AllergenPills";
@@ -21,14 +22,18 @@ import DishGaps from "./DishGaps";
 /** A dish in the menu editor. Both handlers get its id and should keep their identity. */
 const StaffDishCard = ({ dish, today, isPublished, onOpen, onOptions }) => {
 	const { t } = useTranslation("menuEditor");
+	const { isLarge } = useTextScale();
 	const format = useFormat();
 	const online = useOnline();
 	return (
 		<Card flush>
-			<Touchable onPress={() => onOpen(dish.id)} style={styles.dish}>
+			<Touchable
+				onPress={() => onOpen(dish.id)}
+				style={[styles.dish, !isLarge && styles.sideBySide]}
+			>
 				<Photo url={dish.photoUrl} size={72} />
-				<View style={styles.texts}>
-					<AppText variant="strong" style={styles.besideOptions}>
+				<View style={[styles.texts, !isLarge && layout.fill]}>
+					<AppText variant="strong" style={!isLarge && styles.besideOptions}>
 						{dish.originalName}
 					</AppText>
 					<View style={[layout.wrap, styles.prices]}>
@@ -59,8 +64,9 @@ const StaffDishCard = ({ dish, today, isPublished, onOpen, onOptions }) => {
 };
 
 const styles = StyleSheet.create({
-	dish: { flexDirection: "row", gap: space.m, padding: space.s },
-	texts: { flex: 1, gap: space.xs },
+	dish: { gap: space.m, padding: space.s },
+	sideBySide: { flexDirection: "row" },
+	texts: { gap: space.xs },
 	prices: { rowGap: 2 },
 	options: { position: "absolute", top: 0, right: 0 },
 	besideOptions: { marginRight: sizes.target - space.s },

@@ -14,6 +14,7 @@ import { useServices } from "../../context/AppContext";
 import useFormat from "../../hooks/useFormat";
 import { useMine } from "../../hooks/useLive";
 import useServiceDate from "../../hooks/useServiceDate";
+import useTextScale from "../../hooks/useTextScale";
 import { capitalised } from "../../utils/formats";
 
 const publishedFirst = (a, b) =>
@@ -21,6 +22,7 @@ const publishedFirst = (a, b) =>
 
 const ManageScreen = ({ navigation, route }) => {
 	const { t } = useTranslation("manage");
+	const { isLarge } = useTextScale();
 	const format = useFormat();
 	const { manage } = useServices();
 	const source = useMine("managed", (observer, uid) => manage.watchRestaurants(uid, observer));
@@ -40,19 +42,24 @@ const ManageScreen = ({ navigation, route }) => {
 	const open = (screen, params) =>
 		navigation.navigate(screen, { restaurantId: restaurant.id, ...params });
 
+	const switcher = (
+		<RestaurantSwitcher
+			restaurant={restaurant}
+			restaurants={restaurants}
+			onChange={(restaurantId) => navigation.setParams({ restaurantId })}
+		/>
+	);
+
 	return (
 		<Screen
 			savedAt={source.savedAt}
 			header={
 				<ScreenHeader title={t("home.title")} subtitle={capitalised(format.date(today, "long"))}>
-					<RestaurantSwitcher
-						restaurant={restaurant}
-						restaurants={restaurants}
-						onChange={(restaurantId) => navigation.setParams({ restaurantId })}
-					/>
+					{!isLarge && switcher}
 				</ScreenHeader>
 			}
 		>
+			{isLarge && switcher}
 			{restaurant.status !== "published" && <Notice message={t("home.notPublished")} />}
 			<CoversCard
 				restaurant={restaurant}
