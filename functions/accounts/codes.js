@@ -12,7 +12,7 @@ import { Overdue } from "../server/within.js";
 // A `claim` is `{email, purpose, uid}`, and a code opens only the claim that it was made for. An
 // address with no account has no `uid` and is otherwise treated alike, so no answer reveals it.
 
-const NO_CODE = { triesLeft: 0, requestedAt: [], used: false, sentFor: null };
+const NO_CODE = { triesLeft: 0, requestedAt: [], used: false, finished: false, sentFor: null };
 
 const digestOf = (text) => createHash("sha256").update(text).digest("hex");
 
@@ -78,10 +78,12 @@ export const issueCode = async ({ db, clock }, claim, send, requestId) => {
 /**
  * Uses the code up, or refuses it. A try is counted before its outcome is told. Since an answer can
  * be lost, a used code still passes for the request that used it: the same claim and `password`.
+ * `effect` is what the code allows, and is not run again once it has finished.
  */
-export const redeemCode = async ({ db, clock }, claim, code, password = "") => {
-	const refusal = await commitOptimistically(db, async () => {
-		const snapshot = await codeRef(db, claim).get();
+export const redeemCode = async ({ db, clock }, claim, code, { password = "", effect } = {}) => {
+	const ref = codeRef(db, claim);
+	const { isRight, stored } = await commitOptimistically(db, async () => {
+		const snapshot = await ref.get();
 		const stored = toRecord(snapshot);
 		if (!isCurrent(stored, clock.now())) throw invalid("code-expired", { field: "code" });
 		const { salt, used } = stored;
@@ -92,9 +94,12 @@ export const redeemCode = async ({ db, clock }, claim, code, password = "") => {
 			? { used: true, hash: used ? hash : await hashOnceUsed() }
 			: { triesLeft: stored.triesLeft - 1 };
 		return {
-			result: !isRight && invalid(used ? "code-expired" : "code-wrong", { field: "code" }),
+			result: { isRight, stored },
 			write: (transaction) => saveIfUnchanged(transaction, snapshot, fields),
 		};
 	});
-	if (refusal) throw refusal;
+	if (!isRight) throw invalid(stored.used ? "code-expired" : "code-wrong", { field: "code" });
+	if (!effect || stored.finished) return;
+	await effect();
+	await updateIfDue(await ref.get(), ({ salt }) => stored.salt.equals(salt) && { finished: true });
 };

@@ -1,23 +1,16 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { moveIfStillDue } from "../bookings/moveBooking.js";
-import { ERASED_CONTACT } from "../bookings/sweepBookings.js";
+import { ERASED_CONTACT } from "../bookings/records.js";
 import { isLive } from "../domain/bookingStatus.js";
 import { toRecord } from "../domain/records.js";
-import { pagesOf } from "../server/pages.js";
+import { pagesOf, writeEach } from "../server/pages.js";
+import { unlessAccountGone } from "./lookUp.js";
 import { managedBy } from "./roles.js";
 
 const ERASED_GUEST = {
 	...ERASED_CONTACT,
 	userId: FieldValue.delete(),
 	guestName: FieldValue.delete(),
-};
-
-const changeAll = async (query, change) => {
-	for await (const page of pagesOf(query)) {
-		const batch = query.firestore.batch();
-		for (const { ref } of page) change(batch, ref);
-		await batch.commit();
-	}
 };
 
 /**
@@ -32,13 +25,11 @@ export const eraseAccount = async (context, uid) => {
 		for (const { id } of page.map(toRecord).filter(isLive))
 			await moveIfStillDue(context, id, { by: "deletion", to: "cancelled", fields: ERASED_GUEST });
 	}
-	await changeAll(own("bookings"), (batch, ref) => batch.update(ref, ERASED_GUEST));
-	await changeAll(own("favourites"), (batch, ref) => batch.delete(ref));
-	await changeAll(managedBy(db, uid), (batch, ref) =>
+	await writeEach(own("bookings"), (batch, ref) => batch.update(ref, ERASED_GUEST));
+	await writeEach(own("favourites"), (batch, ref) => batch.delete(ref));
+	await writeEach(managedBy(db, uid), (batch, ref) =>
 		batch.update(ref, { managerIds: FieldValue.arrayRemove(uid) }),
 	);
-	await auth.deleteUser(uid).catch((error) => {
-		if (error.code !== "auth/user-not-found") throw error;
-	});
+	await auth.deleteUser(uid).catch(unlessAccountGone);
 	await db.doc(`users/${uid}`).delete();
 };

@@ -12,3 +12,8 @@ export const requireAccount = async (auth, caller) => {
 	if (!account) throw signInRequired();
 	return account;
 };
+
+/** For a `catch`: an account can be deleted at any time, also in Firebase's console. */
+export const unlessAccountGone = (error) => {
+	if (error.code !== "auth/user-not-found") throw error;
+};

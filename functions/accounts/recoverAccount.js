@@ -21,10 +21,12 @@ export default async function recoverAccount(context, _caller, data) {
 	const { auth } = context;
 	const { email, code, password } = parse(recoverySchema, data);
 	const claim = await addressClaim(context, "recover", email);
-	await redeemCode(context, claim, code, password);
-	await auth.updateUser(claim.uid, { password });
-	await endSignIns(context, claim);
-	// Verified comes last, since it lets the account be given a role.
-	await auth.updateUser(claim.uid, { email, emailVerified: true });
+	const handOver = async () => {
+		await auth.updateUser(claim.uid, { password });
+		await endSignIns(context, claim);
+		// Verified comes last, since it lets the account be given a role.
+		await auth.updateUser(claim.uid, { email, emailVerified: true });
+	};
+	await redeemCode(context, claim, code, { password, effect: handOver });
 	return { customToken: await auth.createCustomToken(claim.uid) };
 }

@@ -3,7 +3,7 @@ import { FieldValue, GrpcStatus } from "firebase-admin/firestore";
 import { toRecord } from "../domain/records.js";
 import { Refusal } from "../domain/Refusal.js";
 import { userRefOf } from "../server/access.js";
-import { findAccount } from "./lookUp.js";
+import { findAccount, unlessAccountGone } from "./lookUp.js";
 import { ensureProfile } from "./profile.js";
 
 const noSuchAccount = () => new Refusal("account-not-found", { field: "email" }, "not-found");
@@ -19,7 +19,7 @@ export const syncClaims = async ({ db, auth }, uid) => {
 		const user = toRecord(await ref.get());
 		if (!user || user.deleting || isDeepStrictEqual(user.roles, written)) return;
 		written = user.roles;
-		await auth.setCustomUserClaims(uid, { roles: written });
+		await auth.setCustomUserClaims(uid, { roles: written }).catch(unlessAccountGone);
 		// The app fetches its claims when the profile changes, and may have been quicker than this.
 		await ref.update({ claimsRevision: FieldValue.increment(1) }).catch((error) => {
 			if (error.code !== GrpcStatus.NOT_FOUND) throw error;

@@ -1,7 +1,14 @@
 import { isDeepStrictEqual } from "node:util";
+import { FieldValue } from "firebase-admin/firestore";
 import { withCovers, withServiceDay } from "../domain/availability.js";
 import { toRecord } from "../domain/records.js";
 import { notFound } from "../domain/Refusal.js";
+
+export const ERASED_CONTACT = {
+	guestPhone: FieldValue.delete(),
+	note: FieldValue.delete(),
+	allergens: FieldValue.delete(),
+};
 
 export const readBooking = async (db, bookingId) => {
 	const snapshot = await db.doc(`bookings/${bookingId}`).get();

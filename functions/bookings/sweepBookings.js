@@ -1,61 +1,28 @@
-import { FieldValue } from "firebase-admin/firestore";
-import { canMove, isReminderDue, LIVE_STATUSES } from "../domain/bookingStatus.js";
 import { LIMITS } from "../domain/limits.js";
-import { toRecord } from "../domain/records.js";
 import { DAY, HOUR, madridDate } from "../domain/time.js";
-import { commitOptimistically, unchanged } from "../server/optimistic.js";
-import { pagesOf } from "../server/pages.js";
+import { pagesOf, writeEach } from "../server/pages.js";
 import { moveIfStillDue } from "./moveBooking.js";
-import { readBooking } from "./records.js";
+import { ERASED_CONTACT } from "./records.js";
+import { remindGuests } from "./remindGuests.js";
 
-export const ERASED_CONTACT = {
-	guestPhone: FieldValue.delete(),
-	note: FieldValue.delete(),
-	allergens: FieldValue.delete(),
-};
-
-// Setting `remindedAt` is the event that the push trigger answers.
-const remind = ({ db, clock }, bookingId) =>
-	commitOptimistically(db, async () => {
-		const { snapshot, booking } = await readBooking(db, bookingId);
-		const now = clock.now();
-		if (!isReminderDue(booking, now)) return {};
-		return {
-			write: (transaction) =>
-				transaction.update(snapshot.ref, { remindedAt: new Date(now) }, unchanged(snapshot)),
-		};
-	});
-
-const advance = async (context, booking, now) => {
-	const to = ["declined", "completed"].find((status) => canMove(booking, "server", status, now));
-	if (to) await moveIfStillDue(context, booking.id, { by: "server", to });
-	else if (isReminderDue(booking, now)) await remind(context, booking.id);
-};
-
-/** Returns what failed, so that one faulty booking holds up none of those after it. */
-const advanceLiveBookings = async (context, now) => {
-	const near = context.db
+/** Moves the bookings of one status whose slot is no later than `until`. */
+const moveDue = async (context, { from, to, until }, onFailure) => {
+	const due = context.db
 		.collection("bookings")
-		.where("status", "in", LIVE_STATUSES)
-		.where("slotTime", "<=", new Date(now + LIMITS.reminderHours * HOUR))
-		.orderBy("slotTime");
-	const failures = [];
-	for await (const page of pagesOf(near)) {
-		// One at a time, since neighbours in time tend to share a ledger.
-		for (const doc of page) {
-			await advance(context, toRecord(doc), now).catch((cause) =>
-				failures.push(new Error(`Booking ${doc.id} was not advanced.`, { cause })),
-			);
-		}
-	}
-	return failures;
-};
-
-const writeEach = async (query, write) => {
-	for await (const page of pagesOf(query)) {
-		const batch = query.firestore.batch();
-		for (const { ref } of page) write(batch, ref);
-		await batch.commit();
+		.where("status", "==", from)
+		.where("slotTime", "<=", new Date(until))
+		.orderBy("slotTime")
+		.select("slotTime", "restaurantId");
+	const move = ({ id }) =>
+		moveIfStillDue(context, id, { by: "server", to }).catch((cause) =>
+			onFailure(new Error(`Booking ${id} was not ${to}.`, { cause })),
+		);
+	for await (const page of pagesOf(due)) {
+		// A restaurant's bookings share a ledger, so they take turns.
+		const moveAllOf = async (restaurantId) => {
+			for (const doc of page) if (doc.get("restaurantId") === restaurantId) await move(doc);
+		};
+		await Promise.all([...new Set(page.map((doc) => doc.get("restaurantId")))].map(moveAllOf));
 	}
 };
 
@@ -75,12 +42,23 @@ const dropLedgers = ({ db }, before) =>
 		batch.delete(ref),
 	);
 
-/** Completes meals, declines unanswered requests, marks reminders and erases what has grown old. */
+/**
+ * Marks reminders, declines unanswered requests, completes meals and erases what has grown old.
+ * Failures are thrown last, so that none holds up the rest.
+ */
 export default async function sweepBookings(context) {
 	const now = context.clock.now();
-	const failures = await advanceLiveBookings(context, now);
+	const mealsEnded = now - LIMITS.completeHours * HOUR;
 	const longAgo = now - LIMITS.contactDays * DAY;
-	await eraseContacts(context, longAgo);
-	await dropLedgers(context, longAgo);
+	const failures = [];
+	const note = (failure) => failures.push(failure);
+	const steps = [
+		() => remindGuests(context, now),
+		() => moveDue(context, { from: "pending", to: "declined", until: now }, note),
+		() => moveDue(context, { from: "confirmed", to: "completed", until: mealsEnded }, note),
+		() => eraseContacts(context, longAgo),
+		() => dropLedgers(context, longAgo),
+	];
+	for (const step of steps) await step().catch(note);
 	if (failures.length > 0) throw new AggregateError(failures, failures[0].message);
 }

@@ -15,4 +15,5 @@ export class Refusal extends Error {
 export const invalid = (reason, details) => new Refusal(reason, details, "invalid-argument");
 export const notFound = (reason = "not-found") => new Refusal(reason, {}, "not-found");
 export const notAllowed = () => new Refusal("not-allowed", {}, "permission-denied");
+export const busy = () => new Refusal("busy", {}, "aborted");
 export const signInRequired = () => new Refusal("sign-in-required", {}, "unauthenticated");

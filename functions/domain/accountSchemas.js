@@ -3,7 +3,7 @@ import { LANGUAGES } from "./codes.js";
 import { LIMITS } from "./limits.js";
 import { restaurantIdSchema } from "./menuSchemas.js";
 import { optionalPhoneRule } from "./phone.js";
-import { emailRule, idRule, nameRule, omittable } from "./validate.js";
+import { emailRule, idRule, nameRule, omittable, typedRule } from "./validate.js";
 
 export const CODE_LENGTH = 8;
 
@@ -33,7 +33,7 @@ export const signInSchema = emailSchema.shape({ password: string().required("pas
 export const signUpSchema = emailSchema.shape({ displayName: nameRule, password: newPasswordRule });
 
 export const newProfileSchema = object({
-	displayName: string().trim().ensure().max(LIMITS.nameLength, "name-too-long"),
+	displayName: typedRule.ensure().max(LIMITS.nameLength, "name-too-long"),
 	language: languageRule,
 });
 

@@ -1,6 +1,7 @@
 import { PRICE_LEVELS } from "./codes.js";
 import { metresBetween } from "./geo.js";
 import { runningShift, serviceMoments } from "./hours.js";
+import { MOST_DISJUNCTIONS } from "./limits.js";
 import { normalise } from "./text.js";
 import { createTextIndex } from "./textIndex.js";
 
@@ -16,8 +17,6 @@ export const NO_FILTERS = {
 };
 
 export const NEAR = { metres: 1500, widerMetres: 3000, enough: 5 };
-
-const MOST_DISJUNCTIONS = 30;
 
 /** Cards made ready for finding: in name order, by id, and searchable by `textsOf(card)`. */
 export const createCatalogue = (unsorted, textsOf, fillers) => {

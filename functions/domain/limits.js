@@ -33,3 +33,6 @@ export const LIMITS = {
 	codeTries: 5,
 	codeMinutes: 15,
 };
+
+/** The most values that Firestore takes in the `in` and `array-contains-any` of one query. */
+export const MOST_DISJUNCTIONS = 30;

@@ -23,7 +23,8 @@ export const dishFacts = (dish) => ({
 	priceCents: dish.priceCents,
 	priceUnit: dish.priceUnit,
 	minPersons: dish.minPersons,
-	portion: dish.portion,
+	// Firestore returns a map's keys in any order, and the same menu must give the same JSON.
+	portion: dish.portion && { kind: dish.portion.kind, priceCents: dish.portion.priceCents },
 	soldOutOn: dish.soldOutOn,
 	photoUrl: dish.photoUrl,
 	allergens: dish.allergens,

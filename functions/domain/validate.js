@@ -7,12 +7,32 @@ import { isDate, isTime } from "./time.js";
 /** A schema's messages are reason codes. Where a rule names none, Yup's English stands in. */
 export const reasonOf = (message) => (/^[a-z0-9-]+$/.test(message) ? message : "invalid-input");
 
+// Far past the limit of any list.
+const LONGEST_LIST = 1000;
+
+/**
+ * Yup would cast NaN to the name "NaN" and 0 to false, quote a value of any depth in its message,
+ * and check each of a million items. So kinds come first: only a number may arrive as a form's text.
+ */
+const requireKinds = (schema, value, field = "") => {
+	if (value === undefined || value === null) return;
+	const kind = Array.isArray(value) ? "array" : typeof value;
+	const fits = kind === schema.type || (kind === "string" && schema.type === "number");
+	if (!fits || (kind === "array" && value.length > LONGEST_LIST))
+		throw invalid("invalid-input", { field });
+	if (kind === "array")
+		value.forEach((item, index) => requireKinds(schema.innerType, item, `${field}[${index}]`));
+	for (const [name, rule] of Object.entries(schema.fields ?? {}))
+		requireKinds(rule, value[name], field ? `${field}.${name}` : name);
+};
+
 /** Returns the input as the schema casts it, or refuses it by its first faulty field. */
 export const parse = (schema, input) => {
+	requireKinds(schema, input);
 	try {
 		return schema.validateSync(input ?? {}, { stripUnknown: true, abortEarly: false });
 	} catch (error) {
-		// Yup casts before it checks types, so trimming a list, say, ends in a TypeError.
+		// Yup takes a key such as "constructor" for one of its rules, which ends in a TypeError.
 		if (error instanceof TypeError) throw invalid("invalid-input");
 		if (!ValidationError.isError(error)) throw error;
 		const first = error.inner[0] ?? error;

@@ -1,54 +1,66 @@
-import { cardOf, SHARD_IDS } from "../domain/guideIndex.js";
-import { toRecord } from "../domain/records.js";
-import { countCovers } from "../bookings/ledger.js";
+import { rebuildLedgers } from "../bookings/rebuildLedgers.js";
+import { SHARD_IDS } from "../domain/guideIndex.js";
 import { rememberIngredients } from "../editorial/glossary.js";
 import { editMenu } from "../menus/editMenu.js";
-import { commitOptimistically, unchanged } from "../server/optimistic.js";
 import { pagesOf } from "../server/pages.js";
-import { packShard, shardIdOf, shardRef, writeShard } from "./shards.js";
+import { refreshShard } from "./refreshCard.js";
+import { cardsIn, shardIdOf, shardRef } from "./shards.js";
 
-export const rebuildIndex = ({ db }) =>
-	db.runTransaction(async (transaction) => {
-		const { docs } = await transaction.get(
-			db.collection("restaurants").where("status", "==", "published"),
-		);
-		const shards = new Map(SHARD_IDS.map((shardId) => [shardId, []]));
-		for (const doc of docs) shards.get(shardIdOf(doc.id)).push(cardOf(toRecord(doc)));
-		for (const shard of await transaction.getAll(...SHARD_IDS.map((id) => shardRef(db, id))))
-			writeShard(transaction, shard, packShard(shards.get(shard.id)));
-	});
+const OF_A_RESTAURANT = ["publishedMenus", "dishCards", "menuOutlines", "ledgers"];
 
-const recountLedger = (db, ref, restaurant) =>
-	commitOptimistically(db, async () => {
-		const ledger = await ref.get();
-		const taken = await countCovers(db, restaurant, ledger.get("date"));
-		return { write: (transaction) => transaction.update(ref, { taken }, unchanged(ledger)) };
-	});
+/** The restaurants that have a card in a shard. One that cannot be read is thrown away. */
+const idsIn = async (ref) => {
+	const shard = await ref.get();
+	try {
+		return cardsIn(shard).map(({ id }) => id);
+	} catch {
+		await ref.delete();
+		return [];
+	}
+};
+
+/** Goes a shard at a time and locks no restaurant, so it fits a commit and holds up no edit. */
+export const rebuildIndex = async ({ db }) => {
+	const published = await db
+		.collection("restaurants")
+		.where("status", "==", "published")
+		.select()
+		.get();
+	const due = new Map(SHARD_IDS.map((shardId) => [shardId, []]));
+	for (const { id } of published.docs) due.get(shardIdOf(id)).push(id);
+	for (const [shardId, ids] of due) {
+		const listed = await idsIn(shardRef(db, shardId));
+		await refreshShard(db, shardId, [...new Set([...ids, ...listed])]);
+	}
+};
+
+const removeOrphans = async ({ db }, knownIds) => {
+	for (const collection of OF_A_RESTAURANT) {
+		for await (const page of pagesOf(db.collection(collection).select("restaurantId"))) {
+			for (const doc of page.filter((each) => !knownIds.has(each.get("restaurantId")))) {
+				// Its restaurant may have been added since the rebuild began.
+				const restaurant = await db.doc(`restaurants/${doc.get("restaurantId")}`).get();
+				if (!restaurant.exists) await doc.ref.delete();
+			}
+		}
+	}
+};
 
 /** Makes every derived document anew from the seven collections. Safe while the app is in use. */
 export const rebuildDerived = async (context) => {
-	const { db } = context;
-	const restaurants = new Map();
-	for await (const page of pagesOf(db.collection("restaurants").select())) {
+	const ids = new Set();
+	for await (const page of pagesOf(context.db.collection("restaurants").select())) {
 		for (const { id } of page) {
 			const { restaurant, dishes } = await editMenu(context, id, (menu) => menu, { rebuild: true });
 			await rememberIngredients(
 				context,
 				dishes.flatMap(({ ingredients }) => ingredients),
 			);
-			restaurants.set(id, restaurant);
+			await rebuildLedgers(context, restaurant);
+			ids.add(id);
 		}
 	}
-	for (const collection of ["publishedMenus", "dishCards", "menuOutlines", "ledgers"]) {
-		for await (const page of pagesOf(db.collection(collection).select("restaurantId"))) {
-			for (const doc of page) {
-				const restaurantRef = db.doc(`restaurants/${doc.get("restaurantId")}`);
-				const restaurant = restaurants.get(restaurantRef.id) ?? toRecord(await restaurantRef.get());
-				if (!restaurant) await doc.ref.delete();
-				else if (collection === "ledgers") await recountLedger(db, doc.ref, restaurant);
-			}
-		}
-	}
+	await removeOrphans(context, ids);
 	await rebuildIndex(context);
-	return { restaurants: restaurants.size };
+	return { restaurants: ids.size };
 };

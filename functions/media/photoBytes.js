@@ -1,40 +1,62 @@
-import { randomBytes } from "node:crypto";
+import { createHash, randomUUID } from "node:crypto";
 import { FieldValue } from "firebase-admin/firestore";
 import { photoIdOf, RENDITIONS } from "../domain/photo.js";
+import { toRecord } from "../domain/records.js";
 import { DAY } from "../domain/time.js";
+import { commitOptimistically, saveIfUnchanged } from "../server/optimistic.js";
 
 const UNATTACHED_LIFE = 7 * DAY;
+const WITHOUT_BYTES = { fieldMask: ["restaurantId", "discardAt"] };
+
+/** How long a phone is kept waiting for a photo to be stored or read. */
+export const STORAGE_TIMEOUT_MS = 20_000;
 
 // The only module that knows where a photo's bytes are kept: one Firestore document a rendition.
 const renditionRef = (db, photoId, size) => db.doc(`photos/${photoId}_${size}`);
 
-/** Stores a restaurant's photo, given as bytes by rendition, and returns its immutable URL. */
-export const storePhoto = async ({ db, clock, photoBaseUrl }, restaurantId, renditions) => {
-	const photoId = randomBytes(16).toString("hex");
-	const batch = db.batch();
-	for (const [size, bytes] of Object.entries(renditions)) {
-		batch.create(renditionRef(db, photoId, size), {
-			restaurantId,
-			bytes,
-			discardAt: new Date(clock.now() + UNATTACHED_LIFE),
-		});
-	}
-	await batch.commit();
-	return `${photoBaseUrl}/${photoId}`;
+/**
+ * Stores a restaurant's photo, given as bytes by rendition, and returns its immutable URL. The same
+ * photo from the same `sender` has the same URL, so an upload sent twice is stored once.
+ */
+export const storePhoto = (context, restaurantId, renditions, sender = randomUUID()) => {
+	const { db, clock, photoBaseUrl } = context;
+	const hash = createHash("sha256").update(`${restaurantId} ${sender} `).update(renditions.large);
+	const photoId = hash.digest("hex").slice(0, 32);
+	const sizes = Object.keys(renditions);
+	const refs = sizes.map((size) => renditionRef(db, photoId, size));
+	return commitOptimistically(db, async () => {
+		const stored = await db.getAll(...refs, WITHOUT_BYTES);
+		const isAttached = stored.some((doc) => doc.exists && !doc.get("discardAt"));
+		const discardAt = new Date(clock.now() + UNATTACHED_LIFE);
+		const write = (transaction) =>
+			sizes.forEach((size, index) =>
+				saveIfUnchanged(transaction, stored[index], {
+					restaurantId,
+					bytes: renditions[size],
+					discardAt,
+				}),
+			);
+		return { result: `${photoBaseUrl}/${photoId}`, write: !isAttached && write };
+	});
 };
 
 export const readRendition = async ({ db }, photoId, size) =>
 	(await renditionRef(db, photoId, size).get()).get("bytes");
 
-/** Those of the URLs that are stored photos of this restaurant. */
-export const ownPhotos = async (transaction, { db, photoBaseUrl }, restaurantId, urls) => {
+/**
+ * Those of the URLs that are stored photos of this restaurant. One past its `discardAt` is not:
+ * Firestore deletes its renditions one by one, at some time after that.
+ */
+export const ownPhotos = async (transaction, { db, clock, photoBaseUrl }, restaurantId, urls) => {
 	const ours = urls.filter((url) => url === `${photoBaseUrl}/${photoIdOf(url)}`);
 	if (ours.length === 0) return new Set();
 	const docs = await transaction.getAll(
 		...ours.map((url) => renditionRef(db, photoIdOf(url), "small")),
-		{ fieldMask: ["restaurantId"] },
+		WITHOUT_BYTES,
 	);
-	return new Set(ours.filter((_, index) => docs[index].get("restaurantId") === restaurantId));
+	const isOwn = (photo) =>
+		photo?.restaurantId === restaurantId && !(photo.discardAt <= clock.now());
+	return new Set(ours.filter((_, index) => isOwn(toRecord(docs[index]))));
 };
 
 const refsOf = (db, url) =>

@@ -1,19 +1,25 @@
+import * as logger from "firebase-functions/logger";
 import { photoIdOf, RENDITIONS } from "../domain/photo.js";
-import { readRendition } from "./photoBytes.js";
+import { within } from "../server/within.js";
+import { readRendition, STORAGE_TIMEOUT_MS } from "./photoBytes.js";
+
+const HEADERS = {
+	"Content-Type": "image/webp",
+	"Cache-Control": "public, max-age=31536000, immutable",
+	"X-Content-Type-Options": "nosniff",
+};
 
 /** GET /<photo id>?size=small|medium|large */
 export default async function servePhoto(context, request, response) {
 	const photoId = photoIdOf(`/photo${request.path}`);
 	const size = Object.keys(RENDITIONS).find((name) => name === (request.query.size ?? "large"));
-	const bytes = photoId && size && (await readRendition(context, photoId, size));
-	if (!bytes) {
-		response.sendStatus(404);
-		return;
+	try {
+		const bytes =
+			photoId && size && (await within(STORAGE_TIMEOUT_MS, readRendition(context, photoId, size)));
+		if (bytes) response.set(HEADERS).send(bytes);
+		else response.sendStatus(404);
+	} catch (error) {
+		logger.error("A photo could not be read", error);
+		response.sendStatus(503);
 	}
-	response.set({
-		"Content-Type": "image/webp",
-		"Cache-Control": "public, max-age=31536000, immutable",
-		"X-Content-Type-Options": "nosniff",
-	});
-	response.send(bytes);
 }

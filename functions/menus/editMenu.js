@@ -1,15 +1,15 @@
 import { isDeepStrictEqual } from "node:util";
 import { findById, inMenuOrder, photoUrlsOf } from "../domain/menu.js";
-import { outlineOf } from "../domain/menuOutline.js";
 import { summaryOf } from "../domain/publishedMenu.js";
 import { notAllowed, Refusal } from "../domain/Refusal.js";
 import { parse } from "../domain/validate.js";
 import { deletePhoto, keepPhoto, ownPhotos } from "../media/photoBytes.js";
+import { PHOTOS_BESIDE_AN_EDIT, removeDropped } from "../media/unusedPhotos.js";
 import { isStaff, requireAccess } from "../server/access.js";
 import { commitOptimistically } from "../server/optimistic.js";
 import { checkEdit } from "./checkEdit.js";
 import { withMenu } from "./readMenu.js";
-import { dishesWithCards, writePublished, writeSources } from "./writeMenu.js";
+import { dishesWithCards, writeOutline, writePublished, writeSources } from "./writeMenu.js";
 
 /** The changed menu in order, with its summary and next revision; `before` if nothing differs. */
 const settled = (before, menu) => {
@@ -55,10 +55,10 @@ const storedCards = async (reading, { db }, restaurantId) => {
 /**
  * The one way to change a restaurant, its sections or its dishes. `change` takes the menu,
  * `{restaurant, sections, dishes}`, and returns the next; it may run more than once. The edit, the
- * published menus, the dish cards and the removal of replaced photos are one transaction. With
+ * published menus, the dish cards and the removal of a replaced photo are one transaction. With
  * `rebuild`, no stored dish card is assumed to be right.
  */
-export const editMenu = (context, restaurantId, change, { rebuild = false } = {}) => {
+export const editMenu = async (context, restaurantId, change, { rebuild = false } = {}) => {
 	const decide = async ({ menu: before, snapshot, reading }) => {
 		const after = settled(before, change(before));
 		checkEdit(before, after);
@@ -68,17 +68,22 @@ export const editMenu = (context, restaurantId, change, { rebuild = false } = {}
 			? await storedCards(reading, context, restaurantId)
 			: dishesWithCards(before);
 		return {
-			result: after,
+			result: { after, released },
 			write: (transaction) => {
 				writeSources(transaction, context, snapshot, before, after);
 				writePublished(transaction, context, carded, after);
-				transaction.set(context.db.doc(`menuOutlines/${restaurantId}`), outlineOf(after));
+				writeOutline(transaction, context, after);
 				for (const url of attached) keepPhoto(transaction, context, url);
-				for (const url of released) deletePhoto(transaction, context, url);
+				for (const url of released.slice(0, PHOTOS_BESIDE_AN_EDIT))
+					deletePhoto(transaction, context, url);
 			},
 		};
 	};
-	return commitOptimistically(context.db, () => withMenu(context, restaurantId, decide));
+	const { after, released } = await commitOptimistically(context.db, () =>
+		withMenu(context, restaurantId, decide),
+	);
+	await removeDropped(context, restaurantId, released.slice(PHOTOS_BESIDE_AN_EDIT));
+	return after;
 };
 
 /** `editMenu` for a caller of whom `may(user, restaurant)` holds. `change` also gets the user. */

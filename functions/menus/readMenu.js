@@ -1,8 +1,7 @@
+import { MOST_DISJUNCTIONS } from "../domain/limits.js";
 import { inMenuOrder } from "../domain/menu.js";
 import { toRecord } from "../domain/records.js";
 import { notFound } from "../domain/Refusal.js";
-
-const VALUES_PER_QUERY = 30;
 
 const menuOf = async (reading, db, restaurant) => {
 	const records = async (query) => (await reading.get(query)).docs.map(toRecord);
@@ -12,8 +11,8 @@ const menuOf = async (reading, db, restaurant) => {
 
 	// A dish belongs to its section; its own `restaurantId` is a copy that it may lack.
 	const queries = [];
-	for (let first = 0; first < sections.length; first += VALUES_PER_QUERY) {
-		const sectionIds = sections.slice(first, first + VALUES_PER_QUERY).map(({ id }) => id);
+	for (let first = 0; first < sections.length; first += MOST_DISJUNCTIONS) {
+		const sectionIds = sections.slice(first, first + MOST_DISJUNCTIONS).map(({ id }) => id);
 		queries.push(db.collection("dishes").where("sectionId", "in", sectionIds));
 	}
 	return inMenuOrder({

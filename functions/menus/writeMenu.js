@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import { LANGUAGES } from "../domain/codes.js";
 import { isShown } from "../domain/completeness.js";
 import { dishCardOf } from "../domain/dishSearch.js";
+import { outlineOf } from "../domain/menuOutline.js";
 import { menuIn, publishedMenuId } from "../domain/publishedMenu.js";
 import { saveIfUnchanged } from "../server/optimistic.js";
 
@@ -48,6 +49,9 @@ export const writeSources = (transaction, { db, clock }, snapshot, before, after
 		);
 	}
 };
+
+export const writeOutline = (transaction, { db }, menu) =>
+	transaction.set(db.doc(`menuOutlines/${menu.restaurant.id}`), outlineOf(menu));
 
 export const dishesWithCards = (menu) => (isPublished(menu) ? menu.dishes.filter(isShown) : []);
 

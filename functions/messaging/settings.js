@@ -1,4 +1,5 @@
 const IMPLICIT_TLS_PORT = 465;
+const BLOCKED_PORT = 25;
 
 const required = (env, name) => {
 	if (!env[name]) throw new Error(`${name} is not set. See functions/.env.example.`);
@@ -7,6 +8,8 @@ const required = (env, name) => {
 
 export const smtpSettings = (env) => {
 	const port = Number(env.SMTP_PORT || IMPLICIT_TLS_PORT);
+	if (port === BLOCKED_PORT)
+		throw new Error("Cloud Functions cannot reach port 25. Set SMTP_PORT to 465 or 587.");
 	return {
 		host: required(env, "SMTP_HOST"),
 		port,

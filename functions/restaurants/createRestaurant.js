@@ -1,8 +1,10 @@
 import { GrpcStatus } from "firebase-admin/firestore";
 import { restaurantIdSchema } from "../domain/menuSchemas.js";
+import { summaryOf } from "../domain/publishedMenu.js";
 import { withDefaults } from "../domain/records.js";
 import { newRestaurantSchema } from "../domain/restaurantSchemas.js";
 import { parse } from "../domain/validate.js";
+import { writeOutline } from "../menus/writeMenu.js";
 import { requireEditor } from "../server/access.js";
 import saveRestaurant from "./saveRestaurant.js";
 
@@ -15,8 +17,15 @@ export default async function createRestaurant(context, caller, data) {
 		status: "draft",
 		updatedAt: new Date(context.clock.now()),
 	});
+	const menu = { restaurant: { ...draft, id: restaurantId }, sections: [], dishes: [] };
+	const batch = context.db.batch();
+	batch.create(context.db.doc(`restaurants/${restaurantId}`), {
+		...draft,
+		menuSummary: summaryOf(menu),
+	});
+	writeOutline(batch, context, menu);
 	try {
-		await context.db.doc(`restaurants/${restaurantId}`).create(draft);
+		await batch.commit();
 	} catch (error) {
 		if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
 		await saveRestaurant(context, caller, { restaurantId, ...fields });

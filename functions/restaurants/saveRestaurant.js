@@ -15,15 +15,14 @@ export default async function saveRestaurant(context, caller, data) {
 	const sent = Object.keys(data).filter(
 		(name) => name !== "restaurantId" && (data[name] !== null || NULLABLE.includes(name)),
 	);
-	await editMenuAs(context, caller, { restaurantId, may: isStaff }, (menu, user) => {
-		const schema = isEditor(user) ? restaurantSchema : profileSchema;
-		if (sent.some((name) => !Object.hasOwn(schema.fields, name))) throw notAllowed();
-		const { description, ...fields } = parse(schema.pick(sent), data);
-		if (fields.phone === "") fields.phone = null;
-		return {
-			...menu,
-			restaurant: { ...withSpanish("restaurant", menu.restaurant, { description }), ...fields },
-		};
-	});
+	const fits = (schema) => sent.every((name) => Object.hasOwn(schema.fields, name));
+	if (!fits(restaurantSchema)) throw notAllowed();
+	const { description, ...fields } = parse(restaurantSchema.pick(sent), data);
+	if (fields.phone === "") fields.phone = null;
+	const may = fits(profileSchema) ? isStaff : isEditor;
+	await editMenuAs(context, caller, { restaurantId, may }, (menu) => ({
+		...menu,
+		restaurant: { ...withSpanish("restaurant", menu.restaurant, { description }), ...fields },
+	}));
 	return { id: restaurantId };
 }

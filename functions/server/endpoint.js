@@ -1,7 +1,9 @@
+import { GrpcStatus } from "firebase-admin/firestore";
 import { HttpsError, onCall } from "firebase-functions/https";
 import { REGION } from "../domain/codes.js";
-import { Refusal } from "../domain/Refusal.js";
+import { busy, Refusal } from "../domain/Refusal.js";
 import { serverContext } from "./context.js";
+import { takingPlainData } from "./plainData.js";
 
 export const OPTIONS = { region: REGION, maxInstances: 20 };
 
@@ -20,12 +22,16 @@ export const handledBy =
 /** A callable whose handler is `(context, caller, data)`; `caller` is `{uid, token}` or null. */
 export const callable = (load, options) => {
 	const handle = handledBy(load);
-	return onCall({ ...OPTIONS, ...options }, async ({ auth, data }) => {
+	const endpoint = onCall({ ...OPTIONS, ...options }, async ({ auth, data }) => {
 		try {
 			return await handle(auth ?? null, data);
 		} catch (error) {
-			if (!(error instanceof Refusal)) throw error;
-			throw new HttpsError(error.code, error.reason, { ...error.details, reason: error.reason });
+			// A transaction that locks what it reads is aborted in the end if others keep it waiting.
+			const refusal = error.code === GrpcStatus.ABORTED ? busy() : error;
+			if (!(refusal instanceof Refusal)) throw error;
+			const { code, reason, details } = refusal;
+			throw new HttpsError(code, reason, { ...details, reason });
 		}
 	});
+	return takingPlainData(endpoint);
 };

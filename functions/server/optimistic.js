@@ -1,7 +1,7 @@
 import { setTimeout as pause } from "node:timers/promises";
 import { GrpcStatus } from "firebase-admin/firestore";
 import { toRecord } from "../domain/records.js";
-import { Refusal } from "../domain/Refusal.js";
+import { busy } from "../domain/Refusal.js";
 
 const LOST_RACE = [
 	GrpcStatus.FAILED_PRECONDITION,
@@ -39,7 +39,7 @@ export const commitOptimistically = async (db, decide) => {
 		}
 		await pause(Math.random() * Math.min(LONGEST_PAUSE_MS, 25 * 2 ** attempt));
 	}
-	throw new Refusal("busy", {}, "aborted");
+	throw busy();
 };
 
 /** Gives a document that was just read the fields, if any, that `dueOf(record)` returns for it. */

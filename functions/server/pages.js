@@ -8,3 +8,12 @@ export async function* pagesOf(query, size = PAGE_SIZE) {
 		page = page.length < size ? [] : (await query.startAfter(page.at(-1)).limit(size).get()).docs;
 	}
 }
+
+/** Calls `write(batch, ref)` for every document of a query, and commits a page at a time. */
+export const writeEach = async (query, write) => {
+	for await (const page of pagesOf(query)) {
+		const batch = query.firestore.batch();
+		for (const { ref } of page) write(batch, ref);
+		await batch.commit();
+	}
+};

@@ -1,9 +1,8 @@
 import { LANGUAGES } from "../domain/codes.js";
 import { targetLanguageRule } from "../domain/menuSchemas.js";
 import { invalid } from "../domain/Refusal.js";
-import { INGREDIENT } from "../domain/translation.js";
 import { parse } from "../domain/validate.js";
-import { rememberIngredients } from "../editorial/glossary.js";
+import { rememberTranslations } from "../editorial/glossary.js";
 import { isEditor } from "../server/access.js";
 import { importSchema, runImport } from "./runImport.js";
 import { planTranslations } from "./translations/planTranslations.js";
@@ -34,11 +33,6 @@ export default async function importTranslations(context, caller, data) {
 		read: (upload) => readRows(upload, language),
 		plan: planTranslations,
 	});
-	if (result.applied) {
-		const ingredients = result.translations
-			.filter(({ field }) => field === INGREDIENT)
-			.map(({ source, target }) => ({ es: source, [language]: target }));
-		await rememberIngredients(context, ingredients);
-	}
+	if (result.applied) await rememberTranslations(context, language, result.translations);
 	return result;
 }

@@ -39,7 +39,9 @@ export const runImport = async (context, caller, input, { may, read, plan }) => 
 	if (applied && menu !== before) {
 		await editMenuAs(context, caller, { restaurantId, may }, (current) => {
 			const final = plan(current, content);
-			if (idOf(final.preview) !== (input.previewId ?? previewId))
+			// An import sent twice may find its own work, which is no conflict.
+			const isDone = final.menu === current && !final.preview.problems?.length;
+			if (!isDone && idOf(final.preview) !== (input.previewId ?? previewId))
 				throw new Refusal("preview-outdated", {}, "aborted");
 			return final.menu;
 		});

@@ -130,3 +130,11 @@ test("a profile changes once more after its new claims are set, so that the app 
 	await assignManager(context, editor, { restaurantId, email: user.email });
 	assert.ok((await changedAt()) > whenSet);
 });
+
+test("a manager whose sign-in account was deleted in Firebase's console can be removed", async () => {
+	const { uid } = await addUser(context, { roles: ["manager"] });
+	const { id } = await addRestaurant(context, { managerIds: [uid] });
+	await context.auth.deleteUser(uid);
+	await removeManager(context, editor, { restaurantId: id, userId: uid });
+	assert.deepEqual((await read(context, `restaurants/${id}`)).managerIds, []);
+});

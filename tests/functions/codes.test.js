@@ -83,6 +83,19 @@ test("a used code passes only for its own request, within its tries and its time
 	await assertRefused(verifyAddress(context, user, form), "code-expired");
 });
 
+test("a recovery that was interrupted is finished by sending it again", async (t) => {
+	const context = createTestContext();
+	const user = await unverified(context);
+	const code = await recoveryCode(context, user.email);
+	t.mock.method(context.auth, "revokeRefreshTokens", () => Promise.reject(new Error("Down")), {
+		times: 1,
+	});
+	await assert.rejects(recover(context, user.email, code), /Down/);
+	assert.equal(await isVerified(context, user), false);
+	await recover(context, user.email, code);
+	assert.equal(await isVerified(context, user), true);
+});
+
 test("a code serves only its own purpose and address", async () => {
 	const context = createTestContext();
 	const [user, other] = [await unverified(context), await unverified(context)];

@@ -3,6 +3,7 @@ import { describe, test } from "node:test";
 import { LANGUAGES } from "../../functions/domain/codes.js";
 import { statusOf } from "../../functions/domain/translation.js";
 import publishRestaurant from "../../functions/editorial/publishRestaurant.js";
+import saveTranslation from "../../functions/editorial/saveTranslation.js";
 import unpublishRestaurant from "../../functions/editorial/unpublishRestaurant.js";
 import deleteDish from "../../functions/menus/deleteDish.js";
 import deleteSection from "../../functions/menus/deleteSection.js";
@@ -16,7 +17,7 @@ import createRestaurant from "../../functions/restaurants/createRestaurant.js";
 import saveRestaurant from "../../functions/restaurants/saveRestaurant.js";
 import { addUser, read, uniqueId } from "../support/fixtures.js";
 import { addKitchen, formOf } from "../support/kitchen.js";
-import { localized, statuses } from "../support/menus.js";
+import { entriesFor, localized, statuses } from "../support/menus.js";
 import { assertRefused, createTestContext, tally } from "../support/server.js";
 
 const context = createTestContext();
@@ -80,6 +81,23 @@ describe("translations", () => {
 		for (const language of ["fr", "de"]) await translate("dish", dishes[0], language);
 		const { id, ...entry } = await read(context, "glossary/es-sal%2Fpimienta");
 		assert.deepEqual(entry, { es, fr: `${es} [fr]`, de: `${es} [de]` });
+	});
+
+	test("an entry that is no ingredient of the dish stays out of the glossary", async () => {
+		const { dishes, call, editor } = await addKitchen(context);
+		const strays = ["trufa", "a".repeat(2000)].map((source) => ({
+			field: "ingredient",
+			source,
+			target: "x",
+		}));
+		const entries = [...entriesFor("dish", dishes[0], "fr"), ...strays];
+		await call(saveTranslation, editor, {
+			kind: "dish",
+			itemId: dishes[0].id,
+			language: "fr",
+			entries,
+		});
+		assert.equal(await read(context, "glossary/es-trufa"), null);
 	});
 });
 

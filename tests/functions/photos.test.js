@@ -1,12 +1,15 @@
 import assert from "node:assert/strict";
 import { createHash } from "node:crypto";
 import { test } from "node:test";
+import { Transaction } from "firebase-admin/firestore";
 import sharp from "sharp";
 import { photoIdOf } from "../../functions/domain/photo.js";
+import { DAY } from "../../functions/domain/time.js";
 import { readRendition } from "../../functions/media/photoBytes.js";
 import removePhoto from "../../functions/media/removePhoto.js";
 import uploadPhoto from "../../functions/media/uploadPhoto.js";
 import deleteDish from "../../functions/menus/deleteDish.js";
+import deleteSection from "../../functions/menus/deleteSection.js";
 import saveRestaurant from "../../functions/restaurants/saveRestaurant.js";
 import { addKitchen, plainImage } from "../support/kitchen.js";
 import { assertRefused, createTestContext } from "../support/server.js";
@@ -17,6 +20,18 @@ const smallPng = await plainImage(8, 8).png().toBuffer();
 
 const upload = async (file = smallPng, { call, manager } = kitchen, caller = manager) =>
 	(await call(uploadPhoto, caller, { fileBase64: file.toString("base64") })).url;
+
+const uploadSeveral = (count, place) =>
+	Promise.all(
+		Array.from({ length: count }, async (_, n) =>
+			upload(
+				await plainImage(8, 9 + n)
+					.png()
+					.toBuffer(),
+				place,
+			),
+		),
+	);
 
 const renditionsOf = (url) =>
 	Promise.all(
@@ -97,7 +112,7 @@ test("a photo belongs to one restaurant, on uploading, attaching and removing", 
 test("a photo is removed with its last use, and not before", async () => {
 	const own = await addKitchen(context, [{}, {}]);
 	const { call, save, manager, dishes } = own;
-	const [first, second] = [await upload(smallPng, own), await upload(smallPng, own)];
+	const [first, second] = await uploadSeveral(2, own);
 	const counts = () => Promise.all([first, second].map(renditionCount));
 	await save(dishes[0], { photoUrl: first });
 	await assertRefused(call(removePhoto, manager, { url: first }), "photo-in-use");
@@ -145,5 +160,35 @@ test("an upload is due to be discarded in a week, until it is attached", async (
 	};
 	assert.deepEqual(await daysLeft(), [7, 7, 7]);
 	await own.save(own.dishes[0], { photoUrl: url });
+	assert.equal(await upload(smallPng, own), url);
 	assert.deepEqual(await daysLeft(), [undefined, undefined, undefined]);
+});
+
+test("an upload whose week is over cannot be attached, until it is sent again", async () => {
+	const own = await addKitchen(context);
+	const photoUrl = await upload(smallPng, own);
+	context.clock.set(context.clock.now() + 7 * DAY);
+	await context.db.doc(`photos/${photoIdOf(photoUrl)}_large`).delete();
+	await assertRefused(own.save(own.dishes[0], { photoUrl }), "photo-not-found");
+	await own.save(own.dishes[0], { photoUrl: await upload(smallPng, own) });
+	assert.equal(await renditionCount(photoUrl), 3);
+});
+
+// The emulator takes a commit of any size, while Firestore counts what is deleted towards 10 MiB.
+test("a section's photos all go with it, at most eight in a commit", async (t) => {
+	const own = await addKitchen(context, Array(11).fill({}), { status: "draft" });
+	const urls = await uploadSeveral(11, own);
+	await Promise.all(
+		own.dishes.map(({ id }, n) => context.db.doc(`dishes/${id}`).update({ photoUrl: urls[n] })),
+	);
+	const { mock } = t.mock.method(Transaction.prototype, "delete");
+	await own.call(deleteSection, own.manager, { sectionId: own.sections[0].id });
+	assert.deepEqual(await Promise.all(urls.map(renditionCount)), Array(11).fill(0));
+	const commits = mock.calls
+		.filter((call) => call.arguments[0].id.endsWith("_large"))
+		.map((call) => call.this);
+	assert.deepEqual(
+		[...new Set(commits)].map((commit) => commits.filter((each) => each === commit).length),
+		[2, 8, 1],
+	);
 });

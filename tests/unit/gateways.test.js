@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
 import { generateKeyPairSync, randomUUID } from "node:crypto";
-import { once } from "node:events";
 import http from "node:http";
 import http2 from "node:http2";
 import https from "node:https";
@@ -17,6 +16,7 @@ import { createFcmChannel } from "../../functions/messaging/fcmChannel.js";
 import { createMailer } from "../../functions/messaging/mailer.js";
 import { createPushGateway } from "../../functions/messaging/pushGateway.js";
 import { apnsSettings, smtpSettings } from "../../functions/messaging/settings.js";
+import { listen } from "../support/loopback.js";
 
 process.env.METADATA_SERVER_DETECTION = "none";
 
@@ -33,13 +33,6 @@ const ENV = {
 };
 const alert = { title: "확정", body: "Can Pere · 21:00" };
 const data = { url: "taula://bookings/dinner" };
-
-const listen = async (t, server) => {
-	server.on("connection", (socket) => t.after(() => socket.destroy()));
-	t.after(() => server.close());
-	await once(server.listen(0, LOOPBACK), "listening");
-	return server.address().port;
-};
 
 // Each library is handed its credential and its socket, so it can reach nothing but the mock.
 const CHANNELS = {
@@ -109,7 +102,7 @@ test("only an unregistered token counts as dead", async (t) => {
 test("a push or mail server that never answers is given up on", async (t) => {
 	for (const platform of ["android", "ios"])
 		await assert.rejects(pushTo(t, platform, { timeoutMs: 200 }), /No answer/);
-	// Our limit and nodemailer's are the same, so either may speak first.
+	// On a busy machine our own limit may speak before nodemailer's.
 	const port = await listen(t, net.createServer());
 	const mailer = createMailer({ host: LOOPBACK, port, from: ENV.MAIL_FROM, timeoutMs: 200 });
 	await assert.rejects(
@@ -145,5 +138,6 @@ test("a missing setting is named, and the defaults are production's", () => {
 		assert.throws(() => settings({ ...ENV, [name]: "" }), new RegExp(`${name} is not set`));
 	}
 	assert.deepEqual([smtpSettings(ENV).secure, apnsSettings(ENV).production], [true, true]);
+	assert.throws(() => smtpSettings({ ...ENV, SMTP_PORT: "25" }), /cannot reach port 25/);
 	assert.equal(apnsSettings({ ...ENV, APNS_SANDBOX: "true" }).production, false);
 });

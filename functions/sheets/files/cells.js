@@ -7,7 +7,7 @@ export const tidy = (text) =>
 	text
 		.normalize("NFC")
 		.replace(/\r\n?/g, "\n")
-		.replace(/[\u00ad\u200b\u200e\u200f\ufeff]|[^\P{Cc}\s]/gu, "")
+		.replace(/[\u00ad\u200b\u200e\u200f\ufeff\p{Cs}]|[^\P{Cc}\s]/gu, "")
 		.replace(/[^\S\n]+/g, " ")
 		.replace(/ ?\n ?/g, "\n")
 		.trim();
