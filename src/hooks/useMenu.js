@@ -7,20 +7,24 @@ import {
 	useSession,
 } from "../context/AppContext";
 import { useCard } from "./useGuide";
+import useMenuInAnotherLanguage from "./useMenuInAnotherLanguage";
 import { useRestaurantPage } from "./useRestaurant";
 
 /**
  * A published menu in the visitor's language, withheld until their allergens are known. A saved copy
- * that cannot be renewed is `outdated` if the guide has since heard of other allergens.
+ * that cannot be renewed is `outdated` if the guide has since heard of other allergens. Where the
+ * only copy is in another language, `language` names it.
  */
 const useMenu = (restaurantId) => {
 	const { guide } = useServices();
 	const language = useLanguage((state) => state.language);
 	const known = useAllergens((state) => state.known);
 	const { profileError, retryProfile } = useSession();
-	const source = useRestaurantPage(restaurantId, `menu/${language}`, (observer) =>
+	const own = useRestaurantPage(restaurantId, `menu/${language}`, (observer) =>
 		guide.watchMenu(restaurantId, language, observer),
 	);
+	const hasFailed = Boolean(restaurantId && own.error) && own.data === undefined;
+	const source = { ...own, ...useMenuInAnotherLanguage(restaurantId, hasFailed) };
 	const guideCheckedAt = useGuideStore((state) => state.savedAt);
 	const card = useCard(restaurantId);
 	const outdated =

@@ -163,7 +163,10 @@ test("the heart leads through sign-in, and the favourite is listed until it is r
 	await expect(text(page, "No favourites yet")).toBeVisible();
 });
 
-test("a carousel follows a drag without opening the card under it", async ({ server, phone }) => {
+test("a carousel offers each card in view, turns by keys, and follows a drag without opening a card", async ({
+	server,
+	phone,
+}) => {
 	for (const letter of "ABCDE")
 		await addRestaurant(server, {
 			name: `Cal ${letter}`,
@@ -178,7 +181,12 @@ test("a carousel follows a drag without opening the card under it", async ({ ser
 		await page.mouse.move(30, y + 80, { steps: 10 });
 		await page.mouse.up();
 	};
-	await expect(cards(page, "Cal A")).toBeInViewport();
+	const pages = page.getByRole("slider", { name: "Pages: Where locals eat" });
+	await pages.press("ArrowRight");
+	await expect(button(page, /^Cal [A-E]/)).toHaveText([/^Cal C/, /^Cal D/]);
+	await pages.press("ArrowLeft");
+	await expect(button(page, /^Cal [A-E]/)).toHaveText([/^Cal A/, /^Cal B/]);
+
 	await swipe(cards(page, "Cal A"));
 	await expect(page.getByText("Cal D")).toBeInViewport({ ratio: 0.9 });
 

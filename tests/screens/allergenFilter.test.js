@@ -51,7 +51,9 @@ test("after a restart offline the visitor is signed in, and no nut dish is ever 
 
 	await press("Back");
 	await press("My bookings", "tab");
-	expect(await screen.findByText("No bookings yet")).toBeOnTheScreen();
+	expect(
+		await screen.findByText("Earlier bookings appear when you are back online."),
+	).toBeOnTheScreen();
 });
 
 test("the filter stays on when a sign-in ends by itself, while the personal copies go", async () => {
@@ -126,4 +128,17 @@ test("an allergen whose removal was reported as failed stays, even if the write 
 		account.watchProfile.next({ id: "user-1", language: "en", roles: ["visitor"], allergens: [] }),
 	);
 	expect(screen.getByRole("checkbox", { name: "Milk" })).toBeChecked();
+});
+
+test("with the filter cleared, each card that it would hide says so", async () => {
+	await renderApp({
+		path: MENU,
+		settings: { allergens: ["nuts"] },
+		services: { guide: guideOf([aRestaurant()], DISHES) },
+	});
+	await press("Clear");
+	const warned = screen.getAllByRole("button", { name: /what you avoid: nuts/ });
+	expect(warned).toHaveLength(2);
+	expect(warned[0]).toHaveTextContent(/^Almond cake/);
+	expect(warned[1]).toHaveTextContent(/^Sorbet/);
 });

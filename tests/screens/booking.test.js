@@ -155,6 +155,21 @@ test("a request that got no answer keeps its time, though it may have filled the
 	expect(createBooking.mock.lastCall[0].time).toBe("21:00");
 });
 
+test.each([
+	["leads to its booking once that arrives", [], 1],
+	["is not taken for a booking that was held before", [aBooking(OFFERS[1])], 0],
+])("a request that got no answer %s", async (_outcome, before, confirmations) => {
+	const watchMine = feed(before);
+	const createBooking = jest.fn().mockRejectedValue(new Refusal("unreachable"));
+	await open("restaurants/remei/book", { createBooking, watchMine });
+	await press("21:00", "radio");
+	await type("Phone", "07400 123456");
+	await press("Request booking");
+	await screen.findByText(/couldn't reach Taula/);
+	await act(() => watchMine.next([aBooking(OFFERS[1])]));
+	expect(screen.queryAllByText("Your table is booked")).toHaveLength(confirmations);
+});
+
 test("new details for a time already held are not passed off as sent", async () => {
 	await open("restaurants/remei/book", {
 		createBooking: async () => ({ id: "table", differs: true }),

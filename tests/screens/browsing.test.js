@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { Refusal } from "../../functions/domain/Refusal.js";
 import { createI18n } from "../../src/config/i18n";
 import { memoryStore } from "./fakeServices";
@@ -32,6 +32,20 @@ describe("languages", () => {
 });
 
 describe("finding", () => {
+	test("a screen reader turns the gallery by its page control, and not past its end", async () => {
+		const restaurant = aRestaurant({ photoUrls: ["photo:room", "photo:bar"] });
+		await renderApp({ path: "restaurants/remei", services: { guide: guideOf([restaurant]) } });
+		const control = await screen.findByRole("adjustable", { name: "Photos" });
+		for (const [actionName, text] of [
+			["increment", "2 of 2"],
+			["increment", "2 of 2"],
+			["decrement", "1 of 2"],
+		]) {
+			await fireEvent(control, "accessibilityAction", { nativeEvent: { actionName } });
+			expect(control).toHaveAccessibilityValue({ text });
+		}
+	});
+
 	test("location is asked for only on a tap, and without a fix the neighbourhoods are offered", async () => {
 		const find = jest.fn().mockRejectedValue(new Refusal("location-unknown"));
 		await renderApp({ services: { guide: guideOf([aRestaurant()]), location: { find } } });

@@ -95,3 +95,29 @@ test("a saved menu warns once the guide has heard of other allergens", async () 
 	await act(() => guide.watchMenu.fail(new Refusal("unreachable")));
 	expect(await screen.findByText(/allergens have changed since this copy/)).toBeOnTheScreen();
 });
+
+test("offline after a change of language, the newest saved menu opens, filtered, and says its language", async () => {
+	const store = memoryStore();
+	const save = (language, savedAt, dishes) =>
+		store.items.set(
+			`taula/restaurant/remei/menu/${language}`,
+			JSON.stringify({ version: 1, savedAt, data: aMenu(dishes) }),
+		);
+	save("es", 1, [aDish("Sorbete")]);
+	save("de", 2, [aDish("Mandelkuchen", { allergens: ["nuts"] }), aDish("Ofengemüse")]);
+	const { guide, device } = await renderApp({
+		path: MENU,
+		store,
+		settings: { allergens: ["nuts"] },
+		services: { guide: silentGuide(), device: { watchConnection: feed(false) } },
+	});
+	expect(await screen.findByText("Ofengemüse")).toBeOnTheScreen();
+	expect(screen.queryByText("Mandelkuchen")).toBeNull();
+	expect(screen.getByText(/^Saved copy/)).toBeOnTheScreen();
+	expect(screen.getByText(/in another language \(Deutsch\)/)).toBeOnTheScreen();
+
+	await act(() => device.watchConnection.next(true));
+	await act(() => guide.watchMenu.next(aMenu(DISHES)));
+	expect(screen.getByText("Escalivada")).toBeOnTheScreen();
+	expect(screen.queryByText(/in another language/)).toBeNull();
+});

@@ -3,6 +3,7 @@ import Ban from "lucide-react-native/icons/ban";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
 import { whyNot } from "../../../functions/domain/bookingStatus.js";
 import { HOUR, ZONE } from "../../../functions/domain/time.js";
 import { useConfirm, useOnline, useServices, useToast } from "../../context/AppContext";
@@ -10,6 +11,7 @@ import useAction from "../../hooks/useAction";
 import useErrorText from "../../hooks/useErrorText";
 import useFormat from "../../hooks/useFormat";
 import useNow from "../../hooks/useNow";
+import { colors } from "../../utils/styles/theme";
 import ListRow from "../global/ListRow";
 import Notice from "../global/Notice";
 import RowGroup from "../global/RowGroup";
@@ -29,6 +31,11 @@ const BookingActions = ({ booking, name, address }) => {
 	const tooLate = whyNot(booking, "guest", "cancelled", useNow());
 
 	const cancel = useAction(async () => {
+		await bookings.cancelBooking({ bookingId: booking.id });
+		toast(t("outcome.cancelled.title"));
+	});
+
+	const askToCancel = async () => {
 		const question = {
 			title: t("cancelling.title"),
 			message: `${name}\n${format.table(booking)}`,
@@ -36,10 +43,8 @@ const BookingActions = ({ booking, name, address }) => {
 			dismiss: t("cancelling.keep"),
 			destructive: true,
 		};
-		if (!(await confirm(question))) return;
-		await bookings.cancelBooking({ bookingId: booking.id });
-		toast(t("outcome.cancelled.title"));
-	});
+		if (await confirm(question)) cancel.mutate();
+	};
 
 	const addToCalendar = useAction(() =>
 		calendar.add({
@@ -73,7 +78,9 @@ const BookingActions = ({ booking, name, address }) => {
 					tone="alert"
 					title={t("cancelling.action")}
 					disabled={disabled}
-					onPress={() => cancel.mutate()}
+					aria-busy={cancel.isPending}
+					trailing={cancel.isPending && <ActivityIndicator aria-hidden color={colors.primary} />}
+					onPress={askToCancel}
 				/>
 			</RowGroup>
 		</>

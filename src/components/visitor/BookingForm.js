@@ -1,13 +1,13 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { FormikProvider } from "formik";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { bookingSchema } from "../../../functions/domain/bookingSchemas.js";
-import { Refusal } from "../../../functions/domain/Refusal.js";
-import { useAllergens, useServices, useSession, useToast } from "../../context/AppContext";
+import { useAllergens, useSession, useToast } from "../../context/AppContext";
+import useBookingRequest from "../../hooks/useBookingRequest";
 import useDiscardGuard from "../../hooks/useDiscardGuard";
 import useFormat from "../../hooks/useFormat";
-import useMyBookings from "../../hooks/useMyBookings";
+import { useLastPhone } from "../../hooks/useMyBookings";
 import useTableForm from "../../hooks/useTableForm";
 import { dotted } from "../../utils/formats";
 import { neighbourhoodLabel } from "../../utils/neighbourhoods";
@@ -20,16 +20,20 @@ import Section from "../global/Section";
 import TableFields from "../global/TableFields";
 import BookingFooter from "./BookingFooter";
 
+const showSent = (navigation, bookingId) =>
+	navigation.replace("BookingDetail", { bookingId, sent: "true" });
+
 /** Signed out, it leads through sign-in and waits underneath with its input. */
 const BookingForm = ({ restaurant, table }) => {
 	const { t } = useTranslation("booking");
 	const format = useFormat();
 	const navigation = useNavigation();
 	const toast = useToast();
-	const { bookings } = useServices();
+	const focused = useIsFocused();
+	const { send, arrivedId } = useBookingRequest();
 	const { user, profile } = useSession();
 	const chosen = useAllergens((state) => state.chosen);
-	const lastPhone = useMyBookings().data?.find(({ guestPhone }) => guestPhone)?.guestPhone;
+	const lastPhone = useLastPhone(Boolean(profile) && !profile.phone);
 	const known = {
 		guestName: profile?.displayName ?? "",
 		guestPhone: profile?.phone ?? lastPhone ?? "",
@@ -46,13 +50,8 @@ const BookingForm = ({ restaurant, table }) => {
 		},
 		validationSchema: bookingSchema,
 		onSubmit: async ({ sharesAllergens, ...values }) => {
-			const { id, differs } = await bookings.createBooking({
-				...values,
-				allergens: sharesAllergens ? chosen : [],
-			});
-			if (differs) throw new Refusal("already-booked");
-			if (navigation.isFocused())
-				navigation.replace("BookingDetail", { bookingId: id, sent: "true" });
+			const id = await send({ ...values, allergens: sharesAllergens ? chosen : [] });
+			if (navigation.isFocused()) showSent(navigation, id);
 			else toast(t("outcome.pending.title"));
 		},
 	});
@@ -66,7 +65,11 @@ const BookingForm = ({ restaurant, table }) => {
 	const hasTyped = Object.entries({ ...known, note: "" }).some(
 		([name, value]) => form.values[name] && form.values[name] !== value,
 	);
-	useDiscardGuard(hasTyped && !form.isSubmitting);
+	useDiscardGuard(hasTyped && !form.isSubmitting && !arrivedId);
+
+	useEffect(() => {
+		if (arrivedId && focused && !form.isSubmitting) showSent(navigation, arrivedId);
+	}, [arrivedId, focused, form.isSubmitting, navigation]);
 
 	return (
 		<FormikProvider value={form}>

@@ -4,6 +4,7 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import useFormat from "../../hooks/useFormat";
+import useTextScale from "../../hooks/useTextScale";
 import layout from "../../utils/styles/layout";
 import { colors, sizes, space } from "../../utils/styles/theme";
 import AllergenPills from "../global/AllergenPills";
@@ -14,13 +15,18 @@ import Section from "../global/Section";
 import PriceDetails from "./PriceDetails";
 import StaleNote from "./StaleNote";
 
-/** All that a published menu says of a dish. `children` stand under its description. */
-const DishDetails = ({ dish, today, children }) => {
+// A name that would get narrower has the price under it.
+const NARROWEST_NAME = 230;
+
+/** All that a published menu says of a dish. `warnings` stand above it, `children` under its description. */
+const DishDetails = ({ dish, today, warnings, children }) => {
 	const { t } = useTranslation("menu");
 	const format = useFormat();
+	const { scale } = useTextScale();
 	const soldOut = dish.soldOutOn === today;
 	return (
 		<>
+			{warnings}
 			<View style={layout.stack}>
 				{(dish.isLocalSpeciality || soldOut) && (
 					<View style={layout.wrap}>
@@ -32,7 +38,11 @@ const DishDetails = ({ dish, today, children }) => {
 				)}
 				<View>
 					<View style={styles.top}>
-						<AppText role="heading" variant="display" style={styles.name}>
+						<AppText
+							role="heading"
+							variant="display"
+							style={[styles.name, { flexBasis: NARROWEST_NAME * scale }]}
+						>
 							{dish.name}
 						</AppText>
 						<AppText variant="title" color={colors.primary}>
@@ -83,10 +93,11 @@ const DishDetails = ({ dish, today, children }) => {
 };
 
 const styles = StyleSheet.create({
-	top: { flexDirection: "row", alignItems: "baseline", gap: space.m },
-	name: { flex: 1, fontSize: 24, lineHeight: 31 },
+	top: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: space.m },
+	name: { flexGrow: 1, flexShrink: 1, fontSize: 24, lineHeight: 31 },
 	ingredients: { gap: 6 },
 	ingredient: {
+		maxWidth: "100%",
 		paddingHorizontal: 10,
 		paddingVertical: space.xs,
 		borderRadius: space.s,

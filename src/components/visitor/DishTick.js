@@ -8,7 +8,7 @@ import { colors, sizes } from "../../utils/styles/theme";
 import Icon from "../global/Icon";
 import Touchable from "../global/Touchable";
 
-/** Ticks a dish for the waiter's card. It sits on the corner of the dish's photo. */
+/** Ticks a dish for the waiter's card. */
 const DishTick = ({ restaurantId, dish }) => {
 	const { t } = useTranslation("menu");
 	const { linesOf, setQuantity } = usePicked(restaurantId);
@@ -38,9 +38,6 @@ const DishTick = ({ restaurantId, dish }) => {
 
 const styles = StyleSheet.create({
 	target: {
-		position: "absolute",
-		left: 62,
-		top: 62,
 		width: sizes.target,
 		height: sizes.target,
 		alignItems: "center",

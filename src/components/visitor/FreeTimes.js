@@ -1,21 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import useFormat from "../../hooks/useFormat";
 import layout from "../../utils/styles/layout";
-import { colors, sizes, space } from "../../utils/styles/theme";
+import { space } from "../../utils/styles/theme";
 import AppButton from "../global/AppButton";
 import AppText from "../global/AppText";
+import Skeleton from "../global/Skeleton";
 
 /** A restaurant's `offer` for a wished table: its nearest free times, or its next days with room. */
 const FreeTimes = ({ restaurantId, table, offer }) => {
 	const { t } = useTranslation("guide");
 	const format = useFormat();
 	const navigation = useNavigation();
-	if (!offer)
-		return (
-			<ActivityIndicator aria-label={t("loading")} color={colors.primary} style={styles.waiting} />
-		);
+	if (!offer) return <Skeleton shape="chips" count={3} style={styles.offer} />;
 
 	const isFull = offer.times.length === 0;
 	return (
@@ -25,7 +23,7 @@ const FreeTimes = ({ restaurantId, table, offer }) => {
 					{offer.nextDays.length > 0 ? t("tables.fullTryThese") : t("tables.full")}
 				</AppText>
 			)}
-			<View style={layout.row}>
+			<View style={layout.wrap}>
 				{(isFull ? offer.nextDays : offer.times).map(({ date = table.date, time }) => (
 					<AppButton
 						key={date + time}
@@ -50,9 +48,8 @@ const FreeTimes = ({ restaurantId, table, offer }) => {
 };
 
 const styles = StyleSheet.create({
-	waiting: { minHeight: sizes.target + space.s },
 	offer: { gap: 6, paddingHorizontal: space.s, paddingBottom: space.s },
-	time: { flex: 1, paddingHorizontal: space.xs },
+	time: { flexGrow: 1, paddingHorizontal: space.xs },
 });
 
 export default FreeTimes;

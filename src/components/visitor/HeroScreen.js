@@ -5,6 +5,7 @@ import layout from "../../utils/styles/layout";
 import { colors, sizes, space } from "../../utils/styles/theme";
 import AppText from "../global/AppText";
 import BackButton from "../global/BackButton";
+import Pinned from "../global/Pinned";
 import Screen from "../global/Screen";
 import PhotoHero, { HERO_HEIGHT } from "./PhotoHero";
 
@@ -17,13 +18,15 @@ const HeroScreen = ({ urls, name, action, children, ...props }) => {
 	const follow = ({ nativeEvent }) =>
 		setPastPhotos(nativeEvent.contentOffset.y > HERO_HEIGHT - BAR_HEIGHT);
 	return (
-		<Screen scroll={false} header={<View style={{ height: top }} />} {...props}>
+		<Screen scroll={false} header={<View style={[styles.statusBar, { height: top }]} />} {...props}>
 			<View style={[layout.wideRow, styles.bar, pastPhotos ? styles.solid : styles.clear]}>
 				<BackButton ground={colors.card} style={layout.floating} />
 				{pastPhotos && (
-					<AppText aria-hidden variant="heading" numberOfLines={1} style={layout.fill}>
-						{name}
-					</AppText>
+					<Pinned>
+						<AppText aria-hidden variant="heading" numberOfLines={1} style={layout.fill}>
+							{name}
+						</AppText>
+					</Pinned>
 				)}
 				{action}
 			</View>
@@ -36,6 +39,7 @@ const HeroScreen = ({ urls, name, action, children, ...props }) => {
 };
 
 const styles = StyleSheet.create({
+	statusBar: { backgroundColor: colors.card },
 	bar: {
 		position: "absolute",
 		zIndex: 1,

@@ -23,7 +23,7 @@ const Row = memo(({ section, dish, renderDish }) =>
 );
 
 /** A menu's sections under their jump bar. `renderDish` should keep its identity between renders. */
-const MenuList = ({ sections, renderDish, empty, footer }) => {
+const MenuList = ({ sections, renderDish, header, empty, footer }) => {
 	const list = useRef(null);
 	const retry = useRef(null);
 	const jumping = useRef(false);
@@ -98,6 +98,7 @@ const MenuList = ({ sections, renderDish, empty, footer }) => {
 				onViewableItemsChanged={follow}
 				onScrollToIndexFailed={approach}
 				style={styles.list}
+				ListHeaderComponent={header}
 				ListEmptyComponent={empty}
 				ListFooterComponent={footer}
 			/>

@@ -42,7 +42,12 @@ const NearMeRail = () => {
 							icon={Navigation}
 							title={t("near.title")}
 							subtitle={t("near.invite")}
-							trailing={nearMe.locating ? <ActivityIndicator color={colors.primary} /> : undefined}
+							trailing={
+								nearMe.locating ? (
+									<ActivityIndicator aria-hidden color={colors.primary} />
+								) : undefined
+							}
+							aria-busy={nearMe.locating}
 							onPress={nearMe.locate}
 						/>
 						<ListRow

@@ -10,7 +10,6 @@ import useFormat from "../../hooks/useFormat";
 import useNow from "../../hooks/useNow";
 import { capitalised, dotted, WEEK } from "../../utils/formats";
 import { shiftsText } from "../../utils/shiftsText";
-import layout from "../../utils/styles/layout";
 import { colors, space } from "../../utils/styles/theme";
 import AppText from "../global/AppText";
 import Icon from "../global/Icon";
@@ -57,7 +56,7 @@ const OpeningHours = ({ restaurant }) => {
 						return (
 							<View key={weekday} style={styles.day}>
 								<AppText variant={variant}>{capitalised(format.weekday(weekday))}</AppText>
-								<AppText variant={variant} style={[layout.fill, styles.times]}>
+								<AppText variant={variant} style={styles.times}>
 									{shiftsText(restaurant.hours, weekday, "\n") || t("hours.closed")}
 								</AppText>
 							</View>
@@ -84,8 +83,8 @@ const OpeningHours = ({ restaurant }) => {
 
 const styles = StyleSheet.create({
 	week: { paddingHorizontal: 14, paddingBottom: space.m, gap: 6 },
-	day: { flexDirection: "row", gap: space.s },
-	times: { textAlign: "right" },
+	day: { flexDirection: "row", flexWrap: "wrap", columnGap: space.s },
+	times: { flexGrow: 1, textAlign: "right" },
 });
 
 export default OpeningHours;

@@ -1,7 +1,6 @@
 import Images from "lucide-react-native/icons/images";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import layout from "../../utils/styles/layout";
 import { sizes, space } from "../../utils/styles/theme";
 import Photo from "../global/Photo";
@@ -14,33 +13,35 @@ const WIDEST = 430;
 /** A page's large photo, or its gallery. */
 const PhotoHero = ({ urls, name }) => {
 	const { t } = useTranslation("guide");
-	const [index, setIndex] = useState(0);
+	const { width } = useWindowDimensions();
 	// The sharp copy of a photo loads only once it is in view.
-	const photoAt = (position) => (
+	const photo = (url, { isCurrent }) => (
 		<Photo
-			url={urls[position]}
-			width={position === index && WIDEST}
+			url={url}
+			width={isCurrent && WIDEST}
 			label={t("photoOf", { name })}
 			style={layout.fill}
 		/>
 	);
 
-	if (urls.length <= 1) return <View style={styles.single}>{photoAt(0)}</View>;
+	if (urls.length <= 1)
+		return <View style={styles.single}>{photo(urls[0], { isCurrent: true })}</View>;
 	return (
-		<View>
-			<SideCarousel
-				data={urls}
-				renderItem={({ index: position }) => photoAt(position)}
-				height={HERO_HEIGHT}
-				onSnapToItem={setIndex}
-			/>
-			<Pill
-				tone="onPhoto"
-				icon={Images}
-				label={t("photoCount", { number: index + 1, total: urls.length })}
-				style={styles.count}
-			/>
-		</View>
+		<SideCarousel
+			pages={urls}
+			renderPage={photo}
+			width={width}
+			height={HERO_HEIGHT}
+			label={t("photos")}
+			renderIndicator={(index) => (
+				<Pill
+					tone="onPhoto"
+					icon={Images}
+					label={t("pageCount", { number: index + 1, total: urls.length })}
+				/>
+			)}
+			indicatorStyle={styles.count}
+		/>
 	);
 };
 

@@ -9,40 +9,30 @@ import AppText from "../global/AppText";
 import Photo from "../global/Photo";
 import Touchable from "../global/Touchable";
 
-const RailCard = ({ card, metres, wasDragged }) => {
+const RailCard = ({ card, metres, size, inView, wasDragged }) => {
 	const format = useFormat();
 	const navigation = useNavigation();
 	const where = metres === null ? neighbourhoodLabel(card.neighbourhood) : format.distance(metres);
 	return (
 		<Touchable
 			onPress={() => !wasDragged() && navigation.navigate("Restaurant", { restaurantId: card.id })}
-			style={styles.card}
+			tabIndex={inView ? 0 : -1}
+			style={[styles.card, size]}
 		>
 			<Photo url={card.photoUrl} style={StyleSheet.absoluteFill} />
 			<LinearGradient
 				colors={[colors.clear, colors.photoShade]}
-				locations={[0, 0.6]}
+				locations={[0, 0.45]}
 				style={styles.caption}
 			>
-				<AppText
-					variant="strong"
-					color={colors.onPrimary}
-					numberOfLines={2}
-					maxFontSizeMultiplier={1.4}
-				>
+				<AppText variant="strong" color={colors.onPrimary} numberOfLines={4}>
 					{card.name}
 				</AppText>
 				{[
 					dotted(format.cuisines(card.cuisines.slice(0, 1)), priceSigns(card.priceLevel)),
 					where,
 				].map((fact) => (
-					<AppText
-						key={fact}
-						variant="tag"
-						color={colors.onPrimary}
-						numberOfLines={1}
-						maxFontSizeMultiplier={1.4}
-					>
+					<AppText key={fact} variant="tag" color={colors.onPrimary} numberOfLines={1}>
 						{fact}
 					</AppText>
 				))}
@@ -53,9 +43,7 @@ const RailCard = ({ card, metres, wasDragged }) => {
 
 const styles = StyleSheet.create({
 	card: {
-		flex: 1,
 		justifyContent: "flex-end",
-		marginRight: 10,
 		borderRadius: sizes.radius,
 		overflow: "hidden",
 	},

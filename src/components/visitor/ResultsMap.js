@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { usePlace } from "../../context/AppContext";
 import layout from "../../utils/styles/layout";
 import { space } from "../../utils/styles/theme";
+import Pinned from "../global/Pinned";
 import PlaceMap from "../global/PlaceMap";
 import RestaurantCard from "./RestaurantCard";
 import TableOffer from "./TableOffer";
@@ -25,11 +26,13 @@ const ResultsMap = ({ results, table }) => {
 			/>
 			{selected && (
 				<View style={styles.card}>
-					<RestaurantCard
-						card={selected.card}
-						metres={selected.metres}
-						footer={table && <TableOffer restaurantId={selectedId} table={table} />}
-					/>
+					<Pinned>
+						<RestaurantCard
+							card={selected.card}
+							metres={selected.metres}
+							footer={table && <TableOffer restaurantId={selectedId} table={table} />}
+						/>
+					</Pinned>
 				</View>
 			)}
 		</View>

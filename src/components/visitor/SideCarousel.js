@@ -1,7 +1,7 @@
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { View } from "react-native";
 import { Carousel } from "react-native-reanimated-carousel";
-import useWidth from "../../hooks/useWidth";
+import PageControl from "./PageControl";
 
 // A vertical drag belongs to the page underneath.
 const sidewaysOnly = (gesture) => {
@@ -10,28 +10,60 @@ const sidewaysOnly = (gesture) => {
 };
 
 /**
- * A carousel as wide as its parent, for use inside a page that scrolls. An item travels with the
- * finger, so it is told by `wasDragged()` whether what looks like a tap on it ended a drag.
+ * A carousel of `pages`, for use inside a screen that scrolls. Screen readers get the current page
+ * alone, and turn to the others by the control named `label`, which `renderIndicator` draws. A page
+ * travels with the finger, so it is told by `wasDragged()` whether what looks like a tap ended a drag.
  */
-const SideCarousel = ({ height, style, renderItem, ...props }) => {
-	const [width, onLayout] = useWidth();
+const SideCarousel = ({
+	pages,
+	renderPage,
+	width,
+	height,
+	label,
+	renderIndicator,
+	indicatorStyle,
+	style,
+	...props
+}) => {
+	const carousel = useRef(null);
 	const dragged = useRef(false);
+	const [turnedTo, setTurnedTo] = useState(0);
+	const current = Math.min(turnedTo, pages.length - 1);
+	const wasDragged = () => dragged.current;
+
+	const turn = (index) => {
+		setTurnedTo(index);
+		carousel.current.scrollTo({ index, animated: false });
+		// A screen reader's tap comes with no touch that would reset this.
+		dragged.current = false;
+	};
+
 	return (
-		<View
-			onLayout={onLayout}
-			onStartShouldSetResponderCapture={() => (dragged.current = false)}
-			style={[{ height }, style]}
-		>
-			{width > 0 && (
-				<Carousel
-					loop={false}
-					onScrollStart={() => (dragged.current = true)}
-					renderItem={(info) => renderItem({ ...info, wasDragged: () => dragged.current })}
-					overscrollEnabled={false}
-					onConfigurePanGesture={sidewaysOnly}
-					style={{ width, height }}
-					{...props}
-				/>
+		<View onStartShouldSetResponderCapture={() => (dragged.current = false)} style={style}>
+			<Carousel
+				ref={carousel}
+				data={pages}
+				loop={false}
+				onScrollStart={() => (dragged.current = true)}
+				onSnapToItem={setTurnedTo}
+				renderItem={({ item, index }) =>
+					renderPage(item, { isCurrent: index === current, wasDragged })
+				}
+				overscrollEnabled={false}
+				onConfigurePanGesture={sidewaysOnly}
+				style={{ width, height }}
+				{...props}
+			/>
+			{pages.length > 1 && (
+				<PageControl
+					label={label}
+					index={current}
+					total={pages.length}
+					onChange={turn}
+					style={indicatorStyle}
+				>
+					{renderIndicator(current)}
+				</PageControl>
 			)}
 		</View>
 	);

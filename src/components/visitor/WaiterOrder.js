@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import useFormat from "../../hooks/useFormat";
 import { isByWeight } from "../../hooks/usePicked";
+import useTextScale from "../../hooks/useTextScale";
 import phrases from "../../utils/data/waiterPhrases.json";
 import { dotted } from "../../utils/formats";
 import layout from "../../utils/styles/layout";
@@ -23,6 +24,7 @@ const forWaiter = ({ dish, portion, quantity }) =>
 const WaiterOrder = ({ lines, today, onChange }) => {
 	const { t, i18n } = useTranslation("menu");
 	const format = useFormat();
+	const { isLarge } = useTextScale();
 	const translated = (text) => i18n.language !== "es" && text;
 	return (
 		<Section variant="title" title={phrases.es.order} hint={translated(t("waiter.order"))}>
@@ -32,8 +34,8 @@ const WaiterOrder = ({ lines, today, onChange }) => {
 						<AppText variant="display" style={styles.name}>
 							{forWaiter(line)}
 						</AppText>
-						<View style={layout.row}>
-							<View style={layout.fill}>
+						<View style={isLarge ? layout.stack : layout.row}>
+							<View style={!isLarge && layout.fill}>
 								<AppText color={colors.muted}>
 									{dotted(line.dish.name, line.portion && t(`portions.${line.portion}`))}
 								</AppText>

@@ -6,7 +6,8 @@ import { useSession } from "../../context/AppContext";
 const AccountDetailsScreen = () => {
 	const { t } = useTranslation("account");
 	const { profile, profileError: error, retryProfile: retry } = useSession();
-	if (!profile) return <WaitingScreen title={t("details.title")} source={{ error, retry }} />;
+	if (!profile)
+		return <WaitingScreen skeleton="form" title={t("details.title")} source={{ error, retry }} />;
 	return <DetailsForm profile={profile} />;
 };
 

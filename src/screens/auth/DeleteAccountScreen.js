@@ -26,19 +26,22 @@ const DeleteAccountScreen = ({ navigation }) => {
 	const form = useForm({
 		initialValues: {},
 		onSubmit: async () => {
-			const agreed = await confirm({
-				title: t("deletion.question"),
-				message: t("deletion.intro"),
-				action: t("deletion.confirm"),
-				dismiss: t("deletion.keep"),
-				destructive: true,
-			});
-			if (!agreed) return;
 			await deleteAccount();
 			toast(t("deletion.done"));
 			if (navigation.isFocused()) navigation.goBack();
 		},
 	});
+
+	const ask = async () => {
+		const agreed = await confirm({
+			title: t("deletion.question"),
+			message: t("deletion.intro"),
+			action: t("deletion.confirm"),
+			dismiss: t("deletion.keep"),
+			destructive: true,
+		});
+		if (agreed) form.submitForm();
+	};
 
 	return (
 		<AuthForm
@@ -46,7 +49,7 @@ const DeleteAccountScreen = ({ navigation }) => {
 			title={t("deletion.title")}
 			icon={UserRoundX}
 			intro={t("deletion.intro")}
-			submit={{ label: t("deletion.submit"), variant: "danger" }}
+			submit={{ label: t("deletion.submit"), variant: "danger", onPress: ask }}
 		>
 			<FactRow icon={HeartOff} text={t("deletion.profile")} />
 			<FactRow icon={CalendarX} text={t("deletion.bookings")} />

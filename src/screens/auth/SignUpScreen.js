@@ -38,6 +38,12 @@ const SignUpScreen = ({ navigation, route }) => {
 					onPress={() => navigation.navigate("Recover", { email: form.values.email })}
 				/>
 			)}
+			<AppButton
+				variant="text"
+				compact
+				label={t("signUp.privacy")}
+				onPress={() => navigation.navigate("Privacy")}
+			/>
 		</AuthForm>
 	);
 };

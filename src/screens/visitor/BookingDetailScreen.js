@@ -26,6 +26,7 @@ import { useMyBooking } from "../../hooks/useMyBookings";
 import useNow from "../../hooks/useNow";
 import useRestaurant from "../../hooks/useRestaurant";
 import { capitalised, dotted } from "../../utils/formats";
+import { isFromEarlierYear } from "../../utils/myBookings";
 
 /** One booking, live. Straight after it was `sent`, this is its confirmation. */
 const BookingDetailScreen = ({ navigation, route }) => {
@@ -37,11 +38,18 @@ const BookingDetailScreen = ({ navigation, route }) => {
 	const restaurantId = booking?.restaurantId;
 	const card = useCard(restaurantId);
 	const restaurant = useRestaurant(restaurantId).data;
+	const seeMine = (
+		<AppButton
+			label={t("seeMine")}
+			onPress={() => navigation.popTo("Tabs", { screen: "BookingsTab" })}
+		/>
+	);
 	if (!booking)
 		return (
 			<WaitingScreen
 				title={t("detailTitle")}
 				source={source}
+				footer={booking === null && seeMine}
 				missing={t("reasons.booking-not-found")}
 			>
 				{route.params.sent && booking === undefined && (
@@ -52,10 +60,10 @@ const BookingDetailScreen = ({ navigation, route }) => {
 
 	const name = card?.name ?? booking.restaurantName ?? t("guide:restaurant");
 	const upcoming = isUpcoming(booking, now);
+	const day = format.date(booking.date, isFromEarlierYear(booking, now) ? "dated" : "long");
 	const open = (screen) => () => navigation.navigate(screen, { restaurantId });
-	const toMyBookings = () => navigation.popTo("Tabs", { screen: "BookingsTab" });
 	const footer = upcoming
-		? route.params.sent && <AppButton label={t("seeMine")} onPress={toMyBookings} />
+		? route.params.sent && seeMine
 		: card && <BookButton restaurantId={restaurantId} label={t("bookAgain")} />;
 
 	return (
@@ -80,7 +88,7 @@ const BookingDetailScreen = ({ navigation, route }) => {
 				/>
 				<ListRow
 					icon={CalendarCheck}
-					title={dotted(capitalised(format.date(booking.date, "long")), booking.time)}
+					title={dotted(capitalised(day), booking.time)}
 					subtitle={dotted(
 						t("guests", { count: booking.partySize }),
 						isAwayOn(booking.date) && t("barcelonaTime"),

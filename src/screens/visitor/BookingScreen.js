@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { lastBookableDate } from "../../../functions/domain/availability.js";
 import WaitingScreen from "../../components/global/WaitingScreen";
 import BookingForm from "../../components/visitor/BookingForm";
+import FindRestaurantButton from "../../components/visitor/FindRestaurantButton";
 import { useFinder } from "../../context/AppContext";
 import useNow from "../../hooks/useNow";
 import useRestaurant from "../../hooks/useRestaurant";
@@ -18,8 +19,10 @@ const BookingScreen = ({ route }) => {
 	if (!source.data)
 		return (
 			<WaitingScreen
+				skeleton="form"
 				title={t("title")}
 				source={source}
+				footer={source.data === null && <FindRestaurantButton />}
 				missing={t("reasons.restaurant-not-found")}
 			/>
 		);

@@ -9,6 +9,7 @@ const ChangeBookingScreen = ({ route }) => {
 	if (!source.data)
 		return (
 			<WaitingScreen
+				skeleton="form"
 				title={t("change.title")}
 				source={source}
 				missing={t("reasons.booking-not-found")}

@@ -7,13 +7,14 @@ import EmptyState from "../../components/global/EmptyState";
 import Loadable from "../../components/global/Loadable";
 import Screen from "../../components/global/Screen";
 import ScreenHeader from "../../components/global/ScreenHeader";
+import Skeleton from "../../components/global/Skeleton";
 import FoundDishCard from "../../components/visitor/FoundDishCard";
 import HiddenDishesNotice from "../../components/visitor/HiddenDishesNotice";
 import { useAllergens, useOnline } from "../../context/AppContext";
 import useDishSearch from "../../hooks/useDishSearch";
 import { searchOf } from "../../utils/resultsParams";
 
-const DishResultsScreen = ({ route }) => {
+const DishResultsScreen = ({ navigation, route }) => {
 	const { t } = useTranslation("guide");
 	const online = useOnline();
 	const chosen = useAllergens((state) => state.chosen);
@@ -34,6 +35,13 @@ const DishResultsScreen = ({ route }) => {
 			onPress={() => query.fetchNextPage()}
 		/>
 	);
+	const none = (
+		<EmptyState
+			icon={SearchX}
+			title={hiddenCount > 0 ? t("menu:allHidden") : t("nothingFound", { text: filters.text })}
+			action={{ label: t("dishSearch.change"), onPress: () => navigation.popTo("Finder") }}
+		/>
+	);
 
 	return (
 		<Screen
@@ -46,7 +54,7 @@ const DishResultsScreen = ({ route }) => {
 				/>
 			}
 		>
-			<Loadable source={source}>
+			<Loadable source={source} skeleton={<Skeleton shape="photoRows" padded />}>
 				{(found) => (
 					<CardList
 						data={found}
@@ -54,11 +62,7 @@ const DishResultsScreen = ({ route }) => {
 						ListHeaderComponent={
 							hiddenCount > 0 ? <HiddenDishesNotice count={hiddenCount} allergens={chosen} /> : null
 						}
-						ListEmptyComponent={
-							query.hasNextPage ? null : (
-								<EmptyState icon={SearchX} title={t("nothingFound", { text: filters.text })} />
-							)
-						}
+						ListEmptyComponent={query.hasNextPage ? null : none}
 						ListFooterComponent={query.hasNextPage ? more : null}
 					/>
 				)}

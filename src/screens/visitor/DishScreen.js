@@ -1,10 +1,12 @@
 import { useTranslation } from "react-i18next";
+import AppButton from "../../components/global/AppButton";
 import Section from "../../components/global/Section";
 import WaitingScreen from "../../components/global/WaitingScreen";
 import DishDetails from "../../components/visitor/DishDetails";
+import FindRestaurantButton from "../../components/visitor/FindRestaurantButton";
 import HeroScreen from "../../components/visitor/HeroScreen";
 import MyAllergenWarning from "../../components/visitor/MyAllergenWarning";
-import OutdatedMenuNotice from "../../components/visitor/OutdatedMenuNotice";
+import SavedMenuNotices from "../../components/visitor/SavedMenuNotices";
 import QuantityStepper from "../../components/visitor/QuantityStepper";
 import ServedAtCard from "../../components/visitor/ServedAtCard";
 import useFormat from "../../hooks/useFormat";
@@ -23,19 +25,30 @@ const DishScreen = ({ navigation, route }) => {
 	const picked = usePicked(restaurantId);
 
 	const dish = source.data && (dishesOf(source.data).find(({ id }) => id === dishId) ?? null);
+	const { routes } = navigation.getState();
+	const cameFromMenu =
+		routes[routes.findIndex(({ key }) => key === route.key) - 1]?.name === "Menu";
+	const toMenu = () =>
+		cameFromMenu ? navigation.goBack() : navigation.replace("Menu", { restaurantId });
 	if (!dish)
 		return (
 			<WaitingScreen
+				skeleton="hero"
 				title={t("title")}
 				subtitle={card?.name}
 				source={{ ...source, data: dish }}
 				missing={t("dishGone")}
+				footer={
+					dish === null &&
+					(source.data ? (
+						<AppButton label={t("showAll")} onPress={toMenu} />
+					) : (
+						<FindRestaurantButton />
+					))
+				}
 			/>
 		);
 
-	const { routes } = navigation.getState();
-	const cameFromMenu =
-		routes[routes.findIndex(({ key }) => key === route.key) - 1]?.name === "Menu";
 	return (
 		<HeroScreen
 			white
@@ -57,9 +70,16 @@ const DishScreen = ({ navigation, route }) => {
 					))
 			}
 		>
-			<DishDetails dish={dish} today={today}>
-				<OutdatedMenuNotice source={source} />
-				<MyAllergenWarning dish={dish} />
+			<DishDetails
+				dish={dish}
+				today={today}
+				warnings={
+					<>
+						<MyAllergenWarning dish={dish} />
+						<SavedMenuNotices source={source} />
+					</>
+				}
+			>
 				{card && !cameFromMenu && <ServedAtCard card={card} />}
 			</DishDetails>
 		</HeroScreen>

@@ -6,7 +6,9 @@ import EmptyState from "../../components/global/EmptyState";
 import Loadable from "../../components/global/Loadable";
 import Screen from "../../components/global/Screen";
 import ScreenHeader from "../../components/global/ScreenHeader";
+import Skeleton from "../../components/global/Skeleton";
 import SignInPrompt from "../../components/global/SignInPrompt";
+import FindRestaurantButton from "../../components/visitor/FindRestaurantButton";
 import RestaurantCard from "../../components/visitor/RestaurantCard";
 import { usePlace, useUserId } from "../../context/AppContext";
 import useFavourites from "../../hooks/useFavourites";
@@ -33,7 +35,7 @@ const FavouritesScreen = () => {
 			header={<ScreenHeader title={t("favourites.title")} />}
 		>
 			{uid ? (
-				<Loadable source={source}>
+				<Loadable source={source} skeleton={<Skeleton shape="photoRows" padded />}>
 					{(cards) => (
 						<CardList
 							data={cards}
@@ -45,7 +47,9 @@ const FavouritesScreen = () => {
 									icon={Heart}
 									title={t("favourites.empty")}
 									message={t("favourites.hint")}
-								/>
+								>
+									<FindRestaurantButton />
+								</EmptyState>
 							}
 						/>
 					)}

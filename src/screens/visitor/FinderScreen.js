@@ -11,7 +11,7 @@ import Section from "../../components/global/Section";
 import FoundDishes from "../../components/visitor/FoundDishes";
 import PriceRange from "../../components/visitor/PriceRange";
 import TableFilter from "../../components/visitor/TableFilter";
-import { useFinder } from "../../context/AppContext";
+import { useFinder, useOnline } from "../../context/AppContext";
 import useDishSearch from "../../hooks/useDishSearch";
 import { useGuide } from "../../hooks/useGuide";
 import useNow from "../../hooks/useNow";
@@ -24,6 +24,7 @@ const FinderScreen = ({ navigation }) => {
 	const { t } = useTranslation("guide");
 	const { filters, filter, table, reset } = useFinder();
 	const { data: catalogue, savedAt } = useGuide();
+	const online = useOnline();
 	const now = useNow();
 	const dishSearch = useDishSearch(filters);
 	const [allCuisines, setAllCuisines] = useState(false);
@@ -32,9 +33,11 @@ const FinderScreen = ({ navigation }) => {
 	useEffect(() => void catalogue?.prepareSearch(), [catalogue]);
 
 	const count = catalogue && filterCards(catalogue, filters, now).length;
-	const onlyDishes =
-		count === 0 &&
-		(dishSearch.dishes?.length + dishSearch.hiddenCount > 0 || dishSearch.query.hasNextPage);
+	const { key, query, dishes, hiddenCount } = dishSearch;
+	const mayFindDishes = query.isPending
+		? Boolean(key) && online
+		: dishes?.length + hiddenCount > 0 || query.hasNextPage;
+	const onlyDishes = count === 0 && mayFindDishes;
 	const show = () =>
 		navigation.navigate(onlyDishes ? "DishResults" : "Results", paramsOf(filters, table));
 	const showRestaurants = catalogue ? t("finder.show", { count }) : t("finder.showAll");
@@ -52,6 +55,7 @@ const FinderScreen = ({ navigation }) => {
 						label={t("finder.search")}
 						value={filters.text}
 						onChangeText={(text) => filter({ text })}
+						onSubmitEditing={show}
 					/>
 				</ScreenHeader>
 			}

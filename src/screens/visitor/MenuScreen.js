@@ -2,10 +2,9 @@ import HandPlatter from "lucide-react-native/icons/hand-platter";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import X from "lucide-react-native/icons/x";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { isHiddenBy } from "../../../functions/domain/allergens.js";
-import { createTextIndex } from "../../../functions/domain/textIndex.js";
+import { useWindowDimensions, View } from "react-native";
 import AppButton from "../../components/global/AppButton";
 import AppText from "../../components/global/AppText";
 import EmptyState from "../../components/global/EmptyState";
@@ -13,21 +12,28 @@ import IconButton from "../../components/global/IconButton";
 import Loadable from "../../components/global/Loadable";
 import Screen from "../../components/global/Screen";
 import ScreenHeader from "../../components/global/ScreenHeader";
+import Skeleton from "../../components/global/Skeleton";
 import SearchField from "../../components/global/SearchField";
 import AllergenFilterBar from "../../components/visitor/AllergenFilterBar";
 import BookButton from "../../components/visitor/BookButton";
 import DishCard from "../../components/visitor/DishCard";
 import DishTick from "../../components/visitor/DishTick";
+import FindRestaurantButton from "../../components/visitor/FindRestaurantButton";
+import MenuFilterNotices from "../../components/visitor/MenuFilterNotices";
 import MenuList from "../../components/visitor/MenuList";
-import OutdatedMenuNotice from "../../components/visitor/OutdatedMenuNotice";
+import MyAllergenWarning from "../../components/visitor/MyAllergenWarning";
+import SavedMenuNotices from "../../components/visitor/SavedMenuNotices";
 import { useCard } from "../../hooks/useGuide";
-import useMenu, { dishesOf } from "../../hooks/useMenu";
+import useMenu from "../../hooks/useMenu";
 import useMenuFilter from "../../hooks/useMenuFilter";
 import usePicked from "../../hooks/usePicked";
 import useServiceDate from "../../hooks/useServiceDate";
+import useShownSections from "../../hooks/useShownSections";
 import { dotted } from "../../utils/formats";
+import layout from "../../utils/styles/layout";
 
-const textsOf = (dish) => [dish.name, dish.originalName, ...dish.ingredients];
+// In a shorter window, with larger text or over a keyboard, the filter scrolls away with the dishes.
+const ROOMY_HEIGHT = 780;
 
 const MenuScreen = ({ navigation, route }) => {
 	const { restaurantId } = route.params;
@@ -37,33 +43,23 @@ const MenuScreen = ({ navigation, route }) => {
 	const source = useMenu(restaurantId);
 	const filter = useMenuFilter();
 	const picked = usePicked(restaurantId);
+	const { height, fontScale } = useWindowDimensions();
 	const [text, setText] = useState(null);
 
 	const menu = source.data;
-	const dishes = useMemo(() => (menu ? dishesOf(menu) : []), [menu]);
 	const searching = text !== null;
-	const search = useMemo(() => searching && createTextIndex(dishes, textsOf), [dishes, searching]);
-	const { sections, hiddenCount } = useMemo(() => {
-		const found = search ? search(text) : dishes;
-		const shown = new Set(found.filter((dish) => !isHiddenBy(dish, filter.active)));
-		const all = menu?.sections.map((section) => ({
-			...section,
-			dishes: section.dishes.filter((dish) => shown.has(dish)),
-		}));
-		return {
-			sections: all?.filter((section) => section.dishes.length > 0),
-			hiddenCount: found.length - shown.size,
-		};
-	}, [menu, dishes, search, text, filter.active]);
+	const { dishes, sections, hiddenCount } = useShownSections(menu, text, filter.active);
 
 	const renderDish = useCallback(
 		(dish) => (
 			<DishCard
 				dish={dish}
 				today={today}
-				footer={dish.soldOutOn !== today && <DishTick restaurantId={restaurantId} dish={dish} />}
+				corner={dish.soldOutOn !== today && <DishTick restaurantId={restaurantId} dish={dish} />}
 				onPress={() => navigation.navigate("Dish", { restaurantId, dishId: dish.id })}
-			/>
+			>
+				<MyAllergenWarning inCard dish={dish} />
+			</DishCard>
 		),
 		[navigation, restaurantId, today],
 	);
@@ -74,6 +70,28 @@ const MenuScreen = ({ navigation, route }) => {
 	const hasCard = menu && ticked + filter.active.length + filter.lifted.length > 0;
 	const emptyTitle =
 		hiddenCount > 0 ? t("allHidden") : text ? t("nothingFound", { text }) : t("empty");
+
+	const isRoomy = height / fontScale >= ROOMY_HEIGHT && !searching;
+	const controls = menu && (
+		<View style={layout.stack}>
+			<SavedMenuNotices source={source} />
+			{!searching && <AllergenFilterBar filter={filter} />}
+			<MenuFilterNotices
+				filter={filter}
+				hiddenCount={hiddenCount}
+				hasDishes={hiddenCount + sections.length > 0}
+			/>
+		</View>
+	);
+	const waiterButton = (
+		<AppButton
+			compact
+			variant="tonal"
+			icon={HandPlatter}
+			label={dotted(t("waiter.title"), ticked > 0 && t("dishes", { count: ticked }))}
+			onPress={() => navigation.navigate("Waiter", { restaurantId })}
+		/>
+	);
 
 	return (
 		<Screen
@@ -100,28 +118,32 @@ const MenuScreen = ({ navigation, route }) => {
 					{searching && (
 						<SearchField autoFocus label={t("searchHint")} value={text} onChangeText={setText} />
 					)}
-					<OutdatedMenuNotice source={source} />
-					{menu && <AllergenFilterBar filter={filter} hiddenCount={hiddenCount} />}
+					{isRoomy && controls}
 				</ScreenHeader>
 			}
-			footer={
-				hasCard && (
-					<AppButton
-						compact
-						variant="tonal"
-						icon={HandPlatter}
-						label={dotted(t("waiter.title"), ticked > 0 && t("dishes", { count: ticked }))}
-						onPress={() => navigation.navigate("Waiter", { restaurantId })}
-					/>
-				)
-			}
+			footer={menu === null ? <FindRestaurantButton /> : hasCard && !searching && waiterButton}
 		>
-			<Loadable source={source} missing={t("reasons.restaurant-not-found")}>
+			<Loadable
+				source={source}
+				skeleton={<Skeleton shape="photoRows" padded />}
+				missing={t("reasons.restaurant-not-found")}
+			>
 				{() => (
 					<MenuList
 						sections={sections}
 						renderDish={renderDish}
-						empty={<EmptyState icon={SearchX} title={emptyTitle} />}
+						header={isRoomy ? null : controls}
+						empty={
+							<EmptyState
+								icon={SearchX}
+								title={emptyTitle}
+								action={
+									text
+										? { label: t("showAll"), variant: "tonal", onPress: () => setText(null) }
+										: undefined
+								}
+							/>
+						}
 						footer={
 							<AppText variant="small" center>
 								{t("declaredByRestaurant")}

@@ -11,6 +11,7 @@ import WaitingScreen from "../../components/global/WaitingScreen";
 import BookButton from "../../components/visitor/BookButton";
 import ContactCard from "../../components/visitor/ContactCard";
 import FavouriteButton from "../../components/visitor/FavouriteButton";
+import FindRestaurantButton from "../../components/visitor/FindRestaurantButton";
 import HeroScreen from "../../components/visitor/HeroScreen";
 import OpeningHours from "../../components/visitor/OpeningHours";
 import OrderablePill from "../../components/visitor/OrderablePill";
@@ -44,9 +45,10 @@ const RestaurantScreen = ({ navigation, route }) => {
 	if (!restaurant)
 		return (
 			<WaitingScreen
+				skeleton="hero"
 				title={card?.name ?? t("restaurant")}
 				source={source}
-				footer={card && source.error && menuButton}
+				footer={restaurant === null ? <FindRestaurantButton /> : card && source.error && menuButton}
 				missing={t("reasons.restaurant-not-found")}
 			/>
 		);

@@ -1,3 +1,4 @@
+import MapPin from "lucide-react-native/icons/map-pin";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -5,6 +6,7 @@ import EmptyState from "../../components/global/EmptyState";
 import Loadable from "../../components/global/Loadable";
 import Screen from "../../components/global/Screen";
 import ScreenHeader from "../../components/global/ScreenHeader";
+import Skeleton from "../../components/global/Skeleton";
 import { isAwayOn } from "../../components/global/TimeZonePill";
 import PlaceChip from "../../components/visitor/PlaceChip";
 import PlaceModal from "../../components/visitor/PlaceModal";
@@ -50,12 +52,14 @@ const ResultsScreen = ({ navigation, route }) => {
 		navigation.replaceParams({});
 	};
 
+	const needsPlace = filters.near && !hasOrigin;
 	const show = ({ results }) => {
-		if (filters.near && !hasOrigin)
+		if (needsPlace)
 			return (
 				<EmptyState
-					icon={SearchX}
+					icon={MapPin}
 					title={t("near.title")}
+					message={t("near.invite")}
 					action={{ label: t("neighbourhood.choose"), onPress: nearMe.choose }}
 				/>
 			);
@@ -74,7 +78,14 @@ const ResultsScreen = ({ navigation, route }) => {
 				results={results}
 				table={table}
 				header={filters.near || sort === "distance" ? <PlaceChip onPress={nearMe.choose} /> : null}
-				footer={found.partial ? <Loadable source={{ ...found, data: undefined }} /> : null}
+				footer={
+					found.partial ? (
+						<Loadable
+							source={{ ...found, data: undefined }}
+							skeleton={<Skeleton shape="photoRows" count={1} />}
+						/>
+					) : null
+				}
 			/>
 		);
 	};
@@ -86,17 +97,19 @@ const ResultsScreen = ({ navigation, route }) => {
 			header={
 				<ScreenHeader
 					title={
-						found.partial
+						found.partial || needsPlace
 							? t("results.title")
 							: t("results.count", { count: found.data.results.length })
 					}
-					subtitle={summary || t("results.all")}
+					subtitle={summary || (needsPlace ? t("near.title") : t("results.all"))}
 				>
 					<ResultsControls sort={sort} onSort={setSort} view={view} onView={setView} />
 				</ScreenHeader>
 			}
 		>
-			<Loadable source={found}>{show}</Loadable>
+			<Loadable source={found} skeleton={<Skeleton shape="photoRows" padded />}>
+				{show}
+			</Loadable>
 			{nearMe.picker && <PlaceModal {...nearMe.picker} />}
 		</Screen>
 	);

@@ -6,7 +6,7 @@ import EmptyState from "../../components/global/EmptyState";
 import Loadable from "../../components/global/Loadable";
 import Screen from "../../components/global/Screen";
 import ScreenHeader from "../../components/global/ScreenHeader";
-import OutdatedMenuNotice from "../../components/visitor/OutdatedMenuNotice";
+import SavedMenuNotices from "../../components/visitor/SavedMenuNotices";
 import WaiterAllergens from "../../components/visitor/WaiterAllergens";
 import WaiterOrder from "../../components/visitor/WaiterOrder";
 import { useAllergens } from "../../context/AppContext";
@@ -37,7 +37,7 @@ const WaiterScreen = ({ navigation, route }) => {
 			header={<ScreenHeader title={t("waiter.title")} subtitle={card?.name} />}
 		>
 			{allergens.length > 0 && <WaiterAllergens allergens={allergens} />}
-			<OutdatedMenuNotice source={menu} />
+			<SavedMenuNotices source={menu} />
 			{isWaiting && <Loadable source={menu} />}
 			{lines.length > 0 && (
 				<WaiterOrder lines={lines} today={today} onChange={picked.setQuantity} />

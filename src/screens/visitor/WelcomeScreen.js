@@ -10,28 +10,30 @@ import Section from "../../components/global/Section";
 import LanguageList from "../../components/visitor/LanguageList";
 import Logo from "../../components/visitor/Logo";
 import { useLanguage } from "../../context/AppContext";
+import useTextScale from "../../hooks/useTextScale";
 import layout from "../../utils/styles/layout";
 import { colors, sizes } from "../../utils/styles/theme";
 
 const WelcomeScreen = () => {
 	const { t } = useTranslation("guide");
 	const { top } = useSafeAreaInsets();
+	const { isLarge } = useTextScale();
 	const { language, preview, choose } = useLanguage();
 	return (
 		<Screen
 			header={<View style={{ height: top }} />}
 			footer={<AppButton label={t("welcome.continue")} onPress={() => choose(language)} />}
 		>
-			<View style={layout.wideRow}>
+			<View style={isLarge ? layout.stack : layout.wideRow}>
 				<Logo size={58} />
-				<View style={layout.fill}>
+				<View style={layout.shrink}>
 					<AppText variant="display" color={colors.primary}>
 						{t("appName")}
 					</AppText>
 					<AppText color={colors.muted}>{t("welcome.tagline")}</AppText>
 				</View>
 			</View>
-			<Image source={welcome} alt="" style={styles.picture} />
+			{!isLarge && <Image source={welcome} accessibilityLabel="" style={styles.picture} />}
 			<Section variant="title" title={t("welcome.title")} hint={t("welcome.hint")}>
 				<LanguageList value={language} onChange={preview} />
 			</Section>
