@@ -51,6 +51,8 @@ body {
 		system-ui,
 		sans-serif;
 	overflow-wrap: anywhere;
+	hyphens: auto;
+	hyphenate-limit-chars: 14;
 }
 body,
 main,
@@ -174,7 +176,22 @@ button,
 	flex: none;
 	width: 24px;
 	height: 24px;
-	accent-color: var(--primary);
+	display: grid;
+	place-content: center;
+	border: 2px solid var(--outline);
+	border-radius: 7px;
+	appearance: none;
+}
+.check input:checked {
+	border-color: var(--primary);
+	background: var(--primary);
+}
+.check input:checked::after {
+	content: "";
+	padding: 5px 2px;
+	border: solid var(--card);
+	border-width: 0 2px 2px 0;
+	transform: translateY(-1px) rotate(45deg);
 }
 button {
 	background: var(--primary);

@@ -32,7 +32,8 @@ const ProfileScreen = ({ navigation }) => {
 	const format = useFormat();
 	const { user, profile, roles } = useSession();
 	const chosen = useAllergens((state) => state.chosen);
-	const areas = STAFF_AREAS.filter(({ role }) => roles.includes(role));
+	const hasAccess = Boolean(user) && !profile?.deleting;
+	const areas = STAFF_AREAS.filter(({ role }) => hasAccess && roles.includes(role));
 	const open = (route) => () => navigation.navigate(route);
 
 	return (
@@ -87,7 +88,7 @@ const ProfileScreen = ({ navigation }) => {
 					subtitle={t("profile.waiterHint")}
 					onPress={open("Waiter")}
 				/>
-				{user && (
+				{hasAccess && (
 					<ListRow icon={Heart} title={t("guide:favourites.title")} onPress={open("Favourites")} />
 				)}
 				<ListRow
@@ -105,13 +106,7 @@ const ProfileScreen = ({ navigation }) => {
 					title={privacyPolicy(i18n.language).title}
 					onPress={open("Privacy")}
 				/>
-				<ListRow
-					icon={Info}
-					tone="neutral"
-					title={t("about.title")}
-					subtitle={t("about.credits")}
-					onPress={open("About")}
-				/>
+				<ListRow icon={Info} tone="neutral" title={t("about.title")} onPress={open("About")} />
 			</RowGroup>
 		</Screen>
 	);
