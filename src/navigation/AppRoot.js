@@ -22,8 +22,9 @@ const AppRoot = () => {
 	);
 	return (
 		<CrashBoundary fallback={fallback}>
-			<AppNavigator initialState={initialState} />
-			<FeedbackHost />
+			<FeedbackHost>
+				<AppNavigator initialState={initialState} />
+			</FeedbackHost>
 			<SessionHost />
 		</CrashBoundary>
 	);

@@ -6,6 +6,7 @@ import { rethrowAsUnconfirmed, toRefusal, within } from "./refusals.js";
 
 const CACHE_GRACE_MS = 1500;
 
+const hasContent = (snapshot) => (snapshot.docs ? !snapshot.empty : snapshot.exists());
 const contentOf = (snapshot) => (snapshot.docs ? snapshot.docs.map(toRecord) : toRecord(snapshot));
 
 /**
@@ -17,12 +18,17 @@ const contentOf = (snapshot) => (snapshot.docs ? snapshot.docs.map(toRecord) : t
 export const watch = (source, { next, error }) => {
 	const giveUp = () => error(new Refusal("unreachable"));
 	let timer = setTimeout(giveUp, PATIENCE_MS.answer);
+	let isFirst = true;
 	const unsubscribe = onSnapshot(
 		source,
 		{ includeMetadataChanges: true },
 		(snapshot) => {
+			const { fromCache } = snapshot.metadata;
+			// What other listeners hold is offered at once, and tells nothing of the connection.
+			if (isFirst && fromCache && hasContent(snapshot)) return;
+			isFirst = false;
 			clearTimeout(timer);
-			if (snapshot.metadata.fromCache) timer = setTimeout(giveUp, CACHE_GRACE_MS);
+			if (fromCache) timer = setTimeout(giveUp, CACHE_GRACE_MS);
 			else next(contentOf(snapshot));
 		},
 		(failure) => {

@@ -108,7 +108,7 @@ test("a slow sign-in shows the overlay, and a failed one keeps the input", async
 	await screen.findByText("Signing in…");
 	await act(() => fail(new Refusal("unreachable")));
 	await screen.findByText(/couldn't reach Taula/);
-	expect(screen.queryByText("Signing in…")).toBeNull();
+	await waitFor(() => expect(screen.queryByText("Signing in…")).toBeNull());
 	expect(screen.getByLabelText("Password")).toHaveDisplayValue("a password");
 
 	await press("Forgot your password?");
