@@ -6,7 +6,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import IconButton from "../../src/components/global/IconButton";
 import { isInRegion, pinsToDraw, regionOf } from "../../src/utils/mapRegion";
 import layout from "../../src/utils/styles/layout";
-import { colors } from "../../src/utils/styles/theme";
+import { colors, sizes } from "../../src/utils/styles/theme";
 import MapDrawing from "./MapDrawing";
 
 // In Barcelona a degree of longitude is three quarters of a degree of latitude.
@@ -89,10 +89,14 @@ const MapView = ({ size, pins, selectedId, origin, still, onPinPress, onPress })
 					aria-label={pin.name}
 					disabled={!onPinPress}
 					onPress={() => onPinPress(pin.id)}
-					style={[styles.pin, !onPinPress && styles.inert, placed(pin, PIN / 2, PIN - 3)]}
+					style={[
+						styles.pin,
+						!onPinPress && styles.inert,
+						placed(pin, sizes.target / 2, sizes.target - 3),
+					]}
 				>
 					<MapPin
-						size={PIN}
+						size={pin.id === selectedId ? sizes.target : PIN}
 						strokeWidth={1.5}
 						color={colors.card}
 						fill={pin.id === selectedId ? colors.primary : colors.accent}
@@ -140,7 +144,13 @@ const BrowserMap = (props) => {
 
 const styles = StyleSheet.create({
 	draggable: { touchAction: "none", userSelect: "none", cursor: "grab" },
-	pin: { position: "absolute" },
+	pin: {
+		position: "absolute",
+		width: sizes.target,
+		height: sizes.target,
+		alignItems: "center",
+		justifyContent: "flex-end",
+	},
 	inert: { pointerEvents: "none" },
 	origin: {
 		position: "absolute",

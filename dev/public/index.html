@@ -23,9 +23,31 @@
 				display: flex;
 				height: 100%;
 			}
+			/* Lists scroll as on a phone, and focus has the app's colour. */
+			* {
+				scrollbar-width: none;
+				overflow-anchor: none;
+				caret-color: #0b5f66;
+			}
+			[tabindex="0"]:focus-visible {
+				outline: 2px solid #0b5f66;
+				outline-offset: -2px;
+				box-shadow: inset 0 0 0 4px #fff;
+			}
+			[tabindex="-1"] {
+				outline: none;
+			}
 		</style>
 	</head>
 	<body>
 		<div id="root"></div>
+		<script>
+			// Sheets stand outside the app's root, so the whole page takes the app's language.
+			const root = document.getElementById("root");
+			new MutationObserver(() => {
+				const { lang } = root.querySelector("[lang]") ?? document.documentElement;
+				if (lang !== document.documentElement.lang) document.documentElement.lang = lang;
+			}).observe(root, { subtree: true, childList: true, attributeFilter: ["lang"] });
+		</script>
 	</body>
 </html>

@@ -7,6 +7,8 @@ import { StyleSheet, View } from "react-native";
 import AppText from "../components/global/AppText";
 import Icon from "../components/global/Icon";
 import Touchable from "../components/global/Touchable";
+import useTextScale from "../hooks/useTextScale";
+import layout from "../utils/styles/layout";
 import { colors } from "../utils/styles/theme";
 
 const ICONS = {
@@ -18,6 +20,8 @@ const ICONS = {
 
 const TabBar = ({ state, navigation, insets }) => {
 	const { t } = useTranslation();
+	// Larger labels need widths of their own.
+	const width = useTextScale().scale > 1 ? layout.share : layout.fill;
 	return (
 		<View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 6) }]}>
 			{state.routes.map(({ key, name }, index) => {
@@ -28,9 +32,15 @@ const TabBar = ({ state, navigation, insets }) => {
 					if (!current && !event.defaultPrevented) navigation.navigate(name);
 				};
 				return (
-					<Touchable key={key} role="tab" aria-selected={current} onPress={open} style={styles.tab}>
+					<Touchable
+						key={key}
+						role="tab"
+						aria-selected={current}
+						onPress={open}
+						style={[styles.tab, width]}
+					>
 						<View style={[styles.icon, current && styles.current]}>
-							<Icon of={ICONS[name]} size={22} color={color} />
+							<Icon of={ICONS[name]} size={22} strokeWidth={current ? 2.6 : 1.8} color={color} />
 						</View>
 						<AppText variant="tag" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
 							{t(`tabs.${name}`)}
@@ -49,7 +59,7 @@ const styles = StyleSheet.create({
 		borderTopWidth: 1,
 		borderTopColor: colors.border,
 	},
-	tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: 7 },
+	tab: { alignItems: "center", gap: 2, paddingTop: 7 },
 	icon: {
 		width: 58,
 		height: 30,

@@ -53,6 +53,7 @@ const AppButton = ({
 const styles = StyleSheet.create({
 	button: {
 		minHeight: 52,
+		maxWidth: "100%",
 		flexDirection: "row",
 		alignItems: "center",
 		justifyContent: "center",

@@ -1,6 +1,8 @@
+import { useContext } from "react";
 import { StyleSheet, Text } from "react-native";
 import { useTheme } from "react-native-paper";
-import { colors } from "../../utils/styles/theme";
+import TextGrowthContext from "../../context/TextGrowthContext";
+import { colors, textGrowth } from "../../utils/styles/theme";
 
 const DEFAULT_COLORS = { small: colors.muted, eyebrow: colors.primary };
 
@@ -13,9 +15,11 @@ const AppText = ({
 	...props
 }) => {
 	const { fonts } = useTheme();
+	const growth = useContext(TextGrowthContext);
 	return (
 		<Text
 			lineBreakStrategyIOS="hangul-word"
+			maxFontSizeMultiplier={Math.min(growth, textGrowth[variant] ?? growth)}
 			style={[fonts[variant], { color }, styles[variant], center && styles.center, style]}
 			{...props}
 		/>

@@ -11,6 +11,7 @@ import layout from "../../utils/styles/layout";
 import { colors, sizes } from "../../utils/styles/theme";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
+import Pinned from "./Pinned";
 import SheetModal from "./SheetModal";
 import Touchable from "./Touchable";
 
@@ -51,37 +52,39 @@ const CalendarModal = ({ title, value, min, max, onPick, onClose }) => {
 
 	return (
 		<SheetModal title={title} onClose={onClose}>
-			<View style={layout.row}>
-				<IconButton
-					icon={ChevronLeft}
-					label={t("calendar.previous")}
-					disabled={month <= min}
-					onPress={() => setMonth(firstOfMonth(addDays(month, -1)))}
-				/>
-				<AppText variant="heading" aria-live="polite" center style={layout.fill}>
-					{capitalised(format.date(month, "monthYear"))}
-				</AppText>
-				<IconButton
-					icon={ChevronRight}
-					label={t("calendar.next")}
-					disabled={next > max}
-					onPress={() => setMonth(next)}
-				/>
-			</View>
-			<View>
-				<View aria-hidden style={styles.week}>
-					{WEEK.map((weekday) => (
-						<AppText key={weekday} variant="small" center style={layout.fill}>
-							{capitalised(format.weekday(weekday, "weekdayShort"))}
-						</AppText>
+			<Pinned>
+				<View style={layout.row}>
+					<IconButton
+						icon={ChevronLeft}
+						label={t("calendar.previous")}
+						disabled={month <= min}
+						onPress={() => setMonth(firstOfMonth(addDays(month, -1)))}
+					/>
+					<AppText variant="heading" aria-live="polite" center style={layout.fill}>
+						{capitalised(format.date(month, "monthYear"))}
+					</AppText>
+					<IconButton
+						icon={ChevronRight}
+						label={t("calendar.next")}
+						disabled={next > max}
+						onPress={() => setMonth(next)}
+					/>
+				</View>
+				<View role="radiogroup" aria-label={title}>
+					<View aria-hidden style={styles.week}>
+						{WEEK.map((weekday) => (
+							<AppText key={weekday} variant="small" center style={layout.fill}>
+								{capitalised(format.weekday(weekday, "weekdayShort"))}
+							</AppText>
+						))}
+					</View>
+					{chunks(days, WEEK.length).map((week) => (
+						<View key={week[0]} style={styles.week}>
+							{week.map(cellOf)}
+						</View>
 					))}
 				</View>
-				{chunks(days, WEEK.length).map((week) => (
-					<View key={week[0]} style={styles.week}>
-						{week.map(cellOf)}
-					</View>
-				))}
-			</View>
+			</Pinned>
 		</SheetModal>
 	);
 };

@@ -1,4 +1,3 @@
-import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import layout from "../../utils/styles/layout";
@@ -14,7 +13,7 @@ const ChipGroup = ({ kind, codes, selected, onPress, label, chipStyle }) => {
 				<Chip
 					key={code}
 					label={t(`${kind}.${code}`)}
-					icon={CODE_ICONS[kind]?.[code] ?? (selected?.includes(code) ? Check : null)}
+					icon={CODE_ICONS[kind]?.[code]}
 					selected={selected?.includes(code)}
 					onPress={() => onPress(code)}
 					style={chipStyle}

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { colors, sizes } from "../../utils/styles/theme";
+import { colors, sizes, textGrowth } from "../../utils/styles/theme";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
@@ -16,7 +16,7 @@ const ChoiceTile = ({ caption, label, chosen, style, ...props }) => (
 				variant="tag"
 				color={chosen ? colors.onPrimary : colors.muted}
 				numberOfLines={1}
-				maxFontSizeMultiplier={1.2}
+				maxFontSizeMultiplier={textGrowth.pinned}
 			>
 				{caption}
 			</AppText>
@@ -24,7 +24,7 @@ const ChoiceTile = ({ caption, label, chosen, style, ...props }) => (
 		<AppText
 			variant={caption ? "title" : "strong"}
 			color={chosen ? colors.onPrimary : colors.text}
-			maxFontSizeMultiplier={1.3}
+			maxFontSizeMultiplier={textGrowth.pinned}
 		>
 			{label}
 		</AppText>

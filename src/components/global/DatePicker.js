@@ -8,16 +8,17 @@ import { addDays, madridDate } from "../../../functions/domain/time.js";
 import useFormat from "../../hooks/useFormat";
 import useNow from "../../hooks/useNow";
 import useServiceDate from "../../hooks/useServiceDate";
+import useTextScale from "../../hooks/useTextScale";
 import { capitalised } from "../../utils/formats";
 import { range } from "../../utils/lists";
+import { textGrowth } from "../../utils/styles/theme";
 import CalendarModal from "./CalendarModal";
 import ChoiceTile from "./ChoiceTile";
 import Section from "./Section";
 
-const STEP = 64;
+const STEP = 66;
+const GAP = 6;
 const DAYS_BEFORE_CHOSEN = 2;
-
-const layoutOf = (_dates, index) => ({ index, length: STEP, offset: STEP * index });
 
 /** The days that can be booked, as a strip and as a calendar. */
 const DatePicker = ({ restaurant, value, onChange }) => {
@@ -35,12 +36,13 @@ const DatePicker = ({ restaurant, value, onChange }) => {
 	);
 	const [calendarOpen, setCalendarOpen] = useState(false);
 
+	const step = Math.round(STEP * Math.min(useTextScale().scale, textGrowth.pinned));
 	const strip = useRef(null);
 	const leftmost = Math.max(0, dates.indexOf(value) - DAYS_BEFORE_CHOSEN);
 	const [initialIndex] = useState(leftmost);
 	useEffect(() => {
-		strip.current?.scrollToOffset({ offset: STEP * leftmost });
-	}, [leftmost]);
+		strip.current?.scrollToOffset({ offset: step * leftmost });
+	}, [step, leftmost]);
 
 	return (
 		<Section
@@ -62,7 +64,7 @@ const DatePicker = ({ restaurant, value, onChange }) => {
 				data={dates}
 				extraData={value}
 				keyExtractor={(date) => date}
-				getItemLayout={layoutOf}
+				getItemLayout={(_dates, index) => ({ index, length: step, offset: step * index })}
 				initialScrollIndex={initialIndex}
 				windowSize={5}
 				renderItem={({ item: date }) => (
@@ -74,7 +76,7 @@ const DatePicker = ({ restaurant, value, onChange }) => {
 						aria-label={format.date(date, "long")}
 						chosen={date === value}
 						onPress={() => onChange(date)}
-						style={styles.day}
+						style={[styles.day, { width: step - GAP }]}
 					/>
 				)}
 			/>
@@ -93,7 +95,7 @@ const DatePicker = ({ restaurant, value, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-	day: { width: STEP - 6, marginRight: 6 },
+	day: { marginRight: GAP },
 });
 
 export default memo(DatePicker);

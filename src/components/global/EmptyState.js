@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { colors, space } from "../../utils/styles/theme";
 import AppButton from "./AppButton";
 import AppText from "./AppText";
@@ -6,7 +6,11 @@ import IconTile from "./IconTile";
 
 /** Says why there is nothing to show. `action` holds the props of the button that helps. */
 const EmptyState = ({ icon, tone, title, message, action, children }) => (
-	<View style={styles.state}>
+	<ScrollView
+		alwaysBounceVertical={false}
+		keyboardShouldPersistTaps="handled"
+		contentContainerStyle={styles.state}
+	>
 		<IconTile icon={icon} tone={tone} size={64} />
 		<AppText variant="title" center>
 			{title}
@@ -18,7 +22,7 @@ const EmptyState = ({ icon, tone, title, message, action, children }) => (
 		)}
 		{action && <AppButton style={styles.action} {...action} />}
 		{children}
-	</View>
+	</ScrollView>
 );
 
 const styles = StyleSheet.create({
@@ -27,7 +31,8 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		justifyContent: "center",
 		gap: space.m,
-		padding: space.xl,
+		paddingVertical: space.xl,
+		paddingHorizontal: space.l,
 	},
 	action: { marginTop: space.xs, minWidth: 180 },
 });

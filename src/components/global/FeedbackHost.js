@@ -1,42 +1,31 @@
-import { useEffect } from "react";
-import { Keyboard, StyleSheet } from "react-native";
-import { Portal, Snackbar } from "react-native-paper";
+import { View } from "react-native";
 import { useFeedback } from "../../context/AppContext";
-import { sizes } from "../../utils/styles/theme";
+import useIsInFront from "../../hooks/useIsInFront";
+import layout from "../../utils/styles/layout";
 import ConfirmDialog from "./ConfirmDialog";
+import Toast from "./Toast";
 
-const TOAST_MS = 5000;
-
-/** Shows the toasts and questions that screens raise. */
-const FeedbackHost = () => {
+/**
+ * Shows toasts and questions over its `children`, which no screen reader or keyboard reaches during
+ * a question. A sheet covers the app's own host, so each sheet has another.
+ */
+const FeedbackHost = ({ children }) => {
 	const { notice, dismissToast, question, answer } = useFeedback();
-	useEffect(() => {
-		// The keyboard would cover either.
-		if (question || notice) Keyboard.dismiss();
-	}, [question, notice]);
-
+	const isInFront = useIsInFront();
+	const asking = isInFront && question !== null;
 	return (
-		<Portal>
-			{question && <ConfirmDialog question={question} onAnswer={answer} />}
-			{notice && (
-				<Snackbar
-					key={notice.id}
-					visible
-					duration={TOAST_MS}
-					onDismiss={dismissToast}
-					wrapperStyle={styles.aboveBars}
-					style={styles.toast}
-				>
-					{notice.message}
-				</Snackbar>
+		<>
+			{children && (
+				<View aria-hidden={asking} inert={asking} collapsable={false} style={layout.fill}>
+					{children}
+				</View>
 			)}
-		</Portal>
+			{asking && <ConfirmDialog question={question} onAnswer={answer} />}
+			{isInFront && notice && (
+				<Toast key={notice.id} message={notice.message} onDismiss={dismissToast} />
+			)}
+		</>
 	);
 };
-
-const styles = StyleSheet.create({
-	aboveBars: { bottom: 76, pointerEvents: "none" },
-	toast: { marginHorizontal: sizes.gutter, borderRadius: sizes.radius },
-});
 
 export default FeedbackHost;

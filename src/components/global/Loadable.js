@@ -2,6 +2,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import Lock from "lucide-react-native/icons/lock";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useTranslation } from "react-i18next";
+import { useServices } from "../../context/AppContext";
 import useErrorText from "../../hooks/useErrorText";
 import EmptyState from "./EmptyState";
 import Skeleton from "./Skeleton";
@@ -15,6 +16,11 @@ const Loadable = ({ source, missing, skeleton = "rows", children }) => {
 	const { t } = useTranslation();
 	const errorText = useErrorText();
 	const { data, error, retry = source.refetch } = source;
+	const { reconnect } = useServices();
+	const tryAgain = () => {
+		reconnect();
+		retry();
+	};
 
 	if (data === null)
 		return <EmptyState icon={SearchX} tone="neutral" title={missing ?? t("reasons.not-found")} />;
@@ -26,7 +32,7 @@ const Loadable = ({ source, missing, skeleton = "rows", children }) => {
 			tone="neutral"
 			title={t("loadFailed")}
 			message={errorText(error)}
-			action={{ label: t("retry"), variant: "tonal", onPress: () => retry() }}
+			action={{ label: t("retry"), variant: "tonal", onPress: tryAgain }}
 		/>
 	);
 };

@@ -2,6 +2,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Info from "lucide-react-native/icons/info";
 import { StyleSheet, View } from "react-native";
 import useAnnouncement from "../../hooks/useAnnouncement";
+import useTextScale from "../../hooks/useTextScale";
 import { dotted } from "../../utils/formats";
 import layout from "../../utils/styles/layout";
 import { sizes, space, tones } from "../../utils/styles/theme";
@@ -22,7 +23,8 @@ const Notice = ({
 }) => {
 	const { color, ground } = tones[tone];
 	useAnnouncement(tone === "alert" && dotted(title, message));
-	const isLong = message?.length > LONGEST_BESIDE_ACTION;
+	const { isLarge } = useTextScale();
+	const isLong = isLarge || message?.length > LONGEST_BESIDE_ACTION;
 	const button = action && (
 		<Touchable
 			onPress={action.onPress}

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { toE164 } from "../../../functions/domain/phone.js";
 import { useServices } from "../../context/AppContext";
+import useTextScale from "../../hooks/useTextScale";
 import { countriesIn, homeCountry } from "../../utils/countries";
 import layout from "../../utils/styles/layout";
 import { colors, sizes, space } from "../../utils/styles/theme";
@@ -30,6 +31,7 @@ const PhoneField = ({ name, label, hint, country }) => {
 	const [entry, setEntry] = useState(() =>
 		entryFor(value, country ?? homeCountry(device.region(), i18n.language)),
 	);
+	const { isLarge } = useTextScale();
 	const [picking, setPicking] = useState(false);
 	if (value !== entry.value) setEntry(entryFor(value, entry.country));
 
@@ -48,7 +50,7 @@ const PhoneField = ({ name, label, hint, country }) => {
 	const countries = countriesIn(i18n.language);
 	const prefix = `+${getCountryCallingCode(entry.country)}`;
 	return (
-		<View style={styles.field}>
+		<View style={isLarge ? layout.stack : styles.field}>
 			<Touchable
 				aria-label={t("phone.countryCode", { country: countries.nameOf(entry.country), prefix })}
 				onPress={() => setPicking(true)}
@@ -67,7 +69,7 @@ const PhoneField = ({ name, label, hint, country }) => {
 				error={touched ? error : undefined}
 				inputMode="tel"
 				autoComplete="tel"
-				style={layout.fill}
+				style={!isLarge && layout.fill}
 			/>
 			{picking && (
 				<PickerModal
@@ -90,6 +92,7 @@ const PhoneField = ({ name, label, hint, country }) => {
 const styles = StyleSheet.create({
 	field: { flexDirection: "row", alignItems: "flex-start", gap: space.s },
 	country: {
+		alignSelf: "flex-start",
 		flexDirection: "row",
 		alignItems: "center",
 		gap: space.xs,

@@ -39,7 +39,7 @@ const Photo = ({ url, size, width, label, style }) => {
 					<Image
 						key={layer}
 						source={media.source(url, count)}
-						alt=""
+						accessibilityLabel=""
 						recyclingKey={url}
 						cachePolicy="memory-disk"
 						contentFit="cover"

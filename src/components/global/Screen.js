@@ -1,10 +1,12 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useContext } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import layout from "../../utils/styles/layout";
 import { colors, sizes, space } from "../../utils/styles/theme";
 import ConnectionBanner from "./ConnectionBanner";
+import FormScroll from "./FormScroll";
+import Pinned from "./Pinned";
 
 /**
  * A screen's frame: `header`, the offline and saved-copy banner, a padded scrolling body (with
@@ -25,25 +27,27 @@ const Screen = ({
 	return (
 		<KeyboardAvoidingView
 			behavior="padding"
+			// The keyboard covers the home bar, so it may cover the space kept for it.
+			keyboardVerticalOffset={-Math.max(0, bottom - space.m)}
 			style={[layout.fill, white ? styles.white : styles.ground]}
 		>
-			{header}
-			{banner}
-			<View style={layout.fill}>
+			<Pinned>
+				{header}
+				{banner}
+			</Pinned>
+			<View style={styles.body}>
 				{scroll ? (
-					<ScrollView
-						ref={scrollRef}
-						contentContainerStyle={layout.page}
-						keyboardShouldPersistTaps="handled"
-					>
+					<FormScroll ref={scrollRef} contentContainerStyle={layout.page}>
 						{children}
-					</ScrollView>
+					</FormScroll>
 				) : (
 					children
 				)}
 			</View>
 			{footer ? (
-				<View style={[styles.footer, { paddingBottom: Math.max(bottom, space.m) }]}>{footer}</View>
+				<View style={[styles.footer, { paddingBottom: Math.max(bottom, space.m) }]}>
+					<Pinned>{footer}</Pinned>
+				</View>
 			) : (
 				<View style={{ height: bottom }} />
 			)}
@@ -54,6 +58,8 @@ const Screen = ({
 const styles = StyleSheet.create({
 	ground: { backgroundColor: colors.ground },
 	white: { backgroundColor: colors.card },
+	// Where the keyboard leaves too little for both, the footer goes under it and the field stays.
+	body: { flex: 1, minHeight: 120 },
 	footer: {
 		paddingHorizontal: sizes.gutter,
 		paddingTop: space.m,

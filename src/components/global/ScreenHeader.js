@@ -25,12 +25,7 @@ const ScreenHeader = ({ eyebrow, title, subtitle, action, tabs, open, children }
 					{!eyebrow && <BackButton style={styles.back} />}
 					<View style={layout.fill}>
 						{eyebrow && <AppText variant="eyebrow">{eyebrow}</AppText>}
-						<AppText
-							role="heading"
-							variant={eyebrow ? "display" : "title"}
-							numberOfLines={2}
-							maxFontSizeMultiplier={1.4}
-						>
+						<AppText role="heading" variant={eyebrow ? "display" : "title"} numberOfLines={2}>
 							{title}
 						</AppText>
 						{Boolean(subtitle) && (

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import layout from "../../utils/styles/layout";
-import { colors, sizes } from "../../utils/styles/theme";
+import { colors, sizes, textGrowth } from "../../utils/styles/theme";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
 
@@ -28,6 +28,7 @@ const SearchField = ({ label, value, onChangeText, ...props }) => {
 				autoCorrect={false}
 				autoCapitalize="none"
 				enterKeyHint="search"
+				maxFontSizeMultiplier={textGrowth.pinned}
 				maxLength={100}
 				style={[styles.input, { fontFamily, fontSize }]}
 				{...props}

@@ -1,24 +1,30 @@
 import { StyleSheet, View } from "react-native";
+import useTextScale from "../../hooks/useTextScale";
 import layout from "../../utils/styles/layout";
 import AppButton from "./AppButton";
 import AppText from "./AppText";
 
 /** A titled part of a page. Beside the title stands an `aside` view or an `action`'s text button. */
-const Section = ({ title, hint, aside, action, variant = "heading", headerStyle, children }) => (
-	<View style={styles.section}>
-		<View style={[layout.row, headerStyle]}>
-			<View style={layout.fill}>
-				<AppText role="heading" variant={variant}>
-					{title}
-				</AppText>
-				{Boolean(hint) && <AppText variant="small">{hint}</AppText>}
+const Section = ({ title, hint, aside, action, variant = "heading", headerStyle, children }) => {
+	const { isLarge } = useTextScale();
+	return (
+		<View style={styles.section}>
+			<View style={[isLarge ? layout.wrap : layout.row, headerStyle]}>
+				<View style={isLarge ? layout.share : layout.fill}>
+					<AppText role="heading" variant={variant}>
+						{title}
+					</AppText>
+					{Boolean(hint) && <AppText variant="small">{hint}</AppText>}
+				</View>
+				{aside}
+				{action && (
+					<AppButton variant="text" compact style={!isLarge && styles.action} {...action} />
+				)}
 			</View>
-			{aside}
-			{action && <AppButton variant="text" compact style={styles.action} {...action} />}
+			{children}
 		</View>
-		{children}
-	</View>
-);
+	);
+};
 
 const styles = StyleSheet.create({
 	section: { gap: 10 },

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { colors, sizes, space } from "../../utils/styles/theme";
 import Icon from "./Icon";
 import IconText from "./IconText";
+import Pinned from "./Pinned";
 import Touchable from "./Touchable";
 
 /** One choice of a few `options`, `{value, label, icon?}`: a full-width bar, or a small `pill`. */
@@ -28,13 +29,15 @@ const Segmented = ({ label, options, value, onChange, pill, iconsOnly, style }) 
 					{iconsOnly ? (
 						<Icon of={option.icon} color={color} />
 					) : (
-						<IconText
-							icon={option.icon}
-							iconSize={16}
-							text={option.label}
-							variant="label"
-							color={color}
-						/>
+						<Pinned>
+							<IconText
+								icon={option.icon}
+								iconSize={16}
+								text={option.label}
+								variant="label"
+								color={color}
+							/>
+						</Pinned>
 					)}
 				</Touchable>
 			);

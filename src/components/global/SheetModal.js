@@ -1,14 +1,20 @@
 import X from "lucide-react-native/icons/x";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useConfirm } from "../../context/AppContext";
+import TextGrowthContext from "../../context/TextGrowthContext";
 import { discardQuestion } from "../../hooks/useDiscardGuard";
 import layout from "../../utils/styles/layout";
-import { colors, sizes, space } from "../../utils/styles/theme";
+import { colors, sizes, space, textGrowth } from "../../utils/styles/theme";
 import AppText from "./AppText";
-import ConfirmDialog from "./ConfirmDialog";
+import FeedbackHost from "./FeedbackHost";
+import FormScroll from "./FormScroll";
 import IconButton from "./IconButton";
+import Pinned from "./Pinned";
+
+// Or the page under the sheet would scroll to a field that is not on it.
+const keepToSheet = (event) => event.stopPropagation();
 
 /**
  * A sheet from the bottom, open for as long as it is mounted. A `tall` one leaves scrolling to its
@@ -17,8 +23,11 @@ import IconButton from "./IconButton";
 const SheetModal = ({ title, onClose, footer, tall, dirty, children }) => {
 	const { t } = useTranslation();
 	const insets = useSafeAreaInsets();
-	const [asking, setAsking] = useState(false);
-	const close = () => (dirty ? setAsking(true) : onClose());
+	const paddingBottom = Math.max(insets.bottom, space.m);
+	const confirm = useConfirm();
+	const close = async () => {
+		if (!dirty || (await confirm(discardQuestion(t)))) onClose();
+	};
 
 	return (
 		<Modal
@@ -29,40 +38,42 @@ const SheetModal = ({ title, onClose, footer, tall, dirty, children }) => {
 			aria-label={title}
 			onRequestClose={close}
 		>
-			<KeyboardAvoidingView
-				behavior="padding"
-				style={[styles.backdrop, { paddingTop: insets.top + space.xl }]}
-			>
-				<Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={close} />
-				<View
-					style={[
-						styles.sheet,
-						tall && layout.fill,
-						{ paddingBottom: Math.max(insets.bottom, space.m) },
-					]}
+			<FeedbackHost>
+				<KeyboardAvoidingView
+					behavior="padding"
+					keyboardVerticalOffset={space.m - paddingBottom}
+					style={[styles.backdrop, { paddingTop: insets.top + space.xl }]}
 				>
-					<View style={[layout.row, styles.header]}>
-						<AppText role="heading" variant="title" style={layout.fill}>
-							{title}
-						</AppText>
-						<IconButton icon={X} label={t("close")} onPress={close} />
+					<Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={close} />
+					<View
+						onFocus={keepToSheet}
+						onAccessibilityEscape={close}
+						style={[styles.sheet, tall && layout.fill, { paddingBottom }]}
+					>
+						<View style={[layout.row, styles.header]}>
+							<Pinned>
+								<AppText role="heading" variant="title" style={layout.fill}>
+									{title}
+								</AppText>
+							</Pinned>
+							<IconButton icon={X} label={t("close")} onPress={close} />
+						</View>
+						{/* A sheet that opens from a header or a footer is not pinned with it. */}
+						<TextGrowthContext value={textGrowth.most}>
+							{tall ? (
+								<View style={[layout.fill, styles.body]}>{children}</View>
+							) : (
+								<FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
+							)}
+						</TextGrowthContext>
+						{footer && (
+							<View style={[layout.gutter, styles.footer]}>
+								<Pinned>{footer}</Pinned>
+							</View>
+						)}
 					</View>
-					{tall ? (
-						<View style={[layout.fill, styles.body]}>{children}</View>
-					) : (
-						<ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
-							{children}
-						</ScrollView>
-					)}
-					{footer && <View style={[layout.gutter, layout.stack]}>{footer}</View>}
-				</View>
-			</KeyboardAvoidingView>
-			{asking && (
-				<ConfirmDialog
-					question={discardQuestion(t)}
-					onAnswer={(agreed) => (agreed ? onClose() : setAsking(false))}
-				/>
-			)}
+				</KeyboardAvoidingView>
+			</FeedbackHost>
 		</Modal>
 	);
 };
@@ -72,10 +83,11 @@ const styles = StyleSheet.create({
 	sheet: {
 		flexShrink: 1,
 		backgroundColor: colors.card,
-		borderTopLeftRadius: 20,
-		borderTopRightRadius: 20,
+		borderTopLeftRadius: sizes.sheetRadius,
+		borderTopRightRadius: sizes.sheetRadius,
 	},
 	header: { paddingLeft: sizes.gutter, paddingRight: space.s, paddingTop: space.m },
+	footer: { paddingTop: space.s, gap: space.s },
 	body: {
 		paddingHorizontal: sizes.gutter,
 		paddingTop: space.s,

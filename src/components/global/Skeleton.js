@@ -1,12 +1,10 @@
-import { Fragment, useEffect, useState } from "react";
+import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, StyleSheet } from "react-native";
-import { useTheme } from "react-native-paper";
+import usePulse from "../../hooks/usePulse";
 import { range } from "../../utils/lists";
 import { sizes, space } from "../../utils/styles/theme";
 import SHAPES from "./skeletonShapes";
-
-const HALF_PULSE_MS = 800;
 
 /**
  * Stands in for content on its way: one of the skeleton shapes, or `children` made of Bones.
@@ -14,23 +12,7 @@ const HALF_PULSE_MS = 800;
  */
 const Skeleton = ({ shape = "rows", count = SHAPES[shape].count, padded, style, children }) => {
 	const { t } = useTranslation();
-	const [opacity] = useState(() => new Animated.Value(1));
-	// Paper's provider follows the phone's "reduce motion" setting.
-	const moves = useTheme().animation.scale > 0;
-	useEffect(() => {
-		if (!moves) return undefined;
-		const fade = (toValue) =>
-			Animated.timing(opacity, {
-				toValue,
-				duration: HALF_PULSE_MS,
-				useNativeDriver: true,
-				isInteraction: false,
-			});
-		const pulse = Animated.loop(Animated.sequence([fade(0.5), fade(1)]));
-		pulse.start();
-		return () => pulse.stop();
-	}, [moves, opacity]);
-
+	const opacity = usePulse();
 	const { lead, item, style: arrangement } = SHAPES[shape];
 	return (
 		<Animated.View

@@ -1,16 +1,18 @@
+import Check from "lucide-react-native/icons/check";
 import { StyleSheet, View } from "react-native";
-import { Switch } from "react-native-paper";
+import { colors, sizes } from "../../utils/styles/theme";
+import Icon from "./Icon";
 import ListRow from "./ListRow";
 
-/** The whole row is the switch, so that a thumb cannot miss it. */
+/** The whole row is the switch, so that a thumb cannot miss it. The track only shows its state. */
 const SwitchRow = ({ value, onChange, ...props }) => (
 	<ListRow
 		role="switch"
 		aria-checked={value}
 		onPress={() => onChange(!value)}
 		trailing={
-			<View aria-hidden style={styles.shown}>
-				<Switch value={value} />
+			<View style={[styles.track, value && styles.on]}>
+				<View style={styles.knob}>{value && <Icon of={Check} size={14} strokeWidth={3} />}</View>
 			</View>
 		}
 		{...props}
@@ -18,7 +20,16 @@ const SwitchRow = ({ value, onChange, ...props }) => (
 );
 
 const styles = StyleSheet.create({
-	shown: { pointerEvents: "none" },
+	track: { width: 50, padding: 3, borderRadius: sizes.round, backgroundColor: colors.outline },
+	on: { alignItems: "flex-end", backgroundColor: colors.primary },
+	knob: {
+		width: 24,
+		height: 24,
+		borderRadius: sizes.round,
+		alignItems: "center",
+		justifyContent: "center",
+		backgroundColor: colors.card,
+	},
 });
 
 export default SwitchRow;

@@ -4,6 +4,7 @@ import layout from "../../utils/styles/layout";
 import { colors, sizes, space } from "../../utils/styles/theme";
 import AppText from "./AppText";
 import Pill from "./Pill";
+import Pinned from "./Pinned";
 import Touchable from "./Touchable";
 
 const PEEK = 64;
@@ -24,21 +25,23 @@ const TabStrip = ({ tabs, value, onChange }) => {
 			showsHorizontalScrollIndicator={false}
 			contentContainerStyle={styles.strip}
 		>
-			{tabs.map((tab) => (
-				<Touchable
-					key={tab.value}
-					role="tab"
-					aria-selected={tab.value === value}
-					onPress={() => onChange(tab.value)}
-					onLayout={({ nativeEvent }) => (offsets.current[tab.value] = nativeEvent.layout.x)}
-					style={[layout.row, styles.tab, tab.value === value && styles.chosen]}
-				>
-					<AppText variant="strong" color={tab.value === value ? colors.primary : colors.muted}>
-						{tab.label}
-					</AppText>
-					{Boolean(tab.badge) && <Pill tone="urgent" label={String(tab.badge)} />}
-				</Touchable>
-			))}
+			<Pinned>
+				{tabs.map((tab) => (
+					<Touchable
+						key={tab.value}
+						role="tab"
+						aria-selected={tab.value === value}
+						onPress={() => onChange(tab.value)}
+						onLayout={({ nativeEvent }) => (offsets.current[tab.value] = nativeEvent.layout.x)}
+						style={[layout.row, styles.tab, tab.value === value && styles.chosen]}
+					>
+						<AppText variant="strong" color={tab.value === value ? colors.primary : colors.muted}>
+							{tab.label}
+						</AppText>
+						{Boolean(tab.badge) && <Pill tone="urgent" label={String(tab.badge)} />}
+					</Touchable>
+				))}
+			</Pinned>
 		</ScrollView>
 	);
 };

@@ -1,16 +1,19 @@
 import { loadAsync } from "expo-font";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, useState } from "react";
+import { View } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { typefaceFor } from "../../config/fonts";
 import { paperThemeFor } from "../../config/themes";
 import { useLanguage } from "../../context/AppContext";
+import layout from "../../utils/styles/layout";
 
 preventAutoHideAsync();
 
 /** Gives the app its theme, in the typeface of its language. The splash stays until the first. */
 const ThemeProvider = ({ children }) => {
-	const typeface = useLanguage((state) => typefaceFor(state.language));
+	const language = useLanguage((state) => state.language);
+	const typeface = typefaceFor(language);
 	const [theme, setTheme] = useState(null);
 
 	useEffect(() => {
@@ -25,7 +28,13 @@ const ThemeProvider = ({ children }) => {
 		};
 	}, [typeface]);
 
-	return theme && <PaperProvider theme={theme}>{children}</PaperProvider>;
+	return (
+		theme && (
+			<View lang={language} style={layout.fill}>
+				<PaperProvider theme={theme}>{children}</PaperProvider>
+			</View>
+		)
+	);
 };
 
 export default ThemeProvider;
