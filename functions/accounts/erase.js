@@ -11,6 +11,8 @@ const ERASED_GUEST = {
 	...ERASED_CONTACT,
 	userId: FieldValue.delete(),
 	guestName: FieldValue.delete(),
+	// A manager's message can name the guest or their allergy.
+	managerNote: FieldValue.delete(),
 };
 
 /**

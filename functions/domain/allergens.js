@@ -8,7 +8,7 @@ export const maskOf = (allergens) =>
 	ALLERGENS.reduce((mask, code, bit) => (allergens.includes(code) ? mask | (1 << bit) : mask), 0);
 
 /** What the filter looks at: what a dish contains and what it may contain. */
-export const dishMask = ({ allergens, traces = [] }) => maskOf(allergens) | maskOf(traces);
+const dishMask = ({ allergens, traces = [] }) => maskOf(allergens) | maskOf(traces);
 
 export const isHiddenBy = (dish, chosen) => (dishMask(dish) & maskOf(chosen)) !== 0;
 

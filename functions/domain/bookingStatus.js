@@ -18,7 +18,7 @@ const duringMeal = (left) => fromSlot(left) ?? untilMealEnds(left);
 const inTime = (reason) => (left) => (left > CANCEL_WINDOW ? null : reason);
 
 /** Every change of status: who makes it, from what, to what and when. */
-export const TRANSITIONS = [
+const TRANSITIONS = [
 	{ by: "manager", from: ["pending"], to: "confirmed", guard: beforeSlot },
 	{ by: "manager", from: ["pending"], to: "declined", guard: always },
 	{ by: "manager", from: ["confirmed"], to: "cancelled", guard: untilMealEnds },

@@ -29,8 +29,7 @@ const required = (item, reason) => {
 
 export const requireDish = (menu, id) => required(findById(menu.dishes, id), "dish-not-found");
 
-export const requireSection = (menu, id) =>
-	required(findById(menu.sections, id), "section-not-found");
+const requireSection = (menu, id) => required(findById(menu.sections, id), "section-not-found");
 
 const positionAfter = (items) => Math.max(-1, ...items.map(({ position }) => position)) + 1;
 

@@ -53,7 +53,7 @@ export const profileSchema = object({
 });
 
 /** What only editors may change. */
-export const curationSchema = object({
+const curationSchema = object({
 	neighbourhood: titleRule.required("neighbourhood-required"),
 	lat: coordinate(BARCELONA.south, BARCELONA.north),
 	lng: coordinate(BARCELONA.west, BARCELONA.east),

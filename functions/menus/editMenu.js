@@ -9,7 +9,16 @@ import { isStaff, requireAccess } from "../server/access.js";
 import { commitOptimistically } from "../server/optimistic.js";
 import { checkEdit } from "./checkEdit.js";
 import { withMenu } from "./readMenu.js";
-import { dishesWithCards, writeOutline, writePublished, writeSources } from "./writeMenu.js";
+import {
+	dishesWithCards,
+	isPublished,
+	writeOutline,
+	writePublished,
+	writeSources,
+} from "./writeMenu.js";
+
+// Deleted cards count towards a commit's 10 MiB with their index entries, as do the seven menus.
+const CARDS_REMOVED_AT_ONCE = 200;
 
 /** The changed menu in order, with its summary and next revision; `before` if nothing differs. */
 const settled = (before, menu) => {
@@ -67,8 +76,9 @@ export const editMenu = async (context, restaurantId, change, { rebuild = false 
 		const carded = rebuild
 			? await storedCards(reading, context, restaurantId)
 			: dishesWithCards(before);
+		const cardsLeft = isPublished(after) ? [] : carded.splice(CARDS_REMOVED_AT_ONCE);
 		return {
-			result: { after, released },
+			result: { after, released, cardsLeft },
 			write: (transaction) => {
 				writeSources(transaction, context, snapshot, before, after);
 				writePublished(transaction, context, carded, after);
@@ -79,10 +89,12 @@ export const editMenu = async (context, restaurantId, change, { rebuild = false 
 			},
 		};
 	};
-	const { after, released } = await commitOptimistically(context.db, () =>
+	const { after, released, cardsLeft } = await commitOptimistically(context.db, () =>
 		withMenu(context, restaurantId, decide),
 	);
 	await removeDropped(context, restaurantId, released.slice(PHOTOS_BESIDE_AN_EDIT));
+	if (cardsLeft.length > 0)
+		await editMenu(context, restaurantId, (menu) => menu, { rebuild: true });
 	return after;
 };
 

@@ -8,7 +8,7 @@ import { addVenue } from "../support/bookings.js";
 import { addUser, read } from "../support/fixtures.js";
 import { assertRefused, createTestContext } from "../support/server.js";
 
-const PERSONAL = ["userId", "guestName", "guestPhone", "note", "allergens"];
+const PERSONAL = ["managerNote", "userId", "guestName", "guestPhone", "note", "allergens"];
 
 /** Two people who each manage, like and have booked a restaurant, 90 minutes before dinner. */
 const setUp = async () => {
@@ -18,6 +18,7 @@ const setUp = async () => {
 	await context.db.doc(`restaurants/${restaurantId}`).update({ managerIds: [user.uid, other.uid] });
 	const book = (guest, date) => venue.book(guest, { date, note: "Window", allergens: ["nuts"] });
 	const [past, tonight] = [await book(user, "2027-05-11"), await book(user, "2027-05-14")];
+	await venue.decide(past, "declined", { reason: "Sorry, Ana: everything has nuts" });
 	const kept = await book(other, "2027-05-14");
 	for (const { uid } of [user, other])
 		await context.db.doc(`favourites/${uid}_${restaurantId}`).set({ userId: uid, restaurantId });

@@ -148,6 +148,12 @@ describe("publishing", () => {
 		assert.deepEqual(await sizes(), Array(8).fill(0));
 		assert.equal((await kitchen.decide({ id }, "confirmed")).status, "confirmed");
 	});
+
+	test("unpublishing takes every card of a menu that is too long for one commit", async () => {
+		const { call, editor, cards } = await addKitchen(context, Array(201).fill({}));
+		await call(unpublishRestaurant, editor);
+		assert.deepEqual(await cards(), []);
+	});
 });
 
 describe("restaurants", () => {

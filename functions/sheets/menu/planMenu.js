@@ -81,6 +81,7 @@ const planRow = (before, row) => {
 	const preview = previewDish(after, row.stored, dish);
 	return {
 		menu: withDish(after, { ...dish, revision: dish.revision + 1 }),
+		dishId: dish.id,
 		preview,
 		problems: [
 			...doubtsAbout(row, preview),
@@ -90,18 +91,32 @@ const planRow = (before, row) => {
 	};
 };
 
+/** The rows that would mean another dish, or a new one, if the file were sent a second time. */
+const unstableRows = (menu, rows, dishIds) =>
+	matchDishes(menu, rows).filter(({ stored }, index) => stored?.id !== dishIds[index]);
+
+const problemAt = ({ at, fields }, problem) => ({
+	...at,
+	dishName: fields.originalName ?? "",
+	...problem,
+});
+
 /** The menu after a file's rows, and the preview of it. A row with a problem changes nothing. */
 export const planMenu = (before, { rows, ...ignored }) => {
 	let menu = before;
 	const dishes = [];
+	const dishIds = [];
 	const problems = [];
 	for (const row of matchDishes(before, rows)) {
 		const planned = row.problems.length > 0 ? row : planRow(menu, row);
-		const dishName = row.fields.originalName ?? "";
-		problems.push(...planned.problems.map((problem) => ({ ...row.at, dishName, ...problem })));
+		problems.push(...planned.problems.map((problem) => problemAt(row, problem)));
 		if (planned.problems.length > 0) continue;
 		dishes.push({ ...row.at, ...planned.preview });
+		dishIds.push(planned.dishId);
 		if (planned.preview.status !== "unchanged") menu = planned.menu;
 	}
+	if (problems.length === 0 && menu !== before)
+		for (const row of unstableRows(menu, rows, dishIds))
+			problems.push(problemAt(row, { reason: "dish-ambiguous" }));
 	return { menu, preview: { dishes, problems, ...ignored } };
 };
