@@ -9,11 +9,11 @@ import { groupsOf } from "../utils/lists";
 import { useGuide } from "./useGuide";
 import { together, useMine, viewOf } from "./useLive";
 
-const PAGE_SIZE = 25;
+const PAGE_SIZE = 15;
 const MOST_UNLISTED = 300;
 
 /** The restaurants for a `{status}` or a `{language}`, a page at a time, read again on coming back. */
-export const useRestaurantPages = (filter) => {
+export const useRestaurantPages = (filter, isShown) => {
 	const { editorial } = useServices();
 	const online = useOnline();
 	const focused = useIsFocused();
@@ -23,12 +23,12 @@ export const useRestaurantPages = (filter) => {
 		initialPageParam: null,
 		getNextPageParam: (page) => (page.length === PAGE_SIZE ? page.at(-1) : null),
 		select: ({ pages }) => pages.flat(),
-		enabled: focused && online,
+		enabled: isShown && focused && online,
 	});
 	const retry = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
 	return {
 		...viewOf({ data: query.data, error: query.error, copyRead: true }, online, retry),
-		hasMore: query.hasNextPage,
+		awaitsMore: query.hasNextPage && (query.isFetchingNextPage || query.isError || !online),
 		loadMore: () => query.hasNextPage && online && query.fetchNextPage({ cancelRefetch: false }),
 	};
 };

@@ -1,41 +1,49 @@
-import { useState } from "react";
+import { useEffect, useMemo, useState } from "react";
+import { useShallow } from "zustand/react/shallow";
+import { useDrafts, useUserId } from "../context/AppContext";
+import { draftsKey } from "../stores/draftsStore";
 import { isOpen } from "../utils/translationQueue";
 
 /**
- * What has been typed in a translation queue, by task. It is kept above the cards, which come and
- * go with scrolling and with the language. `drafts` keeps its identity, so typing redraws one card.
+ * What has been typed in a restaurant's queue, by task. `drafts` is undefined until the phone's are
+ * read, and then keeps its identity, so typing redraws one card.
  */
-const useTranslationDrafts = () => {
-	const [typed, setTyped] = useState([]);
+const useTranslationDrafts = (restaurantId) => {
+	const own = draftsKey(useUserId(), restaurantId);
+	const { load, read, change } = useDrafts(useShallow(({ kept, ...actions }) => actions));
+	const typed = useDrafts(useShallow(({ kept }) => kept[own] && Object.keys(kept[own])));
+	useEffect(() => void load(own), [load, own]);
+
+	const [restored, setRestored] = useState(null);
+	if (typed && !restored) setRestored(typed);
 	const [savedOver, setSavedOver] = useState({});
 
-	const [drafts] = useState(() => {
-		const entriesByKey = new Map();
+	const drafts = useMemo(() => {
 		const discard = ({ key }) => {
-			entriesByKey.delete(key);
-			setTyped([...entriesByKey.keys()]);
+			change(own, ({ [key]: _gone, ...others }) => others);
+			setRestored((keys) => keys.filter((other) => other !== key));
 		};
 		return {
-			read: ({ key }) => entriesByKey.get(key),
-			keep: ({ key }, entries) => {
-				if (!entriesByKey.has(key)) setTyped([...entriesByKey.keys(), key]);
-				entriesByKey.set(key, entries);
-			},
+			read: ({ key }) => read(own)?.[key],
+			keep: ({ key }, entries) => change(own, (others) => ({ ...others, [key]: entries })),
 			discard,
+			discardAll: () => change(own, () => ({})),
 			// A save can be answered before the listener hears of it. Until the item changes, it is done.
 			finish: (task) => {
 				discard(task);
 				setSavedOver((items) => ({ ...items, [task.key]: JSON.stringify(task.item) }));
 			},
 		};
-	});
+	}, [own, read, change]);
 
 	const hasDraft = ({ key }) => typed.includes(key);
 	const isJustSaved = ({ key, item }) =>
 		key in savedOver && savedOver[key] === JSON.stringify(item);
 	return {
-		drafts,
+		drafts: typed && drafts,
 		hasDraft,
+		/** Whether the text was typed before the queue was opened. */
+		isRestored: ({ key }) => Boolean(restored?.includes(key)),
 		/** A task that a colleague has finished stays for as long as it holds typed text. */
 		isQueued: (task) => hasDraft(task) || (isOpen(task) && !isJustSaved(task)),
 	};

@@ -73,6 +73,10 @@ const useTranslationForm = ({ restaurantId, task, drafts, onSaved }) => {
 		takeOffers: () => fill(offerFor),
 		changes: spanishChanges(entries, stored),
 		takeChanges: () => change(withStoredSpanish(entries, stored)),
+		discard: () => {
+			form.resetForm({ values: { entries: stored } });
+			drafts.discard(task);
+		},
 	};
 };
 

@@ -11,6 +11,7 @@ import {
 	startAt,
 	where,
 } from "firebase/firestore";
+import { MOST_DISJUNCTIONS } from "../../functions/domain/limits.js";
 import { findById } from "../../functions/domain/menu.js";
 import { dishesOfOutline } from "../../functions/domain/menuOutline.js";
 import { glossaryId } from "../../functions/domain/translation.js";
@@ -18,8 +19,6 @@ import { chunks } from "../utils/lists";
 import { PATIENCE_MS } from "../utils/waits";
 import { read, watch } from "./firestore";
 import { within } from "./refusals";
-
-const VALUES_PER_QUERY = 30;
 
 const asOne = (stops) => () => stops.forEach((stop) => stop());
 
@@ -85,7 +84,7 @@ export const createEditorialService = ({ db, callables }) => ({
 
 	countDishes: async (sections) => {
 		let total = 0;
-		for (const some of chunks(sections, VALUES_PER_QUERY)) {
+		for (const some of chunks(sections, MOST_DISJUNCTIONS)) {
 			const ids = some.map(({ id }) => id);
 			const dishes = query(collection(db, "dishes"), where("sectionId", "in", ids));
 			total += (await within(PATIENCE_MS.answer, getCountFromServer(dishes))).data().count;
@@ -96,7 +95,7 @@ export const createEditorialService = ({ db, callables }) => ({
 	/** `next` hears `[id, dish]` pairs, some at a time. A dish that is gone is null. */
 	watchDishes: (dishIds, { next, error }) =>
 		asOne(
-			chunks(dishIds, VALUES_PER_QUERY).map((ids) =>
+			chunks(dishIds, MOST_DISJUNCTIONS).map((ids) =>
 				watch(query(collection(db, "dishes"), where(documentId(), "in", ids)), {
 					next: (dishes) => next(ids.map((id) => [id, findById(dishes, id) ?? null])),
 					error,

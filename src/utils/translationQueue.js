@@ -1,4 +1,5 @@
 import { diffWords } from "diff/lib/diff/word.js";
+import { TARGET_LANGUAGES } from "../../functions/domain/codes.js";
 import { createTextIndex } from "../../functions/domain/textIndex.js";
 import {
 	INGREDIENT,
@@ -22,6 +23,10 @@ export const tasksOf = (menu, language) =>
 			language,
 			status: statusOf(kind, item, language),
 		}));
+
+/** How many translations a `menuSummary` leaves to do in some languages. */
+export const workLeft = ({ untranslated }, languages = TARGET_LANGUAGES) =>
+	languages.reduce((sum, language) => sum + (untranslated[language] ?? 0), 0);
 
 export const isOpen = ({ status }) => status !== "done";
 

@@ -1,9 +1,21 @@
-import { DAY } from "../../functions/domain/time.js";
+import { SHARD_COUNT } from "../../functions/domain/guideIndex.js";
+import { addDays, instantOf, madridDate } from "../../functions/domain/time.js";
 import { read, uniqueId } from "../support/fixtures.js";
 import { addKitchen } from "../support/kitchen.js";
 import { localized } from "../support/menus.js";
 import { queueCard, translate } from "./editorialSteps.js";
-import { button, expect, field, heading, radio, tab, test, text, textsIn } from "./phones.js";
+import {
+	button,
+	checkbox,
+	expect,
+	field,
+	heading,
+	radio,
+	tab,
+	test,
+	text,
+	textsIn,
+} from "./phones.js";
 
 const french = textsIn("fr");
 
@@ -158,14 +170,59 @@ test("a translator keeps typed text through a change of language and of the Span
 	await expect(radio(desk, /^French/)).not.toBeInViewport();
 	await button(next, /piment doux/).click();
 	await expect(field(next, /^Ingredient/)).toHaveValue("piment doux");
+
+	await button(desk, "Back").click();
+	await button(desk, "Discard").click();
+	await button(desk, new RegExp(`${name}.*31 translations to do`)).click();
+	await expect(field(next, /^Ingredient/)).toHaveValue("");
 });
 
-test("an editor moves a pin, removes a manager and unpublishes, seeing the bookings that stand", async ({
+test("the queue finds work that was stored directly, reads only that, and outlives the app", async ({
+	server,
+	phone,
+}) => {
+	const { db } = server;
+	const { restaurantId, editor, sections } = await addKitchen(
+		server,
+		[untranslated("Romesco", [])],
+		{ status: "draft", description: {} },
+	);
+	const sectionId = sections[0].id;
+	const storeDirectly = (dishes) => {
+		const batch = db.batch();
+		for (const fields of dishes)
+			batch.create(db.collection("dishes").doc(), { sectionId, priceCents: 900, ...fields });
+		return batch.commit();
+	};
+	const done = { originalName: "Pa", name: localized("Pan"), translationStatus: { en: "done" } };
+	await storeDirectly(Array.from({ length: 398 }, (_, position) => ({ ...done, position })));
+	// Taula 1.0.0 kept no outline.
+	await db.doc(`menuOutlines/${restaurantId}`).delete();
+
+	const path = `/editorial/${restaurantId}/translate`;
+	const desk = await phone({ path, login: editor, dev: { meter: true } });
+	await expect(radio(desk, "English: 399 of 400 done")).toBeChecked();
+	const name = field(queueCard(desk, "Romesco"), "Name");
+	await name.fill("Nut sauce");
+
+	await storeDirectly([{ ...untranslated("Xató", []), position: 399 }]);
+	await desk.reload();
+	await expect(queueCard(desk, "Xató")).toBeVisible();
+	await expect(name).toHaveValue("Nut sauce");
+	const { reads } = await desk.evaluate(() => window.taula.takeCount());
+	expect(reads).toBeGreaterThan(2);
+	// A launch may also fetch the guide index.
+	expect(reads).toBeLessThanOrEqual(15 + SHARD_COUNT);
+});
+
+test("an editor moves a pin, shortens the hours, removes a manager and unpublishes, seeing the bookings that stand", async ({
 	server,
 	phone,
 }) => {
 	const { restaurantId, editor, manager, store } = await addKitchen(server);
-	await store({ slotTime: server.clock.now() + 2 * DAY, partySize: 5 });
+	const date = addDays(madridDate(server.clock.now()), 2);
+	await store({ slotTime: instantOf(date, "13:00"), partySize: 5 });
+	await store({ slotTime: instantOf(date, "21:00"), partySize: 3 });
 	const desk = await phone({ path: `/editorial/${restaurantId}`, login: editor });
 
 	await button(desk, /^Place/).click();
@@ -174,6 +231,18 @@ test("an editor moves a pin, removes a manager and unpublishes, seeing the booki
 	await expect(text(desk, "This point is outside Barcelona.")).toBeVisible();
 	await field(desk, "Coordinates").fill("41,40338, 2,16403");
 	await button(desk, "Save").click();
+
+	await button(desk, /^Restaurant profile/).click();
+	await button(desk, /^Monday/).click();
+	await field(desk, "Opens").first().fill("14:00");
+	await checkbox(desk, "Every day").click();
+	await button(desk, "Done").click();
+	await button(desk, "Show").click();
+	await expect(heading(desk, "1 existing booking is affected")).toBeVisible();
+	await expect(text(desk, "5 guests")).toBeVisible();
+	await button(desk, "Done").click();
+	await button(desk, "Back").click();
+	await button(desk, "Discard").click();
 
 	await button(desk, /^Managers/).click();
 	await button(desk, `Remove ${manager.email}`).click();
@@ -184,7 +253,7 @@ test("an editor moves a pin, removes a manager and unpublishes, seeing the booki
 	await button(desk, /^Publish checklist/).click();
 	await button(desk, "Unpublish").click();
 	await button(desk.getByRole("alertdialog"), "Unpublish").click();
-	await expect(heading(desk, "1 booking stands")).toBeVisible();
+	await expect(heading(desk, "2 bookings stand")).toBeVisible();
 	await expect(text(desk, "5 guests")).toBeVisible();
 	expect(await read(server, `restaurants/${restaurantId}`)).toMatchObject({
 		lat: 41.40338,

@@ -1,38 +1,9 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { withDefaults } from "../../functions/domain/records.js";
-import { Refusal } from "../../functions/domain/Refusal.js";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { range } from "../../src/utils/lists";
+import { expectText, open, refusing } from "./editorialDesk";
 import { feed } from "./fakeServices";
 import { aRestaurant, guideOf } from "./guideData";
-import { press, renderApp, type } from "./renderApp";
-
-const SECTION = { id: "starters", title: { es: "Entrantes", en: "Starters" }, position: 0 };
-const DISH = withDefaults("dishes", {
-	id: "romesco",
-	sectionId: SECTION.id,
-	originalName: "Romesco",
-	name: { es: "Salsa de almendra" },
-	priceCents: 450,
-	position: 0,
-});
-
-const open = async (path, { editorial, roles = ["visitor", "editor"], ...others } = {}) => {
-	const parts = { sections: feed([SECTION]), dishes: feed([DISH]), slots: feed([]) };
-	const staff = {
-		watchRestaurant: feed(aRestaurant({ status: "draft" })),
-		watchPart: (part, ...rest) => parts[part](...rest),
-	};
-	const services = await renderApp({
-		path: `editorial${path}`,
-		user: { roles },
-		services: { staff, editorial, ...others },
-	});
-	return { ...services, dishes: parts.dishes };
-};
-
-const refusing = (reason) => jest.fn().mockRejectedValueOnce(new Refusal(reason));
-
-const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+import { press, type } from "./renderApp";
 
 test("a manager is not let into Editorial", async () => {
 	const { editorial } = await open("", { roles: ["visitor", "manager"] });
@@ -50,8 +21,8 @@ test("3,000 restaurants are read a page at a time, and searched without reading 
 	await type("Name, neighbourhood or cuisine", "can 2999");
 	await expectText("Can 2999");
 	expect(readRestaurants.mock.calls.map(([, after, count]) => [after?.id, count])).toEqual([
-		[undefined, 25],
-		["r24", 25],
+		[undefined, 15],
+		["r14", 15],
 	]);
 });
 
@@ -114,45 +85,23 @@ test("the moods and the place send only what was changed", async () => {
 	]);
 });
 
+test("a change that got no answer is sent again after it is taken back", async () => {
+	const { staff } = await open("/remei", { staff: { saveRestaurant: refusing("unconfirmed") } });
+	await press(/Moods and collections/);
+	for (const outcome of [/may have gone through/, "Saved"]) {
+		await press("Fine dining", "checkbox");
+		await press("Save");
+		await expectText(outcome);
+	}
+	expect(staff.saveRestaurant).toHaveBeenLastCalledWith({ restaurantId: "remei", collections: [] });
+});
+
 test("an address without an account is explained and kept", async () => {
 	await open("/remei/managers", { editorial: { assignManager: refusing("account-not-found") } });
 	await type("Manager's e-mail", "nobody@taula.test");
 	await press("Assign");
 	await expectText(/No account has this address/);
 	expect(screen.getByLabelText("Manager's e-mail")).toHaveDisplayValue("nobody@taula.test");
-});
-
-test("a save that crosses a Spanish edit carries the Spanish that was seen", async () => {
-	const saveTranslation = refusing("source-changed");
-	const { dishes } = await open("/remei/translate", { editorial: { saveTranslation } });
-	await type("Name", "Almond sauce");
-	await press("Save and next");
-	await expectText(/so this was not saved/);
-
-	await act(() => dishes.next([{ ...DISH, name: { es: "Salsa de cacahuete" } }]));
-	await press("Continue with the new Spanish");
-	expect(screen.getByLabelText("Name")).toHaveDisplayValue("Almond sauce");
-	await type("Name", "Peanut sauce");
-	await press("Save and next");
-	await expectText("English is up to date");
-	expect(saveTranslation.mock.calls.flatMap(([{ entries }]) => entries)).toEqual([
-		{ field: "name", source: "Salsa de almendra", target: "Almond sauce" },
-		{ field: "name", source: "Salsa de cacahuete", target: "Peanut sauce" },
-	]);
-});
-
-test("typed text stays offline, and when a colleague finishes the dish first", async () => {
-	const { dishes, device } = await open("/remei/translate");
-	await type("Name", "Almond sauce");
-	await act(() => device.watchConnection.next(false));
-	expect(screen.getByRole("button", { name: "Save and next" })).toBeDisabled();
-
-	const name = { ...DISH.name, en: "Nut sauce" };
-	await act(() => dishes.next([{ ...DISH, name, translationStatus: { en: "done" } }]));
-	await expectText(/translated meanwhile/);
-	expect(screen.getByLabelText("Name")).toHaveDisplayValue("Almond sauce");
-	await press("Discard");
-	await expectText("English is up to date");
 });
 
 test("the checklist offers every fix, and the preview leaves the app's language alone", async () => {

@@ -57,6 +57,7 @@ const open = (path, role, services) =>
 		user: { roles: ["visitor", role] },
 		services: {
 			staff: { watchRestaurant: feed(aRestaurant()), watchPart: feed([]) },
+			editorial: { watchOutline: feed([]), countDishes: async () => 0 },
 			files: { pick: async () => FILE },
 			...services,
 		},

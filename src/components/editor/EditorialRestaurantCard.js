@@ -3,17 +3,13 @@ import Languages from "lucide-react-native/icons/languages";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { TARGET_LANGUAGES } from "../../../functions/domain/codes.js";
 import { dotted } from "../../utils/formats";
 import { neighbourhoodLabel } from "../../utils/neighbourhoods";
 import { colors, space } from "../../utils/styles/theme";
+import { workLeft } from "../../utils/translationQueue";
 import Card from "../global/Card";
 import IconText from "../global/IconText";
 import StaffRestaurantRow from "../global/StaffRestaurantRow";
-
-/** How many translations a `menuSummary` leaves to do in some languages. */
-export const workLeft = ({ untranslated }, languages = TARGET_LANGUAGES) =>
-	languages.reduce((sum, language) => sum + (untranslated[language] ?? 0), 0);
 
 /** A restaurant in Editorial's list. With a `language`, it opens that language's queue. */
 const EditorialRestaurantCard = ({ restaurant, language }) => {

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../utils/styles/theme";
 import AppText from "../global/AppText";
 import Card from "../global/Card";
 
@@ -7,7 +8,7 @@ const ImportedTranslationCard = ({ translation: { source, target, before } }) =>
 	const { t } = useTranslation("sheets");
 	return (
 		<Card>
-			<View accessible>
+			<View accessible style={styles.texts}>
 				<AppText variant="small">{source}</AppText>
 				<AppText variant="strong">{target}</AppText>
 				{Boolean(before) && before !== target && (
@@ -17,5 +18,9 @@ const ImportedTranslationCard = ({ translation: { source, target, before } }) =>
 		</Card>
 	);
 };
+
+const styles = StyleSheet.create({
+	texts: { gap: space.xs },
+});
 
 export default ImportedTranslationCard;

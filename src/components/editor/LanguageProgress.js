@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import useTextScale from "../../hooks/useTextScale";
+import layout from "../../utils/styles/layout";
 import { colors, sizes, space } from "../../utils/styles/theme";
 import AppText from "../global/AppText";
 import Card from "../global/Card";
@@ -8,6 +10,7 @@ import Progress from "../global/Progress";
 /** A choice of `languages`, each `{language, done, total}`. */
 const LanguageProgress = ({ languages, value, onChange }) => {
 	const { t } = useTranslation("editorial");
+	const { isLarge } = useTextScale();
 	return (
 		<View role="radiogroup" aria-label={t("language")} style={styles.grid}>
 			{languages.map(({ language, done, total }) => {
@@ -19,19 +22,19 @@ const LanguageProgress = ({ languages, value, onChange }) => {
 						aria-checked={chosen}
 						aria-label={t("queue.progress", { language: name, done, total })}
 						onPress={() => onChange(language)}
-						style={[styles.tile, chosen && styles.chosen]}
+						style={[styles.tile, isLarge && styles.wideTile, chosen && styles.chosen]}
 					>
+						<AppText variant="tag">{name}</AppText>
 						<View style={styles.figures}>
-							<AppText variant="tag">{name}</AppText>
+							<View style={layout.fill}>
+								<Progress done={done} total={total} />
+							</View>
 							<AppText
 								variant="small"
 								color={chosen ? colors.primary : colors.muted}
 								style={styles.count}
-							>
-								{`${done}/${total}`}
-							</AppText>
+							>{`${done}/${total}`}</AppText>
 						</View>
-						<Progress done={done} total={total} />
 					</Card>
 				);
 			})}
@@ -50,25 +53,14 @@ const styles = StyleSheet.create({
 		borderBottomWidth: 1,
 		borderBottomColor: colors.border,
 	},
-	tile: {
-		flexBasis: "30%",
-		flexGrow: 1,
-		justifyContent: "space-between",
-		padding: space.s,
-		gap: 6,
-	},
+	tile: { flexBasis: "30%", flexGrow: 1, padding: space.s, gap: 2 },
+	wideTile: { flexBasis: "60%" },
 	chosen: {
 		backgroundColor: colors.tint,
 		borderColor: colors.primary,
 		boxShadow: `0 0 0 1px ${colors.primary}`,
 	},
-	figures: {
-		flexDirection: "row",
-		flexWrap: "wrap",
-		alignItems: "center",
-		justifyContent: "space-between",
-		columnGap: space.xs,
-	},
+	figures: { flexDirection: "row", alignItems: "center", gap: 6 },
 	count: { fontSize: 12 },
 });
 

@@ -11,6 +11,7 @@ import ListRow from "../global/ListRow";
 import Loadable from "../global/Loadable";
 import Notice from "../global/Notice";
 import RowGroup from "../global/RowGroup";
+import Skeleton from "../global/Skeleton";
 
 const ManagerList = ({ restaurant: { id: restaurantId, managerIds } }) => {
 	const { t } = useTranslation("editorial");
@@ -40,7 +41,10 @@ const ManagerList = ({ restaurant: { id: restaurantId, managerIds } }) => {
 	if (managerIds.length === 0)
 		return <Notice tone="warning" title={t("managers.none")} message={t("managers.noneHint")} />;
 	return (
-		<Loadable source={viewOf({ data, error, copyRead: true }, online, refetch)}>
+		<Loadable
+			source={viewOf({ data, error, copyRead: true }, online, refetch)}
+			skeleton={<Skeleton count={managerIds.length} />}
+		>
 			{(managers) => (
 				<RowGroup>
 					{managers

@@ -1,34 +1,26 @@
-import { useNavigation } from "@react-navigation/native";
 import { FormikProvider } from "formik";
 import Check from "lucide-react-native/icons/check";
-import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
 import { memo, useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import useTranslationForm from "../../hooks/useTranslationForm";
 import layout from "../../utils/styles/layout";
-import { colors, sizes, space } from "../../utils/styles/theme";
 import { isOpen, needsWork, rowKeyOf } from "../../utils/translationQueue";
 import AppButton from "../global/AppButton";
-import AppText from "../global/AppText";
 import Card from "../global/Card";
 import FormSubmit from "../global/FormSubmit";
-import IconText from "../global/IconText";
 import Notice from "../global/Notice";
-import Touchable from "../global/Touchable";
 import SpanishChanges from "./SpanishChanges";
 import TranslationHeading, { titleOf } from "./TranslationHeading";
+import TranslationLanguages from "./TranslationLanguages";
 import TranslationRow from "./TranslationRow";
 
-const SPANISH_FORMS = { dish: "DishForm", section: "MenuEditor", restaurant: "RestaurantProfile" };
-
 /** One dish, section title or description to translate. Once it `isNext`, it takes the cursor. */
-const TranslationCard = ({ sectionTitle, isNext, correcting, ...props }) => {
-	const { restaurantId, task, drafts } = props;
+const TranslationCard = ({ sectionTitle, isNext, isRestored, correcting, ...props }) => {
+	const { restaurantId, task } = props;
 	const { t } = useTranslation("editorial");
-	const navigation = useNavigation();
-	const { form, entries, type, offerFor, takeOffers, changes, takeChanges } =
+	const { form, entries, type, offerFor, takeOffers, changes, takeChanges, discard } =
 		useTranslationForm(props);
 
 	const inputs = useRef([]);
@@ -38,12 +30,6 @@ const TranslationCard = ({ sectionTitle, isNext, correcting, ...props }) => {
 	useEffect(() => {
 		if (isNext) takeCursor();
 	}, [isNext]);
-
-	const editSpanish = () =>
-		navigation.navigate(SPANISH_FORMS[task.kind], {
-			restaurantId,
-			...(task.kind === "dish" && { dishId: task.item.id }),
-		});
 
 	const rowOf = (entry, index) => {
 		const { touched, error } = form.getFieldMeta(`entries.${index}.target`);
@@ -60,17 +46,11 @@ const TranslationCard = ({ sectionTitle, isNext, correcting, ...props }) => {
 		);
 	};
 
+	const isDoneMeanwhile = !correcting && !isOpen(task) && !form.isSubmitting;
 	return (
 		<Card role="group" aria-label={t("queue.card", { name: titleOf(task) })}>
 			<TranslationHeading task={task} sectionTitle={sectionTitle} />
-			<View style={[layout.row, styles.columns]}>
-				<Touchable aria-label={t("queue.editSpanish")} onPress={editSpanish} style={styles.source}>
-					<IconText icon={Pencil} iconSize={12} variant="tag" text={t("queue.source")} />
-				</Touchable>
-				<AppText variant="tag" color={colors.primary} style={layout.fill}>
-					{t(`languages.${task.language}`)}
-				</AppText>
-			</View>
+			<TranslationLanguages restaurantId={restaurantId} task={task} />
 			<View style={layout.stack}>{entries.map(rowOf)}</View>
 			{entries.filter(offerFor).length > 1 && (
 				<AppButton
@@ -81,10 +61,10 @@ const TranslationCard = ({ sectionTitle, isNext, correcting, ...props }) => {
 					onPress={takeOffers}
 				/>
 			)}
-			{!correcting && !isOpen(task) && !form.isSubmitting && (
+			{(isDoneMeanwhile || isRestored) && (
 				<Notice
-					message={t("queue.doneMeanwhile")}
-					action={{ label: t("discard.action"), onPress: () => drafts.discard(task) }}
+					message={isDoneMeanwhile ? t("queue.doneMeanwhile") : t("queue.restored")}
+					action={{ label: t("discard.action"), onPress: discard }}
 				/>
 			)}
 			{changes.length > 0 ? (
@@ -101,10 +81,5 @@ const TranslationCard = ({ sectionTitle, isNext, correcting, ...props }) => {
 		</Card>
 	);
 };
-
-const styles = StyleSheet.create({
-	columns: { marginVertical: -space.m },
-	source: { flex: 1, minHeight: sizes.target, justifyContent: "center" },
-});
 
 export default memo(TranslationCard);

@@ -34,8 +34,8 @@ const TranslationHeading = ({ task, sectionTitle }) => {
 					<IconTile icon={ICONS[kind]} size={44} />
 				)
 			}
-			title={titleOf(task)}
-			subtitle={kind === "dish" ? sectionTitle : t(`queue.kinds.${kind}`)}
+			title={kind === "restaurant" ? t("queue.kinds.restaurant") : titleOf(task)}
+			subtitle={kind === "section" ? t("queue.kinds.section") : sectionTitle}
 			trailing={<Pill label={t(`queue.status.${status}`)} {...STATUS_LOOKS[status]} />}
 			style={styles.flush}
 		/>

@@ -5,20 +5,27 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { findById } from "../../../functions/domain/menu.js";
 import { useToast } from "../../context/AppContext";
+import useKeptInView from "../../hooks/useKeptInView";
 import { dotted } from "../../utils/formats";
 import layout from "../../utils/styles/layout";
 import { space } from "../../utils/styles/theme";
 import AppText from "../global/AppText";
 import EmptyState from "../global/EmptyState";
+import Loadable from "../global/Loadable";
 import TranslationCard from "./TranslationCard";
+import TranslationSkeleton from "./TranslationSkeleton";
 
 /**
- * The `tasks` left in one language, or the finished ones that the text `reviewed` finds, under a
- * `header` that scrolls away to leave room for typing.
+ * The page of a `queue`: the tasks left, or the finished ones that the text `reviewed` finds, under
+ * a `header` that scrolls away to leave room for typing.
  */
-const TranslationList = ({ menu, language, tasks, reviewed, drafts, header, whenDone }) => {
+const TranslationList = ({ queue, reviewed, header, whenDone }) => {
+	const { language, listed, drafts } = queue;
+	const { tasks, awaited, loadMore } = queue.page;
+	const menu = queue.source.data;
 	const { t } = useTranslation("editorial");
 	const list = useRef(null);
+	const { handlers } = useKeptInView(list);
 	const [nextKey, setNextKey] = useState(null);
 
 	const shown = useRef(tasks);
@@ -40,10 +47,21 @@ const TranslationList = ({ menu, language, tasks, reviewed, drafts, header, when
 	const saySaved = useCallback(() => toast(t("saved")), [toast, t]);
 
 	const counts = ["stale", "missing"].map((status) => {
-		const count = tasks.filter((task) => task.status === status).length;
+		const count = listed.filter((task) => task.status === status).length;
 		return count > 0 && t(`queue.${status}`, { number: count });
 	});
 	const name = t(`languages.${language}`);
+	const empty = correcting
+		? {
+				icon: SearchX,
+				title: reviewed ? t("nothingFound", { text: reviewed }) : t("queue.noneFinished"),
+			}
+		: {
+				icon: CircleCheck,
+				title: t("queue.allDone", { language: name }),
+				message: t("queue.allDoneHint"),
+				action: whenDone,
+			};
 
 	return (
 		<FlatList
@@ -60,6 +78,7 @@ const TranslationList = ({ menu, language, tasks, reviewed, drafts, header, when
 						task={task}
 						sectionTitle={findById(menu.sections, task.item.sectionId)?.title.es}
 						drafts={drafts}
+						isRestored={queue.isRestored(task)}
 						isNext={task.key === nextKey}
 						correcting={correcting}
 						onSaved={correcting ? saySaved : goOn}
@@ -68,38 +87,34 @@ const TranslationList = ({ menu, language, tasks, reviewed, drafts, header, when
 			)}
 			initialNumToRender={4}
 			windowSize={5}
+			onEndReached={loadMore}
+			onEndReachedThreshold={1}
 			removeClippedSubviews={false}
 			keyboardShouldPersistTaps="handled"
-			// A card that scrolls back into view must not take the cursor a second time.
-			onFocus={() => setNextKey(null)}
+			{...handlers}
+			onFocus={(event) => {
+				handlers.onFocus(event);
+				// A card that scrolls back into view must not take the cursor a second time.
+				setNextKey(null);
+			}}
 			contentContainerStyle={styles.content}
 			ListHeaderComponent={
 				<>
 					{header}
-					{!correcting && tasks.length > 0 && (
+					{!correcting && listed.length > 0 && (
 						<View style={[layout.tightWrap, layout.gutter, styles.spaced, styles.summary]}>
 							<AppText role="heading" variant="eyebrow" aria-live="polite">
-								{dotted(name, t("queue.toDo", { number: tasks.length }))}
+								{dotted(name, t("queue.toDo", { number: listed.length }))}
 							</AppText>
 							<AppText variant="small">{dotted(...counts)}</AppText>
 						</View>
 					)}
 				</>
 			}
-			ListEmptyComponent={
-				correcting ? (
-					<EmptyState
-						icon={SearchX}
-						title={reviewed ? t("nothingFound", { text: reviewed }) : t("queue.noneFinished")}
-					/>
-				) : (
-					<EmptyState
-						icon={CircleCheck}
-						title={t("queue.allDone", { language: name })}
-						message={t("queue.allDoneHint")}
-						action={whenDone}
-					/>
-				)
+			ListEmptyComponent={awaited ? null : <EmptyState {...empty} />}
+			ListFooterComponentStyle={[layout.gutter, styles.spaced]}
+			ListFooterComponent={
+				awaited && <Loadable source={awaited} skeleton={<TranslationSkeleton count={1} />} />
 			}
 		/>
 	);

@@ -7,7 +7,7 @@ import { INGREDIENT } from "../../../functions/domain/translation.js";
 import useIsNarrow from "../../hooks/useIsNarrow";
 import { dotted } from "../../utils/formats";
 import layout from "../../utils/styles/layout";
-import { colors, sizes, space, tones } from "../../utils/styles/theme";
+import { colors, sizes, space, textGrowth, tones } from "../../utils/styles/theme";
 import FieldError from "../global/FieldError";
 import IconButton from "../global/IconButton";
 import SpanishText from "./SpanishText";
@@ -42,6 +42,7 @@ const TranslationRow = ({ entry, offer, error, onChangeText, ...props }) => {
 							placeholderTextColor={colors.muted}
 							value={entry.target}
 							onChangeText={onChangeText}
+							maxFontSizeMultiplier={textGrowth.most}
 							multiline
 							scrollEnabled={false}
 							// The phone's dictionary is seldom that of the language being typed.

@@ -9,10 +9,7 @@ import Tags from "lucide-react-native/icons/tags";
 import UserRound from "lucide-react-native/icons/user-round";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { gapsOf } from "../../../functions/domain/completeness.js";
-import { summaryOf } from "../../../functions/domain/publishedMenu.js";
 import CurationModal from "../../components/editor/CurationModal";
-import { workLeft } from "../../components/editor/EditorialRestaurantCard";
 import RestaurantSummary from "../../components/editor/RestaurantSummary";
 import Card from "../../components/global/Card";
 import ListRow from "../../components/global/ListRow";
@@ -20,20 +17,21 @@ import Screen from "../../components/global/Screen";
 import ScreenHeader from "../../components/global/ScreenHeader";
 import TileGrid from "../../components/global/TileGrid";
 import WaitingScreen from "../../components/global/WaitingScreen";
-import { useStaffMenu } from "../../hooks/useStaffData";
+import useMenuOutline from "../../hooks/useMenuOutline";
 import { dotted } from "../../utils/formats";
+import { workLeft } from "../../utils/translationQueue";
 
 const EditorialRestaurantScreen = ({ navigation, route }) => {
 	const { restaurantId } = route.params;
 	const { t } = useTranslation("editorial");
-	const source = useStaffMenu(restaurantId);
+	const source = useMenuOutline(restaurantId);
 	const [curating, setCurating] = useState(false);
-	if (!source.data) return <WaitingScreen title={t("title")} source={source} />;
+	if (!source.data) return <WaitingScreen title={t("title")} source={source} skeleton="tiles" />;
 
 	const { restaurant, dishes } = source.data;
 	const open = (screen) => () => navigation.navigate(screen, { restaurantId });
-	const left = workLeft(summaryOf(source.data));
-	const failing = dishes.filter((dish) => gapsOf(dish).length > 0).length;
+	const left = workLeft(restaurant.menuSummary);
+	const failing = dishes.filter(({ isComplete }) => !isComplete).length;
 	const managers = restaurant.managerIds.length;
 	const obstacle =
 		(dishes.length === 0 && t("menu:empty")) ||
@@ -45,7 +43,7 @@ const EditorialRestaurantScreen = ({ navigation, route }) => {
 			icon: Languages,
 			title: t("queue.title"),
 			subtitle: t("tiles.queueHint"),
-			badge: left > 0 && String(left),
+			badge: left > 0 && t("queue.toDo", { number: left }),
 			onPress: open("TranslationQueue"),
 		},
 		{

@@ -15,6 +15,7 @@ import Loadable from "../../components/global/Loadable";
 import Screen from "../../components/global/Screen";
 import ScreenHeader from "../../components/global/ScreenHeader";
 import SearchField from "../../components/global/SearchField";
+import Skeleton from "../../components/global/Skeleton";
 import TabStrip from "../../components/global/TabStrip";
 import { useRestaurantPages, useRestaurantSearch } from "../../hooks/useEditorialRestaurants";
 import { space, tones } from "../../utils/styles/theme";
@@ -31,7 +32,7 @@ const EditorialScreen = ({ navigation }) => {
 	const text = typed.trim();
 	const status = STATUSES.find((each) => each === tab);
 	const language = tab === "translate" ? target : undefined;
-	const pages = useRestaurantPages({ status, language });
+	const pages = useRestaurantPages({ status, language }, !text);
 	const found = useRestaurantSearch(text);
 	const source = text ? found : pages;
 
@@ -78,7 +79,7 @@ const EditorialScreen = ({ navigation }) => {
 					style={styles.languages}
 				/>
 			)}
-			<Loadable source={source}>
+			<Loadable source={source} skeleton={<Skeleton padded count={6} />}>
 				{(restaurants) => (
 					<CardList
 						key={Boolean(text)}
@@ -88,10 +89,15 @@ const EditorialScreen = ({ navigation }) => {
 						)}
 						windowSize={7}
 						onEndReached={source.loadMore}
-						onEndReachedThreshold={1}
+						onEndReachedThreshold={0.5}
 						ListEmptyComponent={<EmptyState {...emptyState()} />}
 						ListFooterComponent={
-							source.hasMore && <Loadable source={{ ...source, data: undefined }} />
+							source.awaitsMore && (
+								<Loadable
+									source={{ ...source, data: undefined }}
+									skeleton={<Skeleton count={1} />}
+								/>
+							)
 						}
 					/>
 				)}

@@ -26,7 +26,8 @@ const PreviewScreen = ({ navigation, route }) => {
 	const visitors = useMemo(() => i18n.cloneInstance({ lng: language }), [i18n, language]);
 
 	const menu = source.data;
-	if (!menu) return <WaitingScreen title={t("preview.title")} source={source} />;
+	if (!menu)
+		return <WaitingScreen title={t("preview.title")} source={source} skeleton="photoRows" />;
 	return (
 		<Screen
 			scroll={false}

@@ -6,7 +6,8 @@ import { useStaffRestaurant } from "../../hooks/useStaffData";
 const RestaurantPlaceScreen = ({ route }) => {
 	const { t } = useTranslation("editorial");
 	const source = useStaffRestaurant(route.params.restaurantId);
-	if (!source.data) return <WaitingScreen title={t("place.title")} source={source} />;
+	if (!source.data)
+		return <WaitingScreen title={t("place.title")} source={source} skeleton="form" />;
 	return <PlaceForm restaurant={source.data} />;
 };
 

@@ -13,8 +13,7 @@ import ScreenHeader from "../../components/global/ScreenHeader";
 import WaitingScreen from "../../components/global/WaitingScreen";
 import { useServices } from "../../context/AppContext";
 import useFileImport from "../../hooks/useFileImport";
-import { useStaffMenu } from "../../hooks/useStaffData";
-import { dotted } from "../../utils/formats";
+import useMenuOutline from "../../hooks/useMenuOutline";
 import { space } from "../../utils/styles/theme";
 
 const TranslationFilesScreen = ({ route, navigation }) => {
@@ -23,7 +22,7 @@ const TranslationFilesScreen = ({ route, navigation }) => {
 		TARGET_LANGUAGES.find((code) => code === route.params.language) ?? TARGET_LANGUAGES[0];
 	const { t } = useTranslation("sheets");
 	const { sheets } = useServices();
-	const source = useStaffMenu(restaurantId);
+	const source = useMenuOutline(restaurantId);
 	const upload = useFileImport((input) =>
 		sheets.importTranslations({ restaurantId, language, ...input }),
 	);
@@ -42,7 +41,7 @@ const TranslationFilesScreen = ({ route, navigation }) => {
 			header={
 				<ScreenHeader
 					title={t("translations.title")}
-					subtitle={dotted(menu.restaurant.name, t(`languages.${language}`))}
+					subtitle={menu.restaurant.name}
 					tabs={
 						<LanguageChips
 							languages={TARGET_LANGUAGES}
