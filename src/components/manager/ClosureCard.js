@@ -8,13 +8,12 @@ import Card from "../global/Card";
 import IconButton from "../global/IconButton";
 import ListRow from "../global/ListRow";
 
-const ClosureCard = ({ closure: { from, to }, disabled, onRemove }) => {
+const ClosureCard = ({ closure: { from, to }, today, disabled, onRemove }) => {
 	const { t } = useTranslation("manage");
 	const format = useFormat();
 	const confirm = useConfirm();
-	const first = format.date(from, from.slice(0, 4) === to.slice(0, 4) ? "day" : "dated");
-	const last = format.date(to, "dated");
-	const dates = from === to ? last : `${first} – ${last}`;
+	const style = [from, to].every((date) => date.startsWith(today.slice(0, 4))) ? "day" : "dated";
+	const dates = [...new Set([from, to])].map((date) => format.date(date, style)).join(" – ");
 
 	const ask = async () => {
 		const question = {

@@ -90,6 +90,7 @@ const ClosuresForm = ({ restaurant }) => {
 						<Fragment key={keyOf(closure)}>
 							<ClosureCard
 								closure={closure}
+								today={today}
 								disabled={!online || remove.isPending || form.isSubmitting}
 								onRemove={() => remove.mutate(closure)}
 							/>
