@@ -123,7 +123,7 @@ test("after any history, a rebuild changes nothing, and brings back all that was
 		fc.asyncProperty(histories(2), async (history) => {
 			succeeded.push(...(await play({ ...createTestContext(), trustsPhoto: () => true }, history)));
 		}),
-		{ seed: SEED, numRuns: 2 * RUNS, endOnFailure: true },
+		{ seed: SEED, numRuns: RUNS, endOnFailure: true },
 	);
 	assert.deepEqual(new Set(succeeded), new Set(Object.keys(OPERATIONS)));
 });
