@@ -15,11 +15,9 @@ const FeedbackHost = ({ children }) => {
 	const asking = isInFront && question !== null;
 	return (
 		<>
-			{children && (
-				<View aria-hidden={asking} inert={asking} collapsable={false} style={layout.fill}>
-					{children}
-				</View>
-			)}
+			<View aria-hidden={asking} inert={asking} collapsable={false} style={layout.fill}>
+				{children}
+			</View>
 			{asking && <ConfirmDialog question={question} onAnswer={answer} />}
 			{isInFront && notice && (
 				<Toast key={notice.id} message={notice.message} onDismiss={dismissToast} />

@@ -28,7 +28,12 @@ const TableFields = ({ restaurant }) => {
 			<DatePicker restaurant={restaurant} value={values.date} onChange={changeDate} />
 			<PartySizePicker value={values.partySize} onChange={(partySize) => change({ partySize })} />
 			<Section title={t("time")} aside={<TimeZonePill date={values.date} />}>
-				<TimePicker availability={availability} table={values} onChange={change} />
+				<TimePicker
+					restaurant={restaurant}
+					availability={availability}
+					table={values}
+					onChange={change}
+				/>
 				{availability.offer && <MidnightNotice date={values.date} {...availability.offer} />}
 				{submitCount > 0 && <FieldError error={errors.time} />}
 			</Section>

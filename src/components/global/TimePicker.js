@@ -4,8 +4,8 @@ import Moon from "lucide-react-native/icons/moon";
 import Sun from "lucide-react-native/icons/sun";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { mealOf } from "../../../functions/domain/hours.js";
-import { minutesOf } from "../../../functions/domain/time.js";
+import { closureOn, mealOf, shiftsOn } from "../../../functions/domain/hours.js";
+import { minutesOf, weekdayOf } from "../../../functions/domain/time.js";
 import { useOnline } from "../../context/AppContext";
 import useErrorText from "../../hooks/useErrorText";
 import useFormat from "../../hooks/useFormat";
@@ -20,8 +20,16 @@ import TimeGrid from "./TimeGrid";
 
 const MEAL_ICONS = { breakfast: Coffee, lunch: Sun, dinner: Moon };
 
-/** The times of a `useAvailability`, by meal. A full day offers the next ones with room. */
-const TimePicker = ({ availability: { times, error, refresh, nextDays }, table, onChange }) => {
+const isClosedOn = (restaurant, date) =>
+	closureOn(restaurant, date) || shiftsOn(restaurant.hours, weekdayOf(date)).length === 0;
+
+/** The times of a `useAvailability`, by meal. A full or closed day offers the next ones with room. */
+const TimePicker = ({
+	availability: { times, error, refresh, nextDays },
+	restaurant,
+	table,
+	onChange,
+}) => {
 	const { t } = useTranslation("booking");
 	const format = useFormat();
 	const errorText = useErrorText();
@@ -39,12 +47,15 @@ const TimePicker = ({ availability: { times, error, refresh, nextDays }, table, 
 	if (!times) return <Skeleton shape="chips" count={12} />;
 
 	if (times.length === 0) {
+		const isClosed = restaurant && isClosedOn(restaurant, table.date);
 		return (
 			<>
 				<Notice
 					tone="neutral"
 					icon={CalendarX}
-					title={t("noTimes", { count: table.partySize })}
+					title={
+						isClosed ? t("reasons.restaurant-closed") : t("noTimes", { count: table.partySize })
+					}
 					message={nextDays.length > 0 ? t("nextDays") : t("tryAnotherDay")}
 				/>
 				<View style={layout.wrap}>
