@@ -23,7 +23,7 @@ const HeroScreen = ({ urls, name, action, children, ...props }) => {
 				<BackButton ground={colors.card} style={layout.floating} />
 				{pastPhotos && (
 					<Pinned>
-						<AppText aria-hidden variant="heading" numberOfLines={1} style={layout.fill}>
+						<AppText aria-hidden variant="heading" numberOfLines={2} style={layout.fill}>
 							{name}
 						</AppText>
 					</Pinned>

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { PRICE_LEVELS } from "../../../functions/domain/codes.js";
+import useTextScale from "../../hooks/useTextScale";
 import { priceSigns } from "../../utils/formats";
 import layout from "../../utils/styles/layout";
 import { colors } from "../../utils/styles/theme";
@@ -8,6 +9,7 @@ import AppText from "../global/AppText";
 import Section from "../global/Section";
 import Segmented from "../global/Segmented";
 
+const LABEL_WIDTH = 42;
 const OPTIONS = PRICE_LEVELS.map((value) => ({ value, label: priceSigns(value) }));
 
 export const priceRangeText = (t, { minPrice, maxPrice }) =>
@@ -18,6 +20,7 @@ export const priceRangeText = (t, { minPrice, maxPrice }) =>
 /** A minimum and a maximum price level. One that passes the other takes it along. */
 const PriceRange = ({ minPrice, maxPrice, onChange }) => {
 	const { t } = useTranslation("guide");
+	const { scale, isLarge } = useTextScale();
 	const ends = [
 		{
 			short: t("finder.min"),
@@ -42,19 +45,15 @@ const PriceRange = ({ minPrice, maxPrice, onChange }) => {
 			}
 		>
 			{ends.map(({ short, ...end }) => (
-				<View key={short} style={layout.row}>
-					<AppText variant="label" color={colors.muted} style={styles.end}>
+				<View key={short} style={!isLarge && layout.row}>
+					<AppText variant="label" color={colors.muted} style={{ minWidth: LABEL_WIDTH * scale }}>
 						{short}
 					</AppText>
-					<Segmented options={OPTIONS} style={layout.fill} {...end} />
+					<Segmented options={OPTIONS} style={!isLarge && layout.fill} {...end} />
 				</View>
 			))}
 		</Section>
 	);
 };
-
-const styles = StyleSheet.create({
-	end: { minWidth: 42 },
-});
 
 export default PriceRange;

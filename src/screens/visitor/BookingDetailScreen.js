@@ -20,6 +20,7 @@ import BookButton from "../../components/visitor/BookButton";
 import BookingActions from "../../components/visitor/BookingActions";
 import BookingOutcome from "../../components/visitor/BookingOutcome";
 import ContactCard from "../../components/visitor/ContactCard";
+import FindRestaurantButton from "../../components/visitor/FindRestaurantButton";
 import useFormat from "../../hooks/useFormat";
 import { useCard } from "../../hooks/useGuide";
 import { useMyBooking } from "../../hooks/useMyBookings";
@@ -62,15 +63,17 @@ const BookingDetailScreen = ({ navigation, route }) => {
 	const upcoming = isUpcoming(booking, now);
 	const day = format.date(booking.date, isFromEarlierYear(booking, now) ? "dated" : "long");
 	const open = (screen) => () => navigation.navigate(screen, { restaurantId });
-	const footer = upcoming
-		? route.params.sent && seeMine
-		: card && <BookButton restaurantId={restaurantId} label={t("bookAgain")} />;
+	const bookAnother = card ? (
+		<BookButton restaurantId={restaurantId} label={t("bookAgain")} />
+	) : (
+		<FindRestaurantButton />
+	);
 
 	return (
 		<Screen
 			savedAt={source.savedAt}
 			header={<ScreenHeader title={t("detailTitle")} />}
-			footer={footer}
+			footer={upcoming ? route.params.sent && seeMine : bookAnother}
 		>
 			<BookingOutcome booking={booking} />
 			{Boolean(booking.managerNote) && (
@@ -84,6 +87,7 @@ const BookingDetailScreen = ({ navigation, route }) => {
 				<ListRow
 					leading={<Photo url={card?.photoUrl} size={40} />}
 					title={name}
+					subtitle={restaurant === null && t("reasons.restaurant-not-found")}
 					onPress={card && open("Restaurant")}
 				/>
 				<ListRow

@@ -1,9 +1,11 @@
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { CUISINES, MOODS } from "../../../functions/domain/codes.js";
 import { filterCards } from "../../../functions/domain/finder.js";
 import AppButton from "../../components/global/AppButton";
 import ChipGroup from "../../components/global/ChipGroup";
+import IconButton from "../../components/global/IconButton";
 import Screen from "../../components/global/Screen";
 import ScreenHeader from "../../components/global/ScreenHeader";
 import SearchField from "../../components/global/SearchField";
@@ -15,6 +17,7 @@ import { useFinder, useOnline } from "../../context/AppContext";
 import useDishSearch from "../../hooks/useDishSearch";
 import { useGuide } from "../../hooks/useGuide";
 import useNow from "../../hooks/useNow";
+import useTextScale from "../../hooks/useTextScale";
 import { toggled } from "../../utils/lists";
 import { paramsOf } from "../../utils/resultsParams";
 
@@ -25,6 +28,7 @@ const FinderScreen = ({ navigation }) => {
 	const { filters, filter, table, reset } = useFinder();
 	const { data: catalogue, savedAt } = useGuide();
 	const online = useOnline();
+	const { isLarge } = useTextScale();
 	const now = useNow();
 	const dishSearch = useDishSearch(filters);
 	const [allCuisines, setAllCuisines] = useState(false);
@@ -41,6 +45,7 @@ const FinderScreen = ({ navigation }) => {
 	const show = () =>
 		navigation.navigate(onlyDishes ? "DishResults" : "Results", paramsOf(filters, table));
 	const showRestaurants = catalogue ? t("finder.show", { count }) : t("finder.showAll");
+	const resetting = { label: t("finder.reset"), onPress: reset };
 
 	return (
 		<Screen
@@ -49,7 +54,13 @@ const FinderScreen = ({ navigation }) => {
 				<ScreenHeader
 					eyebrow={t("tabs.FinderTab")}
 					title={t("finder.title")}
-					action={<AppButton variant="text" compact label={t("finder.reset")} onPress={reset} />}
+					action={
+						isLarge ? (
+							<IconButton icon={RotateCcw} {...resetting} />
+						) : (
+							<AppButton variant="text" compact {...resetting} />
+						)
+					}
 				>
 					<SearchField
 						label={t("finder.search")}

@@ -4,7 +4,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import X from "lucide-react-native/icons/x";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import AppButton from "../../components/global/AppButton";
 import AppText from "../../components/global/AppText";
 import EmptyState from "../../components/global/EmptyState";
@@ -30,7 +30,7 @@ import usePicked from "../../hooks/usePicked";
 import useServiceDate from "../../hooks/useServiceDate";
 import useShownSections from "../../hooks/useShownSections";
 import { dotted } from "../../utils/formats";
-import layout from "../../utils/styles/layout";
+import { space } from "../../utils/styles/theme";
 
 // In a shorter window, with larger text or over a keyboard, the filter scrolls away with the dishes.
 const ROOMY_HEIGHT = 780;
@@ -73,7 +73,7 @@ const MenuScreen = ({ navigation, route }) => {
 
 	const isRoomy = height / fontScale >= ROOMY_HEIGHT && !searching;
 	const controls = menu && (
-		<View style={layout.stack}>
+		<View style={styles.controls}>
 			<SavedMenuNotices source={source} />
 			{!searching && <AllergenFilterBar filter={filter} />}
 			<MenuFilterNotices
@@ -155,5 +155,9 @@ const MenuScreen = ({ navigation, route }) => {
 		</Screen>
 	);
 };
+
+const styles = StyleSheet.create({
+	controls: { gap: space.s, paddingBottom: space.xs },
+});
 
 export default MenuScreen;

@@ -20,6 +20,7 @@ import { usePlace } from "../../context/AppContext";
 import useFormat from "../../hooks/useFormat";
 import { useCard } from "../../hooks/useGuide";
 import useRestaurant from "../../hooks/useRestaurant";
+import useTextScale from "../../hooks/useTextScale";
 import { dotted, priceSigns } from "../../utils/formats";
 import { neighbourhoodLabel } from "../../utils/neighbourhoods";
 import layout from "../../utils/styles/layout";
@@ -29,6 +30,7 @@ const RestaurantScreen = ({ navigation, route }) => {
 	const { restaurantId } = route.params;
 	const { t, i18n } = useTranslation("guide");
 	const format = useFormat();
+	const { isLarge } = useTextScale();
 	const origin = usePlace((place) => place.origin);
 	const card = useCard(restaurantId);
 	const source = useRestaurant(restaurantId);
@@ -36,7 +38,7 @@ const RestaurantScreen = ({ navigation, route }) => {
 	const menuButton = (
 		<AppButton
 			variant="tonal"
-			icon={BookOpen}
+			icon={!isLarge && BookOpen}
 			label={t("menu:title")}
 			onPress={() => navigation.navigate("Menu", { restaurantId })}
 			style={layout.share}
@@ -72,7 +74,11 @@ const RestaurantScreen = ({ navigation, route }) => {
 			footer={
 				<View style={layout.row}>
 					{menuButton}
-					<BookButton restaurantId={restaurantId} icon={CalendarCheck} style={layout.share} />
+					<BookButton
+						restaurantId={restaurantId}
+						icon={!isLarge && CalendarCheck}
+						style={layout.share}
+					/>
 				</View>
 			}
 		>
