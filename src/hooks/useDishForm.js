@@ -25,7 +25,8 @@ const useDishForm = ({ menu, dishId, sectionId, onSaved }) => {
 	if (stored && stored !== lastHeard) setLastHeard(stored);
 	const isDeleted = Boolean(lastHeard) && !stored;
 	const [base, setBase] = useState(() => valuesOf(stored ?? { sectionId }, amount));
-	const theirs = lastHeard && valuesOf(stored ?? { ...lastHeard, photoUrl: base.photoUrl }, amount);
+	const latest = isDeleted ? { ...lastHeard, photoUrl: base.photoUrl } : stored;
+	const theirs = latest && valuesOf(latest, amount);
 	const [saved, setSaved] = useState(null);
 
 	// A save whose answer was lost may turn up in the menu, and is then nobody else's change.
