@@ -8,16 +8,18 @@ import { together } from "./useLive";
 import useManageView from "./useManageView";
 import useNow from "./useNow";
 
+const later = (a, b) => (a > b ? a : b);
+
 /** Follows the guests booked for each time from today on, or within the dates `from` and `to`. */
 const useBookedTimes = (restaurant, { from = "", to }, now) => {
 	const { hours } = restaurant;
-	const [, first] = [from, dayOfService(hours, now)].sort();
+	const first = later(from, dayOfService(hours, now));
 	// No ledger lies beyond the last bookable date.
-	const [lastLedger] = [lastBookableDate(now), to].sort();
+	const horizon = later(first, lastBookableDate(now));
 	const source = useManageView("watchSittings", restaurant, {
 		hours,
 		from: first,
-		to: lastLedger < first ? first : lastLedger,
+		to: to && to < horizon ? to : horizon,
 		until: to && spanOfService(hours, to).until,
 	});
 	const data = useMemo(() => source.data && withDays(hours, source.data), [source.data, hours]);

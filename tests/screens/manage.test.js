@@ -139,6 +139,17 @@ describe("with 1,000 bookings on a day and no ledger", () => {
 		await waitFor(() => expect(rows()).toHaveLength(30));
 		expect(queries.reads()).toBe(25);
 	});
+
+	test.each([
+		["closures", [[/^First day/], [/14 May/, "radio"]], /Closed that day/],
+		["profile", [[/^Friday/], ["Remove shift 1"], ["Done"]], /Outside opening hours/],
+	])("so does a change in %s", async (page, presses, conflict) => {
+		const { queries } = await open(page, { bookings });
+		for (const control of presses) await press(...control);
+		await screen.findByText(/^1,?000 existing bookings are affected/);
+		await waitFor(() => expect(buttons(conflict)).toHaveLength(5));
+		expect(queries.reads()).toBeLessThanOrEqual(25);
+	});
 });
 
 test("slots that could not be saved stay, and are sent again under the same ids", async () => {
