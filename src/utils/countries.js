@@ -17,7 +17,10 @@ const LIKELY_COUNTRY = { en: "GB", es: "ES", fr: "FR", it: "IT", de: "DE", ru: "
 export const homeCountry = (region, language) =>
 	region && isSupportedCountry(region) ? region : LIKELY_COUNTRY[language];
 
-const namesOf = (code, language) => [NAMES[language].countries[code] ?? code].flat();
+// Ascension and Tristan da Cunha have their own telephone plans, and are named with Saint Helena.
+const NAMED_AS = { AC: "SH", TA: "SH" };
+
+const namesOf = (code, language) => [NAMES[language].countries[NAMED_AS[code] ?? code]].flat();
 
 const indexOf = (language) => {
 	const countries = getCountries()
