@@ -140,6 +140,25 @@ test("an interrupted deletion is finished from Profile", async () => {
 });
 
 test.each([
+	["never comes", () => new Promise(() => {})],
+	["is lost", () => Promise.reject(new Refusal("unconfirmed"))],
+])("a deletion whose answer %s is told as done once the profile is gone", async (_how, answer) => {
+	const deleteAccount = jest.fn(answer);
+	const { account } = await renderApp({
+		path: "account/delete",
+		user: {},
+		services: { account: { deleteAccount } },
+	});
+	account.createProfile.mockRejectedValue(new Refusal("sign-in-required"));
+	account.signOut.mockImplementation(async () => account.watchUser.next(null));
+	await begin("Delete my account");
+	await press("Delete for good");
+	await waitFor(() => expect(deleteAccount).toHaveBeenCalled());
+	await act(() => account.watchProfile.next(null));
+	expect(await screen.findByText("Your account has been deleted.")).toBeOnTheScreen();
+});
+
+test.each([
 	["sign-up", "Create an account", undefined],
 	["allergens", "In your profile", { allergens: ["nuts"] }],
 	["account", "Name and phone", {}],
