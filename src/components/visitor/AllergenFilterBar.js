@@ -1,8 +1,9 @@
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import layout from "../../utils/styles/layout";
+import { colors, space } from "../../utils/styles/theme";
 import Chip from "../global/Chip";
 import { CODE_ICONS } from "../global/codeIcons";
 import Pinned from "../global/Pinned";
@@ -36,7 +37,8 @@ const AllergenFilterBar = ({ filter: { active, lifted, toggle } }) => {
 						horizontal
 						showsHorizontalScrollIndicator={false}
 						keyboardShouldPersistTaps="handled"
-						contentContainerStyle={layout.row}
+						contentContainerStyle={[layout.row, styles.chips]}
+						style={styles.strip}
 					>
 						{[...new Set([...leading, ...COMMONEST, ...active])].map((code) => (
 							<Chip
@@ -59,5 +61,10 @@ const AllergenFilterBar = ({ filter: { active, lifted, toggle } }) => {
 		</>
 	);
 };
+
+const styles = StyleSheet.create({
+	strip: { borderRightWidth: 1, borderRightColor: colors.border },
+	chips: { paddingRight: space.s },
+});
 
 export default AllergenFilterBar;

@@ -25,15 +25,16 @@ const SideCarousel = ({
 	style,
 	...props
 }) => {
-	const carousel = useRef(null);
 	const dragged = useRef(false);
 	const [turnedTo, setTurnedTo] = useState(0);
+	// The control turns a page by starting there: in a browser, `scrollTo` leaves it `aria-hidden`.
+	const [start, setStart] = useState({ key: 0, index: 0 });
 	const current = Math.min(turnedTo, pages.length - 1);
 	const wasDragged = () => dragged.current;
 
 	const turn = (index) => {
 		setTurnedTo(index);
-		carousel.current.scrollTo({ index, animated: false });
+		setStart({ key: start.key + 1, index });
 		// A screen reader's tap comes with no touch that would reset this.
 		dragged.current = false;
 	};
@@ -41,7 +42,8 @@ const SideCarousel = ({
 	return (
 		<View onStartShouldSetResponderCapture={() => (dragged.current = false)} style={style}>
 			<Carousel
-				ref={carousel}
+				key={start.key}
+				defaultIndex={Math.min(start.index, pages.length - 1)}
 				data={pages}
 				loop={false}
 				onScrollStart={() => (dragged.current = true)}
