@@ -23,6 +23,7 @@ const CardList = (props) => {
 	const List = props.sections ? SectionList : FlatList;
 	return (
 		<List
+			tabIndex={0}
 			ItemSeparatorComponent={Separator}
 			ListHeaderComponentStyle={styles.above}
 			ListFooterComponentStyle={styles.below}

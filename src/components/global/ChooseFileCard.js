@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { useOnline } from "../../context/AppContext";
 import AppButton from "./AppButton";
 import Card from "./Card";
-import IconTile from "./IconTile";
 import Section from "./Section";
 
 /** Starts the `upload` of a `useFileImport`. */
@@ -12,7 +11,7 @@ const ChooseFileCard = ({ upload, title, hint }) => {
 	const online = useOnline();
 	return (
 		<Card>
-			<Section title={title} hint={hint} aside={<IconTile icon={FileUp} />} />
+			<Section title={title} hint={hint} icon={FileUp} />
 			<AppButton
 				label={t("choose")}
 				busy={upload.isPicking}

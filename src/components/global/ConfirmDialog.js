@@ -47,7 +47,7 @@ const ConfirmDialog = ({
 					persistentScrollbar
 					contentContainerStyle={[layout.stack, styles.texts]}
 				>
-					<AppText ref={heading} role="heading" variant="title">
+					<AppText ref={heading} tabIndex={-1} role="heading" variant="title">
 						{title}
 					</AppText>
 					<AppText color={colors.muted}>{message}</AppText>

@@ -3,7 +3,7 @@ import useTextScale from "../../hooks/useTextScale";
 import { sizes, space, tones } from "../../utils/styles/theme";
 import AppText from "./AppText";
 
-const NARROWEST = 72;
+const NARROWEST = 84;
 
 /** Figures side by side, each `{label, count, tone}`. A zero stays quiet. */
 const CountTiles = ({ counts }) => {

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from "react-native";
-import { colors, space } from "../../utils/styles/theme";
+import { colors, sizes, space } from "../../utils/styles/theme";
 import AppButton from "./AppButton";
 import AppText from "./AppText";
 import IconTile from "./IconTile";
@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		gap: space.m,
 		paddingVertical: space.xl,
-		paddingHorizontal: space.l,
+		paddingHorizontal: sizes.gutter,
 	},
 	action: { marginTop: space.xs, minWidth: 180 },
 });

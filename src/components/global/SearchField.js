@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 import { useTheme } from "react-native-paper";
+import useTextScale from "../../hooks/useTextScale";
 import layout from "../../utils/styles/layout";
 import { colors, sizes, textGrowth } from "../../utils/styles/theme";
 import Icon from "./Icon";
@@ -13,9 +14,10 @@ const SearchField = ({ label, value, onChangeText, ...props }) => {
 	const { t } = useTranslation();
 	const { fontFamily, fontSize } = useTheme().fonts.input;
 	const [focused, setFocused] = useState(false);
+	const hasRoomForIcon = useTextScale().scale < textGrowth.pinned;
 	return (
 		<View style={[layout.row, styles.field, focused && styles.focused]}>
-			<Icon of={Search} color={colors.muted} />
+			{hasRoomForIcon && <Icon of={Search} color={colors.muted} />}
 			<TextInput
 				role="searchbox"
 				aria-label={label}

@@ -3,9 +3,19 @@ import useTextScale from "../../hooks/useTextScale";
 import layout from "../../utils/styles/layout";
 import AppButton from "./AppButton";
 import AppText from "./AppText";
+import IconTile from "./IconTile";
 
-/** A titled part of a page. Beside the title stands an `aside` view or an `action`'s text button. */
-const Section = ({ title, hint, aside, action, variant = "heading", headerStyle, children }) => {
+/** A titled part of a page. Beside the title stands an `icon`, an `aside` view or an `action`. */
+const Section = ({
+	title,
+	hint,
+	icon,
+	aside,
+	action,
+	variant = "heading",
+	headerStyle,
+	children,
+}) => {
 	const { isLarge } = useTextScale();
 	return (
 		<View style={styles.section}>
@@ -16,6 +26,7 @@ const Section = ({ title, hint, aside, action, variant = "heading", headerStyle,
 					</AppText>
 					{Boolean(hint) && <AppText variant="small">{hint}</AppText>}
 				</View>
+				{icon && !isLarge && <IconTile icon={icon} />}
 				{aside}
 				{action && (
 					<AppButton variant="text" compact style={!isLarge && styles.action} {...action} />

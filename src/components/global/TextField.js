@@ -1,12 +1,15 @@
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, TextInput as BareInput, View } from "react-native";
 import { TextInput } from "react-native-paper";
 import layout from "../../utils/styles/layout";
-import { colors, sizes, space } from "../../utils/styles/theme";
+import { colors, sizes, space, textGrowth } from "../../utils/styles/theme";
 import AppText from "./AppText";
 import FieldError from "./FieldError";
 
 // iOS brings the cursor out from under the keyboard only in a field that does not scroll itself.
 const GROWING = Platform.select({ ios: { scrollEnabled: false, numberOfLines: undefined } });
+
+// Paper cuts off a floating label that grows as far as the text may.
+const renderInput = (props) => <BareInput {...props} maxFontSizeMultiplier={textGrowth.input} />;
 
 /** A labelled input. `error` is a reason code. With `limit`, it counts characters and cuts none. */
 const TextField = ({ label, error, hint, limit, style, ...props }) => (
@@ -19,6 +22,8 @@ const TextField = ({ label, error, hint, limit, style, ...props }) => (
 			error={Boolean(error)}
 			outlineStyle={styles.outline}
 			placeholderTextColor={colors.muted}
+			maxFontSizeMultiplier={textGrowth.pinned}
+			render={renderInput}
 			{...props}
 			{...(props.multiline && GROWING)}
 		/>

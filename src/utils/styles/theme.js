@@ -41,7 +41,14 @@ export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
  * How far text follows the phone's text size: to twice its own, and less where it is large already
  * or `pinned` over a page that needs the room.
  */
-export const textGrowth = { most: 2, pinned: 1.3, giant: 1.2, display: 1.3, title: 1.7 };
+export const textGrowth = {
+	most: 2,
+	pinned: 1.3,
+	input: 1.5,
+	giant: 1.2,
+	display: 1.3,
+	title: 1.7,
+};
 
 /** Text variants, as `[size, line height, weight]`. */
 export const typeScale = {

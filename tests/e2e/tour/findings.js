@@ -8,7 +8,7 @@ const RAW = [
 	/\b[a-z]\w+[.:][a-z][\w-]+/, // A text's key.
 	/\b[a-z]{2,}([A-Z][a-z]+|_[a-z]+)+\b/, // A field or a code.
 	/^[a-z]+(-[a-z]+)+$/, // A refusal's reason.
-	/[\da-f]{12}(?<!\d{12})|\d{4}-\d\d-\d\d/, // An id or a stored date.
+	/[a-z]-[\da-f]{12}|\b(?=\w*\d)\w{20,}|\d{4}-\d\d-\d\d/, // An id or a stored date.
 	/{{|\$t\(|\b(undefined|null|NaN)\b|\[object /,
 ];
 
@@ -22,7 +22,9 @@ export const layoutFindings = async (page, safeArea = SAFE_AREA) => {
 
 /** What axe, with all of its default rules, calls serious or critical. */
 export const axeFindings = async (page) => {
-	const { violations } = await new AxeBuilder({ page })
+	// Sending axe to the page takes longer than running it, so it is sent once.
+	const axeSource = (await page.evaluate(() => "axe" in window)) ? ";" : undefined;
+	const { violations } = await new AxeBuilder({ page, axeSource })
 		// The app has no frames, for which the other mode opens a second page on every run.
 		.setLegacyMode()
 		.options({ resultTypes: ["violations"] })

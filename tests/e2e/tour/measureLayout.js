@@ -6,7 +6,7 @@ export const measureLayout = ({ target, safeArea }) => {
 	const SLACK = 1.5;
 	const CONTROLS = ["button", "checkbox", "radio", "switch", "tab", "link"]
 		.map((role) => `[role=${role}]`)
-		.concat("input", "textarea")
+		.concat("button", "input", "textarea")
 		.join();
 	const front = [...document.querySelectorAll("[aria-modal=true]")].at(-1) ?? document.body;
 	const faults = [];
@@ -77,7 +77,12 @@ export const measureLayout = ({ target, safeArea }) => {
 		const name = element.ariaLabel ?? element.textContent;
 		if (Math.min(box.width, box.height) < target - SLACK)
 			report(`small target (${Math.round(box.width)}×${Math.round(box.height)})`, name);
-		if (leavesSafeArea(element, box) && !sticksOut(element, box, "overflowY", ["top", "bottom"]))
+		const isBackdrop = box.height >= innerHeight;
+		if (
+			!isBackdrop &&
+			leavesSafeArea(element, box) &&
+			!sticksOut(element, box, "overflowY", ["top", "bottom"])
+		)
 			report("outside the safe area", name);
 		if (element.matches("input:placeholder-shown")) {
 			const pen = new OffscreenCanvas(1, 1).getContext("2d");

@@ -1,6 +1,16 @@
 import exportTranslations from "../../../functions/sheets/exportTranslations.js";
 import { bytesOf, translatedXliff } from "../../support/sheets.js";
-import { editDishMeanwhile, goOffline, intercept, tap, type, upload } from "./steps.js";
+import {
+	editDishMeanwhile,
+	fieldStaysAboveKeyboard,
+	firstErrorIsInView,
+	goOffline,
+	intercept,
+	questionHasFocus,
+	tap,
+	type,
+	upload,
+} from "./steps.js";
 
 const MANAGE = "/manage/:restaurant";
 const MENU = "/menu-editor/:restaurant";
@@ -43,7 +53,12 @@ export default {
 		"Inbox/confirmed": [`${MANAGE}/inbox?tab=confirmed`],
 		"Inbox/past": [`${MANAGE}/inbox?tab=past`],
 		"Inbox/emptyDay": [`${MANAGE}/inbox?date=:closedDay`],
-		"Inbox/decline": [`${MANAGE}/inbox`, tap("manage:moves.declined")],
+		"Inbox/decline": [
+			`${MANAGE}/inbox`,
+			tap("manage:moves.declined"),
+			type(ANY, ""),
+			fieldStaysAboveKeyboard,
+		],
 		PhoneBooking: [`${MANAGE}/phone-booking?date=:day`],
 		RestaurantProfile: [`${MANAGE}/profile`],
 		"RestaurantProfile/shifts": [`${MANAGE}/profile`, tap(/13:00/)],
@@ -59,9 +74,15 @@ export default {
 		"MenuEditor/options": [MENU, tap("menuEditor:dish.options")],
 		"MenuEditor/delete": [MENU, tap("menuEditor:dish.options"), tap("menuEditor:dish.delete")],
 		"MenuEditor/section": [MENU, tap("menuEditor:section.editNamed")],
-		"MenuEditor/discard": [MENU, tap("menuEditor:addSection"), type(ANY, "Vinos"), tap("close")],
+		"MenuEditor/discard": [
+			MENU,
+			tap("menuEditor:addSection"),
+			type(ANY, "Vinos"),
+			tap("close"),
+			questionHasFocus,
+		],
 		DishForm: [DISH],
-		"DishForm/errors": [`${MENU}/dish`, tap("menuEditor:dish.saveAndAdd")],
+		"DishForm/errors": [`${MENU}/dish`, tap("menuEditor:dish.saveAndAdd"), firstErrorIsInView],
 		"DishForm/sections": [DISH, tap("menuEditor:fields.sectionId")],
 		"DishForm/merge": [
 			DISH,

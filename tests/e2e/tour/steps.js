@@ -1,5 +1,6 @@
 import { withDishFields } from "../../../functions/domain/menu.js";
 import { editMenu } from "../../../functions/menus/editMenu.js";
+import { expect, text } from "../phones.js";
 
 // A step is `({page, t, ids, server}) => Promise`. Controls are named by their texts' keys.
 
@@ -24,9 +25,9 @@ export const tap =
 		(await control(tour, role, key)).click();
 
 export const type =
-	(key, text, role = "textbox") =>
+	(key, typed, role = "textbox") =>
 	async (tour) =>
-		(await control(tour, role, key)).fill(text);
+		(await control(tour, role, key)).fill(typed);
 
 export const upload = (name, content) => async (tour) => {
 	const [chooser] = await Promise.all([
@@ -37,6 +38,32 @@ export const upload = (name, content) => async (tour) => {
 	await chooser.setFiles({ name, mimeType: "application/octet-stream", buffer });
 	await (await control(tour, "heading", "sheets:review")).waitFor();
 };
+
+export const says =
+	(key) =>
+	({ page, t }) =>
+		expect(text(page, t(key))).toBeVisible();
+
+export const firstErrorIsInView = ({ page }) =>
+	expect(page.getByRole("alert").first()).toBeInViewport({ ratio: 1 });
+
+export const questionHasFocus = ({ page }) =>
+	expect(page.getByRole("alertdialog").getByRole("heading")).toBeFocused();
+
+/** A shorter window does to the page what a keyboard does. */
+export const fieldStaysAboveKeyboard = async ({ page }) => {
+	const size = page.viewportSize();
+	await page.setViewportSize({ ...size, height: size.height - 300 });
+	await expect(page.locator(":is(input, textarea):focus")).toBeInViewport({ ratio: 1 });
+	await page.setViewportSize(size);
+};
+
+/** Drops long timers for good, so that no toast fades while its contrast is measured. */
+export const keepToasts = ({ page }) =>
+	page.evaluate(() => {
+		const start = window.setTimeout;
+		window.setTimeout = (run, ms, ...rest) => (ms >= 5000 ? 0 : start(run, ms, ...rest));
+	});
 
 export const goOffline = ({ page }) => page.context().setOffline(true);
 

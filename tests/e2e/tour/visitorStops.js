@@ -1,4 +1,14 @@
-import { goOffline, intercept, tap, type } from "./steps.js";
+import {
+	fieldStaysAboveKeyboard,
+	firstErrorIsInView,
+	goOffline,
+	intercept,
+	keepToasts,
+	questionHasFocus,
+	says,
+	tap,
+	type,
+} from "./steps.js";
 
 const MENU = "/restaurants/:restaurant/menu";
 const BOOK = "/restaurants/:restaurant/book?date=:day&time=20:30&partySize=2";
@@ -9,10 +19,10 @@ const codeIsSent = intercept("requestCode", (route) =>
 );
 
 export default {
-	newcomer: { Welcome: ["/"] },
+	newcomer: { Welcome: [] },
 	guest: {
 		Discover: ["/"],
-		"Discover/neighbourhoods": ["/results?near=true", tap("neighbourhood.choose")],
+		"Results/neighbourhoods": ["/results?near=true", tap("neighbourhood.choose")],
 		Results: ["/results?mood=cosy&date=:day&time=21:00&partySize=2"],
 		"Results/map": ["/results?mood=cosy", tap("guide:results.map", "radio")],
 		"Results/none": ["/finder/results?text=zzzzzz"],
@@ -35,11 +45,20 @@ export default {
 		"Manage/restricted": ["/manage"],
 		Language: ["/language"],
 		About: ["/about"],
+		Privacy: ["/privacy"],
 		SignIn: ["/sign-in"],
 		"SignUp/errors": ["/sign-up", tap("account:signUp.submit")],
 		Recover: ["/recover"],
 		"Recover/code": ["/recover?email=guest@taula.test", codeIsSent, tap("account:code.send")],
 		"Menu/offline": [MENU, goOffline],
+		"Recover/toast": [
+			"/recover?email=guest@taula.test",
+			codeIsSent,
+			tap("account:code.send"),
+			keepToasts,
+			tap("account:code.resend"),
+			says("account:code.resent"),
+		],
 	},
 	visitor: {
 		Profile: ["/profile"],
@@ -53,10 +72,29 @@ export default {
 		"DeleteAccount/question": ["/account/delete", tap("account:deletion.submit")],
 		Booking: [BOOK],
 		"Booking/calendar": [BOOK, tap("booking:openCalendar")],
-		"Booking/errors": [BOOK, type("booking:phoneNumber", "12"), tap("booking:submit")],
-		"Booking/closed": [BOOK.replace(":day", ":closedDay")],
-		"Booking/loading": [BOOK, intercept("getAvailability", () => {}), tap("increase")],
-		"Booking/discard": [BOOK, type(ANY, "Sasha"), tap("back")],
+		"Booking/errors": [
+			BOOK,
+			type("booking:phoneNumber", "12"),
+			tap("booking:submit"),
+			firstErrorIsInView,
+		],
+		"Booking/closed": [
+			BOOK.replace(":day", ":closedDay"),
+			says("booking:reasons.restaurant-closed"),
+		],
+		"Booking/loading": [BOOK, intercept("getAvailability", () => {}), tap(ANY, "radio")],
+		"Booking/failed": [
+			BOOK,
+			intercept("getAvailability", (route) => route.abort()),
+			tap(ANY, "radio"),
+		],
+		"Booking/discard": [
+			BOOK,
+			type("booking:note", "Terrace"),
+			fieldStaysAboveKeyboard,
+			tap("back"),
+			questionHasFocus,
+		],
 		MyBookings: ["/bookings"],
 		BookingDetail: ["/bookings/:pending?sent=true"],
 		"BookingDetail/declined": ["/bookings/:declined"],

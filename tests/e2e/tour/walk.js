@@ -3,9 +3,15 @@ import { button, expect } from "../phones.js";
 /** A notch and a home bar. */
 export const SAFE_AREA = { top: 47, bottom: 34 };
 
-/** The options of `openPhone` for a role. */
+const addNotch = async (page) => {
+	const session = await page.context().newCDPSession(page);
+	await session.send("Emulation.setSafeAreaInsetsOverride", { insets: SAFE_AREA });
+};
+
+/** The options of a role's phone. */
 export const phoneFor = (role, language, logins) => ({
-	path: null,
+	path: "/language",
+	prepare: addNotch,
 	locale: language,
 	language: role === "newcomer" ? null : language,
 	login: logins[role],
@@ -13,28 +19,28 @@ export const phoneFor = (role, language, logins) => ({
 	reducedMotion: "reduce",
 });
 
-export const launch = async (page, insets = SAFE_AREA) => {
-	const session = await page.context().newCDPSession(page);
-	await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
-	await page.goto("/language", { timeout: 90_000 });
-	await page.getByRole("heading").first().waitFor({ timeout: 60_000 });
-};
-
 const isAtRest = async (mayBeBusy) => {
 	const QUIET_FRAMES = 4;
 	const before = document.body.innerHTML;
+	let hasScrolled = false;
+	addEventListener("scroll", () => (hasScrolled = true), { capture: true, once: true });
 	for (let frame = 0; frame < QUIET_FRAMES; frame += 1) await new Promise(requestAnimationFrame);
-	const isBusy = [...document.querySelectorAll("[aria-busy=true]")].some(
-		(element) => element.checkVisibility() && !element.closest("[aria-hidden=true], [inert]"),
+	const front = [...document.querySelectorAll("[aria-modal=true]")].at(-1) ?? document;
+	const isBusy = [...front.querySelectorAll("[aria-busy=true]")].some(
+		(element) =>
+			element.checkVisibility() &&
+			element.getBoundingClientRect().top < innerHeight &&
+			!element.closest("[aria-hidden=true], [inert]"),
 	);
 	const isMoving = document.getAnimations().some(({ playState }) => playState === "running");
-	return document.body.innerHTML === before && (mayBeBusy || !(isBusy || isMoving));
+	const isStill = document.body.innerHTML === before && !hasScrolled;
+	return isStill && (mayBeBusy || !(isBusy || isMoving));
 };
 
-/** Waits until nothing loads or moves. */
+/** Waits until nothing in view loads or moves. */
 export const settle = (page, { mayBeBusy = false } = {}) =>
 	expect
-		.poll(() => page.evaluate(isAtRest, mayBeBusy), { intervals: [0], timeout: 30_000 })
+		.poll(() => page.evaluate(isAtRest, mayBeBusy), { intervals: [0], timeout: 20_000 })
 		.toBe(true);
 
 /** Opens a path as a link would, without loading the page again. */
@@ -47,20 +53,31 @@ export const goTo = (page, path) =>
 		dispatchEvent(new PopStateEvent("popstate"));
 	}, path);
 
+/** A screen may hold on to its input or its file. The navigator marks an address that it opened. */
+const arriveAt = ({ page, t }, address) =>
+	expect(async () => {
+		await goTo(page, address);
+		await settle(page, { mayBeBusy: true });
+		const discard = button(page.getByRole("alertdialog"), t("discard.action"));
+		if (await discard.isVisible()) await discard.click();
+		const opened = await page.evaluate(() => history.state && location.pathname);
+		expect(opened).toBe(address.split("?")[0]);
+	}).toPass({ intervals: [0], timeout: 20_000 });
+
 /** Goes to a stop from wherever the last one ended. `tour` is `{page, t, server, ids, logins}`. */
 export const visit = async (tour, { name, path, steps }) => {
-	const { page, t, ids } = tour;
+	const { page, ids } = tour;
+	await page.locator("[role=heading]").first().waitFor({ state: "attached" });
 	await page.unrouteAll({ behavior: "ignoreErrors" });
 	await page.context().setOffline(false);
 	const question = page.getByRole("alertdialog");
 	if (await question.isVisible()) await question.getByRole("button").last().click();
 
-	await goTo(
-		page,
-		path.replace(/:([a-z]\w+)/gi, (_match, id) => ids[id]),
-	);
-	await settle(page, { mayBeBusy: true });
-	if (await question.isVisible()) await button(question, t("discard.action")).click();
+	if (path)
+		await arriveAt(
+			tour,
+			path.replace(/:([a-z]\w+)/gi, (_match, id) => ids[id]),
+		);
 	await settle(page);
 
 	for (const step of steps) {
