@@ -6,7 +6,6 @@ import useAction from "../../hooks/useAction";
 import { dotted } from "../../utils/formats";
 import AppButton from "../global/AppButton";
 import Card from "../global/Card";
-import IconTile from "../global/IconTile";
 import Notice from "../global/Notice";
 import Section from "../global/Section";
 import Segmented from "../global/Segmented";
@@ -37,7 +36,7 @@ const TranslationExportCard = ({ restaurantId, language, due }) => {
 			<Section
 				title={t("translations.exportTitle")}
 				hint={due > 0 ? t("translations.due", { count: due }) : t("reasons.nothing-to-translate")}
-				aside={<IconTile icon={FileDown} />}
+				icon={FileDown}
 			/>
 			{due > 0 && (
 				<>
