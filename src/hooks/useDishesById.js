@@ -9,7 +9,8 @@ import { viewOf } from "./useLive";
 const useDishesById = () => {
 	const { editorial } = useServices();
 	const online = useOnline();
-	const [state, setState] = useState({ data: new Map(), error: null });
+	const [data, setData] = useState(() => new Map());
+	const [failures, setFailures] = useState([]);
 	const [listeners] = useState([]);
 
 	const follow = (wanted) => {
@@ -17,21 +18,23 @@ const useDishesById = () => {
 		const ids = wanted.filter((id) => !followed.has(id));
 		if (ids.length === 0) return;
 		const stop = editorial.watchDishes(ids, {
-			next: (dishes) =>
-				setState(({ data }) => ({ data: new Map([...data, ...dishes]), error: null })),
-			error: (error) => setState(({ data }) => ({ data, error })),
+			next: (dishes) => {
+				setData((known) => new Map([...known, ...dishes]));
+				setFailures((all) => all.filter((failure) => failure.ids !== ids));
+			},
+			error: (error) => setFailures((all) => [...all, { ids, error }]),
 		});
 		listeners.push({ ids, stop });
 	};
 	useEffect(() => () => listeners.splice(0).forEach(({ stop }) => stop()), [listeners]);
 
 	const retry = () => {
-		const failed = listeners.splice(0);
-		failed.forEach(({ stop }) => stop());
-		setState(({ data }) => ({ data, error: null }));
-		follow(failed.flatMap(({ ids }) => ids));
+		const stopped = listeners.splice(0);
+		stopped.forEach(({ stop }) => stop());
+		setFailures([]);
+		follow(stopped.flatMap(({ ids }) => ids));
 	};
-	return { ...viewOf({ ...state, copyRead: true }, online, retry), follow };
+	return { ...viewOf({ data, error: failures[0]?.error, copyRead: true }, online, retry), follow };
 };
 
 export default useDishesById;

@@ -10,7 +10,7 @@ import Progress from "../global/Progress";
 /** A choice of `languages`, each `{language, done, total}`. */
 const LanguageProgress = ({ languages, value, onChange }) => {
 	const { t } = useTranslation("editorial");
-	const { isLarge } = useTextScale();
+	const { scale } = useTextScale();
 	return (
 		<View role="radiogroup" aria-label={t("language")} style={styles.grid}>
 			{languages.map(({ language, done, total }) => {
@@ -22,7 +22,7 @@ const LanguageProgress = ({ languages, value, onChange }) => {
 						aria-checked={chosen}
 						aria-label={t("queue.progress", { language: name, done, total })}
 						onPress={() => onChange(language)}
-						style={[styles.tile, isLarge && styles.wideTile, chosen && styles.chosen]}
+						style={[styles.tile, scale > 1 && styles.wideTile, chosen && styles.chosen]}
 					>
 						<AppText variant="tag">{name}</AppText>
 						<View style={styles.figures}>
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
 		borderBottomColor: colors.border,
 	},
 	tile: { flexBasis: "30%", flexGrow: 1, padding: space.s, gap: 2 },
-	wideTile: { flexBasis: "60%" },
+	wideTile: { flexBasis: "40%" },
 	chosen: {
 		backgroundColor: colors.tint,
 		borderColor: colors.primary,

@@ -7,9 +7,9 @@ import AppButton from "../global/AppButton";
 import BookingStatusPill from "../global/BookingStatusPill";
 import Card from "../global/Card";
 import CardList from "../global/CardList";
-import ListRow from "../global/ListRow";
 import Notice from "../global/Notice";
 import SheetModal from "../global/SheetModal";
+import StatusRow from "./StatusRow";
 
 /** Bookings as an editor may see them: when and for how many, but not whose. */
 const StandingBookingsModal = ({ title, message, bookings, onClose }) => {
@@ -22,16 +22,16 @@ const StandingBookingsModal = ({ title, message, bookings, onClose }) => {
 			onClose={onClose}
 			footer={<AppButton label={t("done")} onPress={onClose} />}
 		>
-			<Notice tone="warning" message={message} />
 			<CardList
 				data={[...bookings].sort((a, b) => a.slotTime - b.slotTime)}
+				ListHeaderComponent={<Notice tone="warning" message={message} />}
 				contentContainerStyle={styles.flush}
 				renderItem={({ item: { slotTime, partySize, status } }) => (
 					<Card flush>
-						<ListRow
+						<StatusRow
 							title={dotted(format.date(madridDate(slotTime)), madridTime(slotTime))}
 							subtitle={t("guests", { count: partySize })}
-							trailing={<BookingStatusPill status={status} />}
+							status={<BookingStatusPill status={status} />}
 						/>
 					</Card>
 				)}

@@ -7,9 +7,9 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import IconTile from "../global/IconTile";
-import ListRow from "../global/ListRow";
 import Photo from "../global/Photo";
 import Pill from "../global/Pill";
+import StatusRow from "./StatusRow";
 
 const STATUS_LOOKS = {
 	missing: { icon: CircleDashed, tone: "alert" },
@@ -26,7 +26,7 @@ const TranslationHeading = ({ task, sectionTitle }) => {
 	const { t } = useTranslation("editorial");
 	const { kind, item, status } = task;
 	return (
-		<ListRow
+		<StatusRow
 			leading={
 				kind === "dish" ? (
 					<Photo url={item.photoUrl} size={44} />
@@ -36,7 +36,7 @@ const TranslationHeading = ({ task, sectionTitle }) => {
 			}
 			title={kind === "restaurant" ? t("queue.kinds.restaurant") : titleOf(task)}
 			subtitle={kind === "section" ? t("queue.kinds.section") : sectionTitle}
-			trailing={<Pill label={t(`queue.status.${status}`)} {...STATUS_LOOKS[status]} />}
+			status={<Pill label={t(`queue.status.${status}`)} {...STATUS_LOOKS[status]} />}
 			style={styles.flush}
 		/>
 	);

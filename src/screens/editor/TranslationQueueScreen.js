@@ -8,6 +8,7 @@ import TranslationList from "../../components/editor/TranslationList";
 import TranslationSkeleton from "../../components/editor/TranslationSkeleton";
 import EmptyState from "../../components/global/EmptyState";
 import IconButton from "../../components/global/IconButton";
+import Pinned from "../../components/global/Pinned";
 import Screen from "../../components/global/Screen";
 import ScreenHeader from "../../components/global/ScreenHeader";
 import WaitingScreen from "../../components/global/WaitingScreen";
@@ -66,7 +67,9 @@ const TranslationQueueScreen = ({ navigation, route }) => {
 					reviewed={reviewed}
 					header={
 						<>
-							<LanguageProgress languages={languages} value={language} onChange={choose} />
+							<Pinned>
+								<LanguageProgress languages={languages} value={language} onChange={choose} />
+							</Pinned>
 							<ReviewSwitch text={reviewed} onChange={setReviewed} />
 						</>
 					}
