@@ -11,6 +11,7 @@ import { countriesIn, homeCountry } from "../../utils/countries";
 import layout from "../../utils/styles/layout";
 import { colors, sizes, space } from "../../utils/styles/theme";
 import AppText from "./AppText";
+import { ROOM_FOR_LABEL } from "./FieldLabel";
 import Icon from "./Icon";
 import PickerModal from "./PickerModal";
 import TextField from "./TextField";
@@ -96,8 +97,8 @@ const styles = StyleSheet.create({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: space.xs,
-		minHeight: 50,
-		marginTop: 6,
+		minHeight: sizes.field,
+		marginTop: ROOM_FOR_LABEL,
 		paddingHorizontal: space.m,
 		borderRadius: sizes.radius,
 		borderWidth: 1,

@@ -33,7 +33,7 @@ export const tones = {
 	onPhoto: { color: colors.onPrimary, ground: colors.photoShade },
 };
 
-export const sizes = { radius: 12, sheetRadius: 20, round: 999, gutter: 20, target: 44 };
+export const sizes = { radius: 12, sheetRadius: 20, round: 999, gutter: 20, target: 44, field: 50 };
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 

@@ -27,7 +27,7 @@ export const axeFindings = async (page) => {
 	const { violations } = await new AxeBuilder({ page, axeSource })
 		// The app has no frames, for which the other mode opens a second page on every run.
 		.setLegacyMode()
-		.options({ resultTypes: ["violations"] })
+		.options({ reporter: "no-passes" })
 		.analyze();
 	return violations
 		.filter(({ impact }) => ["serious", "critical"].includes(impact))

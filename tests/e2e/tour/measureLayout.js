@@ -13,13 +13,19 @@ export const measureLayout = ({ target, safeArea }) => {
 	const texts = [];
 	const report = (fault, text) => faults.push(`${fault}: ${text.trim().slice(0, 60)}`);
 
-	const lineage = (element) => (element ? [element, ...lineage(element.parentElement)] : []);
+	const once =
+		(measure, known = new Map()) =>
+		(element) =>
+			known.get(element) ?? known.set(element, measure(element)).get(element);
+	const styleOf = once(getComputedStyle);
+	const edgesOf = once((element) => element.getBoundingClientRect());
+	const lineage = once((element) => (element ? [element, ...lineage(element.parentElement)] : []));
 	const isCoveredScreen = (element) =>
 		element.matches("[aria-hidden=true], [inert]") && element.offsetHeight > innerHeight / 2;
 	const isShown = (element) =>
 		element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
 		!lineage(element).some(isCoveredScreen);
-	const scrolls = (element, axis) => /auto|scroll/.test(getComputedStyle(element)[axis]);
+	const scrolls = (element, axis) => /auto|scroll/.test(styleOf(element)[axis]);
 	const boxesOf = (node, start = 0, end = node.length) => {
 		const range = new Range();
 		range.setStart(node, start);
@@ -31,8 +37,8 @@ export const measureLayout = ({ target, safeArea }) => {
 	const sticksOut = (element, box, axis, [from, to]) => {
 		for (const frame of lineage(element)) {
 			if (scrolls(frame, axis)) return false;
-			const style = getComputedStyle(frame);
-			const edges = frame.getBoundingClientRect();
+			const style = styleOf(frame);
+			const edges = edgesOf(frame);
 			const isEdge = style[axis] !== "visible" || style.backgroundColor !== "rgba(0, 0, 0, 0)";
 			if (isEdge && (box[from] < edges[from] - SLACK || box[to] > edges[to] + SLACK)) return true;
 			// A carousel's slide, a map's pin or a field's floating label.
@@ -48,7 +54,7 @@ export const measureLayout = ({ target, safeArea }) => {
 	const checkText = (node) => {
 		const element = node.parentElement;
 		// A font's own box may be taller than its line, so only the letters count.
-		const reach = parseFloat(getComputedStyle(element).fontSize) * 0.35;
+		const reach = parseFloat(styleOf(element).fontSize) * 0.35;
 		for (const { 0: word, index } of node.data.matchAll(/[^\s/\-–—·]+/g)) {
 			const boxes = boxesOf(node, index, index + word.length).map(({ left, right, y, height }) => ({
 				left,
@@ -86,7 +92,7 @@ export const measureLayout = ({ target, safeArea }) => {
 			report("outside the safe area", name);
 		if (element.matches("input:placeholder-shown")) {
 			const pen = new OffscreenCanvas(1, 1).getContext("2d");
-			const { font, paddingLeft, paddingRight } = getComputedStyle(element);
+			const { font, paddingLeft, paddingRight } = styleOf(element);
 			pen.font = font;
 			const room = element.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
 			if (pen.measureText(element.placeholder).width > room + SLACK)

@@ -61,7 +61,7 @@ export default {
 		],
 	},
 	visitor: {
-		Profile: ["/profile"],
+		Profile: ["/profile", says("account:details.title")],
 		"Profile/signOut": ["/profile", tap("account:signOut.title")],
 		Allergens: ["/allergens"],
 		Favourites: ["/favourites"],

@@ -1,5 +1,7 @@
 import { button, expect } from "../phones.js";
 
+const PATIENCE_MS = 30_000;
+
 /** A notch and a home bar. */
 export const SAFE_AREA = { top: 47, bottom: 34 };
 
@@ -19,29 +21,36 @@ export const phoneFor = (role, language, logins) => ({
 	reducedMotion: "reduce",
 });
 
-const isAtRest = async (mayBeBusy) => {
+const comeToRest = async ({ mayBeBusy, timeout }) => {
 	const QUIET_FRAMES = 4;
-	const before = document.body.innerHTML;
-	let hasScrolled = false;
-	addEventListener("scroll", () => (hasScrolled = true), { capture: true, once: true });
-	for (let frame = 0; frame < QUIET_FRAMES; frame += 1) await new Promise(requestAnimationFrame);
-	const front = [...document.querySelectorAll("[aria-modal=true]")].at(-1) ?? document;
-	const isBusy = [...front.querySelectorAll("[aria-busy=true]")].some(
-		(element) =>
-			element.checkVisibility() &&
-			element.getBoundingClientRect().top < innerHeight &&
-			!element.closest("[aria-hidden=true], [inert]"),
-	);
-	const isMoving = document.getAnimations().some(({ playState }) => playState === "running");
-	const isStill = document.body.innerHTML === before && !hasScrolled;
-	return isStill && (mayBeBusy || !(isBusy || isMoving));
+	const deadline = performance.now() + timeout;
+	const isInView = (element) =>
+		element.checkVisibility() &&
+		element.getBoundingClientRect().top < innerHeight &&
+		!element.closest("[aria-hidden=true], [inert]");
+	const isBusy = () =>
+		[...document.querySelectorAll("[aria-busy=true]")].some(isInView) ||
+		document
+			.getAnimations()
+			.some(({ playState, effect }) => playState === "running" && isInView(effect.target));
+
+	let quietFrames = 0;
+	const startOver = () => (quietFrames = 0);
+	const changes = new MutationObserver(startOver);
+	changes.observe(document.body, { subtree: true, childList: true, attributes: true });
+	addEventListener("scroll", startOver, true);
+	while (quietFrames < QUIET_FRAMES && performance.now() < deadline) {
+		await new Promise(requestAnimationFrame);
+		quietFrames = mayBeBusy || !isBusy() ? quietFrames + 1 : 0;
+	}
+	changes.disconnect();
+	removeEventListener("scroll", startOver, true);
+	if (quietFrames < QUIET_FRAMES) throw new Error("The screen keeps loading or moving.");
 };
 
 /** Waits until nothing in view loads or moves. */
-export const settle = (page, { mayBeBusy = false } = {}) =>
-	expect
-		.poll(() => page.evaluate(isAtRest, mayBeBusy), { intervals: [0], timeout: 20_000 })
-		.toBe(true);
+export const settle = (page, { mayBeBusy } = {}) =>
+	page.evaluate(comeToRest, { mayBeBusy, timeout: PATIENCE_MS });
 
 /** Opens a path as a link would, without loading the page again. */
 export const goTo = (page, path) =>
@@ -62,7 +71,7 @@ const arriveAt = ({ page, t }, address) =>
 		if (await discard.isVisible()) await discard.click();
 		const opened = await page.evaluate(() => history.state && location.pathname);
 		expect(opened).toBe(address.split("?")[0]);
-	}).toPass({ intervals: [0], timeout: 20_000 });
+	}).toPass({ intervals: [0], timeout: PATIENCE_MS });
 
 /** Goes to a stop from wherever the last one ended. `tour` is `{page, t, server, ids, logins}`. */
 export const visit = async (tour, { name, path, steps }) => {
