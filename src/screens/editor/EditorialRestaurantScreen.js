@@ -43,7 +43,7 @@ const EditorialRestaurantScreen = ({ navigation, route }) => {
 			icon: Languages,
 			title: t("queue.title"),
 			subtitle: t("tiles.queueHint"),
-			badge: left > 0 && t("queue.toDo", { number: left }),
+			badge: left > 0 && String(left),
 			onPress: open("TranslationQueue"),
 		},
 		{
