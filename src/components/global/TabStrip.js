@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
 	tab: {
 		flexGrow: 1,
 		minHeight: sizes.target,
+		minWidth: sizes.target,
 		justifyContent: "center",
 		paddingHorizontal: space.m,
 		borderBottomWidth: 3,
