@@ -179,6 +179,8 @@ test("a carousel offers each card in view, turns by keys, and follows a drag wit
 		await page.mouse.move(340, y + 80);
 		await page.mouse.down();
 		await page.mouse.move(30, y + 80, { steps: 10 });
+		// The finger comes to rest before it lifts.
+		await page.mouse.move(25, y + 80, { steps: 25 });
 		await page.mouse.up();
 	};
 	const pages = page.getByRole("slider", { name: "Pages: Where locals eat" });
@@ -186,16 +188,18 @@ test("a carousel offers each card in view, turns by keys, and follows a drag wit
 	const all = pages.locator("..").getByRole("button", { includeHidden: true });
 	await expect(all.nth(4)).toBeAttached();
 	const names = await all.allTextContents();
-	await pages.press("ArrowRight");
-	await expect(offered).toHaveText(names.slice(2, 4));
-	await pages.press("ArrowLeft");
 	await expect(offered).toHaveText(names.slice(0, 2));
 
 	await swipe(offered.first());
 	await expect(pages).toHaveAttribute("aria-valuenow", "2");
 	await expect(all.nth(3)).toBeInViewport({ ratio: 0.9 });
 
-	await all.nth(3).click();
-	await swipe(page.getByRole("img", { name: /^Photo of Cal/ }).first());
+	await pages.press("ArrowLeft");
+	await expect(all.first()).toBeInViewport({ ratio: 0.9 });
+	await pages.press("ArrowRight");
+	await expect(offered).toHaveText(names.slice(2, 4));
+
+	await offered.last().click();
+	await swipe(page.getByRole("img", { name: /^Photo of / }).first());
 	await expect(text(page, /^2 of \d+$/)).toBeVisible();
 });

@@ -32,7 +32,7 @@ const RailCard = ({ card, metres, size, inView, wasDragged }) => {
 					dotted(format.cuisines(card.cuisines.slice(0, 1)), priceSigns(card.priceLevel)),
 					where,
 				].map((fact) => (
-					<AppText key={fact} variant="tag" color={colors.onPrimary} numberOfLines={1}>
+					<AppText key={fact} variant="tag" color={colors.onPrimary}>
 						{fact}
 					</AppText>
 				))}

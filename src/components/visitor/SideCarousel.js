@@ -3,6 +3,8 @@ import { View } from "react-native";
 import { Carousel } from "react-native-reanimated-carousel";
 import PageControl from "./PageControl";
 
+const FLICK_SECONDS = 0.15;
+
 // A vertical drag belongs to the page underneath.
 const sidewaysOnly = (gesture) => {
 	gesture.activeOffsetX([-10, 10]).failOffsetY([-10, 10]);
@@ -27,14 +29,15 @@ const SideCarousel = ({
 }) => {
 	const dragged = useRef(false);
 	const [turnedTo, setTurnedTo] = useState(0);
-	// The control turns a page by starting there: in a browser, `scrollTo` leaves it `aria-hidden`.
-	const [start, setStart] = useState({ key: 0, index: 0 });
+	// In a browser the carousel follows neither a new width nor, in its `aria-hidden`, a `scrollTo`.
+	// So it starts afresh, on the current page, for a new width and for a turn by the control.
+	const [turns, setTurns] = useState(0);
 	const current = Math.min(turnedTo, pages.length - 1);
 	const wasDragged = () => dragged.current;
 
 	const turn = (index) => {
 		setTurnedTo(index);
-		setStart({ key: start.key + 1, index });
+		setTurns(turns + 1);
 		// A screen reader's tap comes with no touch that would reset this.
 		dragged.current = false;
 	};
@@ -42,10 +45,13 @@ const SideCarousel = ({
 	return (
 		<View onStartShouldSetResponderCapture={() => (dragged.current = false)} style={style}>
 			<Carousel
-				key={start.key}
-				defaultIndex={Math.min(start.index, pages.length - 1)}
+				key={`${width} ${turns}`}
+				defaultIndex={current}
 				data={pages}
 				loop={false}
+				// The default would send back a drag that comes to rest, however far it went.
+				snapMode="nearest"
+				snapMomentum={FLICK_SECONDS}
 				onScrollStart={() => (dragged.current = true)}
 				onSnapToItem={setTurnedTo}
 				renderItem={({ item, index }) =>
