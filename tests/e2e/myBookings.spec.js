@@ -37,9 +37,11 @@ test("a launch reads the upcoming bookings alone, and My bookings the past ten a
 	}));
 	await venue.store({ userId: guest.uid, slotTime: now + DAY }, ...past);
 
-	const page = await phone({ login: guest, viewport: { width: 390, height: 4000 } });
-	await page.addInitScript(noteBookingsRead, EMULATOR_PORTS.firestore);
-	await page.reload();
+	const page = await phone({
+		login: guest,
+		viewport: { width: 390, height: 4000 },
+		prepare: (fresh) => fresh.addInitScript(noteBookingsRead, EMULATOR_PORTS.firestore),
+	});
 	const read = () => page.evaluate(() => window.bookingsRead());
 	await expect.poll(read).toBe(1);
 
