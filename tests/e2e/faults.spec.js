@@ -14,6 +14,9 @@ import { putThroughFaults } from "./faults/ordeal.js";
 import { START } from "./faults/steps.js";
 import { test } from "./phones.js";
 
+// Drawing spinners and fades would take much of this test's time.
+const STILL = "* { animation-duration: 0s !important; }";
+
 const soon = ({ clock }) => addDays(madridDate(clock.now()), 3);
 
 // Each role gives its phone's options, its tables of forms, and the data that those work on.
@@ -69,6 +72,7 @@ test("every form survives a cut connection, a delay and a lost reply", async ({
 	const play = async (role) => {
 		const { options, tables, data } = await role(server);
 		const page = await phone({ ...START, ...options });
+		await page.addStyleTag({ content: STILL });
 		const line = await tapLine(page);
 		for (const table of tables)
 			for (const [name, form] of Object.entries(table({ server, date: soon(server), ...data })))

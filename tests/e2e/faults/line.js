@@ -1,5 +1,6 @@
 import { EventEmitter, on } from "node:events";
 import { EMULATOR_PORTS } from "../../../dev/addresses.js";
+import { expect } from "../phones.js";
 import { t } from "./steps.js";
 
 export const DIRECT_WRITE = "Firestore/Write/channel";
@@ -12,6 +13,10 @@ const goesTo = (request, name) => new RegExp(`[/:.]${name}(\\?|$)`).test(request
 const carriesWork = (request) =>
 	!goesTo(request, DIRECT_WRITE) || /%22(update|delete)%22/.test(request.postData());
 
+// A channel must be let close, or the emulator goes on feeding it and slows down for good.
+const listens = (request) =>
+	goesTo(request, "Firestore/Listen/channel") && !request.url().includes("TYPE=terminate");
+
 /** Stands between a phone and the servers. */
 export const tapLine = async (page) => {
 	const requests = new EventEmitter();
@@ -22,7 +27,7 @@ export const tapLine = async (page) => {
 	await page.route(SERVERS, (route, request) => {
 		if (holding && goesTo(request, holding) && carriesWork(request))
 			return requests.emit("held", route);
-		return isDeaf && goesTo(request, "Firestore/Listen/channel") ? route.abort() : route.fallback();
+		return isDeaf && listens(request) ? route.abort() : route.fallback();
 	});
 
 	// Coming back online makes Firestore open its streams anew.
@@ -58,6 +63,6 @@ export const tapLine = async (page) => {
 
 /** The server gets the request and does its work, and the phone never hears of it. */
 export const loseReply = async (route) => {
-	await route.fetch();
+	await expect(await route.fetch()).toBeOK();
 	await route.abort();
 };

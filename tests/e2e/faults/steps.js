@@ -7,11 +7,13 @@ export const t = textsIn("en");
 export const START = { path: "/profile", prepare: (page) => page.clock.install() };
 
 /** Opens a path inside the running app, since loading the page is what takes time. */
-export const goTo = (page, path) =>
-	page.evaluate((url) => {
+export const goTo = async (page, path) => {
+	await page.locator("[role=tablist]").first().waitFor({ state: "attached" });
+	await page.evaluate((url) => {
 		window.history.pushState(null, "", url);
 		window.dispatchEvent(new PopStateEvent("popstate"));
 	}, path);
+};
 
 /** A step that taps the buttons with these texts in turn. A dialog's button is the last. */
 export const taps =
