@@ -12,7 +12,6 @@ import {
 	where,
 } from "firebase/firestore";
 import { MOST_DISJUNCTIONS } from "../../functions/domain/limits.js";
-import { findById } from "../../functions/domain/menu.js";
 import { dishesOfOutline } from "../../functions/domain/menuOutline.js";
 import { glossaryId } from "../../functions/domain/translation.js";
 import { chunks } from "../utils/lists";
@@ -20,7 +19,14 @@ import { PATIENCE_MS } from "../utils/waits";
 import { read, watch } from "./firestore";
 import { within } from "./refusals";
 
-const asOne = (stops) => () => stops.forEach((stop) => stop());
+/** Follows a Map from each key that has been answered to its document's record, or to null. */
+const watchEach = (keys, documentOf, { next, error }) => {
+	const known = new Map();
+	const stops = keys.map((key) =>
+		watch(documentOf(key), { next: (record) => next(new Map(known.set(key, record))), error }),
+	);
+	return () => stops.forEach((stop) => stop());
+};
 
 const byName = (db, status, after) =>
 	query(
@@ -92,26 +98,14 @@ export const createEditorialService = ({ db, callables }) => ({
 		return total;
 	},
 
-	/** `next` hears `[id, dish]` pairs, some at a time. A dish that is gone is null. */
-	watchDishes: (dishIds, { next, error }) =>
-		asOne(
-			chunks(dishIds, MOST_DISJUNCTIONS).map((ids) =>
-				watch(query(collection(db, "dishes"), where(documentId(), "in", ids)), {
-					next: (dishes) => next(ids.map((id) => [id, findById(dishes, id) ?? null])),
-					error,
-				}),
-			),
-		),
+	/** Follows a Map from every id to its dish, or to null. */
+	watchDishes: (ids, { next, error }) =>
+		watchEach(ids, (id) => doc(db, "dishes", id), {
+			next: (dishes) => dishes.size === ids.length && next(dishes),
+			error,
+		}),
 
 	/** Follows a Map from each Spanish ingredient to its known translations, or to null. */
-	watchGlossary: (ingredients, { next, error }) => {
-		const known = new Map();
-		const stops = ingredients.map((spanish) =>
-			watch(doc(db, "glossary", glossaryId(spanish)), {
-				next: (entry) => next(new Map(known.set(spanish, entry))),
-				error,
-			}),
-		);
-		return asOne(stops);
-	},
+	watchGlossary: (ingredients, observer) =>
+		watchEach(ingredients, (spanish) => doc(db, "glossary", glossaryId(spanish)), observer),
 });
