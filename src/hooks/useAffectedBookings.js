@@ -1,8 +1,9 @@
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { lastBookableDate } from "../../functions/domain/availability.js";
 import { LIVE_STATUSES } from "../../functions/domain/bookingStatus.js";
+import { serviceDateAt } from "../../functions/domain/hours.js";
 import { spansInConflict } from "../utils/conflicts";
-import { dayOfService, spanOfService, withDays } from "../utils/serviceDay";
+import { nightAfter } from "../utils/serviceDay";
 import { sumOf } from "../utils/sums";
 import { together } from "./useLive";
 import useManageView from "./useManageView";
@@ -13,22 +14,21 @@ const later = (a, b) => (a > b ? a : b);
 /** Follows the guests booked for each time from today on, or within the dates `from` and `to`. */
 const useBookedTimes = (restaurant, { from = "", to }, now) => {
 	const { hours } = restaurant;
-	const first = later(from, dayOfService(hours, now));
+	const first = later(from, serviceDateAt({ hours }, now));
 	// No ledger lies beyond the last bookable date.
 	const horizon = later(first, lastBookableDate(now));
-	const source = useManageView("watchSittings", restaurant, {
+	return useManageView("watchSittings", restaurant, {
 		hours,
 		from: first,
 		to: to && to < horizon ? to : horizon,
-		until: to && spanOfService(hours, to).until,
+		until: to && nightAfter(hours, to).until,
 	});
-	const data = useMemo(() => source.data && withDays(hours, source.data), [source.data, hours]);
-	return { ...source, data };
 };
 
 /**
  * Finds the coming bookings that would have one of the `conflicts` with these `hours`, `closure` and
  * `slots`, which need not be saved yet: their `count`, and the `spans` of time that hold them.
+ * Until a change `isChecked`, these stay what was last found.
  */
 const useAffectedBookings = ({ restaurant, conflicts, hours, closure, slots }) => {
 	const now = useNow();
@@ -52,13 +52,9 @@ const useAffectedBookings = ({ restaurant, conflicts, hours, closure, slots }) =
 		spans.length > 0 ? [booked, totals] : [booked],
 		spans.map((span, index) => ({ ...span, parties: totals.data?.[index].parties })),
 	);
-	return {
-		spans: data ?? [],
-		count: sumOf(data ?? [], "parties"),
-		isChecking: !data && !error,
-		failed: !data && Boolean(error),
-		retry,
-	};
+	const [found, setFound] = useState([]);
+	if (data && JSON.stringify(data) !== JSON.stringify(found)) setFound(data);
+	return { spans: found, count: sumOf(found, "parties"), isChecked: Boolean(data), error, retry };
 };
 
 export default useAffectedBookings;

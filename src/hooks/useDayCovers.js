@@ -1,11 +1,12 @@
 import { useMemo } from "react";
 import { sittingsOn } from "../../functions/domain/availability.js";
 import { LIVE_STATUSES } from "../../functions/domain/bookingStatus.js";
-import { weekdayOf } from "../../functions/domain/time.js";
-import { coversIn, mealSpans } from "../utils/covers";
-import { spanOfService } from "../utils/serviceDay";
+import { addDays, weekdayOf } from "../../functions/domain/time.js";
+import { coversIn, mealSpans, withNights } from "../utils/covers";
+import { nightAfter, spanOfService } from "../utils/serviceDay";
 import { together } from "./useLive";
 import useManageView from "./useManageView";
+import useRestaurantBookings from "./useRestaurantBookings";
 
 // Guests who have eaten still count.
 const COUNTED = [...LIVE_STATUSES, "completed"];
@@ -20,12 +21,18 @@ const useDayCovers = (restaurant, date, { byMeal = false } = {}) => {
 	const sources = [
 		useManageView("watchSlots", restaurant, { ranges: [{ weekdays: [weekdayOf(date)] }] }),
 		useManageView("watchTotals", restaurant, { statuses: COUNTED, spans }),
+		useRestaurantBookings(restaurant, {
+			statuses: COUNTED,
+			...nightAfter(hours, addDays(date, -1)),
+		}),
+		useRestaurantBookings(restaurant, { statuses: COUNTED, ...nightAfter(hours, date) }),
 	];
-	const [slots, totals] = sources.map(({ data }) => data);
-	const covers = useMemo(
-		() => slots && totals && coversIn(spans, totals, sittingsOn(restaurant, slots, date)),
-		[restaurant, slots, date, spans, totals],
-	);
+	const [slots, totals, before, after] = sources.map(({ data }) => data);
+	const covers = useMemo(() => {
+		if (!slots || !totals || !before || !after) return undefined;
+		const booked = withNights(totals, date, before, after);
+		return coversIn(spans, booked, sittingsOn(restaurant, slots, date));
+	}, [restaurant, slots, date, spans, totals, before, after]);
 	return together(sources, covers);
 };
 

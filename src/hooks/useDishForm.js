@@ -29,12 +29,17 @@ const useDishForm = ({ menu, dishId, sectionId, onSaved }) => {
 	const theirs = latest && valuesOf(latest, amount);
 	const [saved, setSaved] = useState(null);
 
-	// A save whose answer was lost may turn up in the menu, and is then nobody else's change.
+	// Saves without an answer so far. Once the dish has moved on, it is either one of them, and so
+	// nobody else's change, or someone else's, who may have seen one of them and undone it.
 	const [unanswered, setUnanswered] = useState([]);
-	if (stored && unanswered.some((sent) => changedParts(sent, theirs).length === 0)) {
+	const overtaken = unanswered
+		.filter(({ revision }) => stored && stored.revision !== revision)
+		.map(({ values }) => values);
+	const buildOnTheirs = () => {
 		setBase(theirs);
 		setUnanswered([]);
-	}
+	};
+	if (overtaken.some((sent) => changedParts(sent, theirs).length === 0)) buildOnTheirs();
 
 	const form = useForm({
 		initialValues: base,
@@ -45,8 +50,10 @@ const useDishForm = ({ menu, dishId, sectionId, onSaved }) => {
 			// The form lacks nothing of the dish as last heard, so that is the revision it builds on.
 			const revision = stored?.revision ?? null;
 			const save = () => staff.saveDish({ ...fields, restaurantId, dishId: id, revision });
+			const sent = { values: mine, revision };
+			setUnanswered((earlier) => [...earlier, sent]);
 			await picker.attach([fields.photoUrl], save).catch((error) => {
-				if (gotNoAnswer(error)) setUnanswered((earlier) => [...earlier, mine]);
+				if (!gotNoAnswer(error)) setUnanswered((all) => all.filter((each) => each !== sent));
 				throw error;
 			});
 			setSaved(fields);
@@ -57,7 +64,7 @@ const useDishForm = ({ menu, dishId, sectionId, onSaved }) => {
 	// A manager's form neither shows nor sends the speciality, so it is whatever is stored.
 	const { isLocalSpeciality, localNote } = (!isEditor && theirs) || form.values;
 	const mine = { ...form.values, isLocalSpeciality, localNote };
-	const changes = theirs ? theirChanges(base, mine, theirs) : [];
+	const changes = theirs ? theirChanges(base, mine, theirs, overtaken) : [];
 
 	// A dish's photo is deleted with it.
 	const forgetPhoto = useEffectEvent(() => {
@@ -81,7 +88,7 @@ const useDishForm = ({ menu, dishId, sectionId, onSaved }) => {
 		stales: Boolean(stored) && changes.length === 0 && stalesTranslations(stored, mine),
 		changes: form.isSubmitting || saved ? [] : changes,
 		merge: (fields) => {
-			setBase(theirs);
+			buildOnTheirs();
 			form.setStatus(undefined);
 			form.setValues({ ...mine, ...fields });
 		},

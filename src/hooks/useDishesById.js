@@ -1,5 +1,6 @@
-import { useEffect, useState } from "react";
-import { useOnline, useServices } from "../context/AppContext";
+import { useEffect, useMemo, useState } from "react";
+import { useShallow } from "zustand/react/shallow";
+import { useLiveStore, useOnline, useServices } from "../context/AppContext";
 import { viewOf } from "./useLive";
 
 /**
@@ -9,32 +10,29 @@ import { viewOf } from "./useLive";
 const useDishesById = () => {
 	const { editorial } = useServices();
 	const online = useOnline();
-	const [data, setData] = useState(() => new Map());
-	const [failures, setFailures] = useState([]);
+	const live = useLiveStore(useShallow(({ follow, retry }) => ({ follow, retry })));
+	const [keys, setKeys] = useState([]);
+	const batches = useLiveStore(useShallow(({ entries }) => keys.map((key) => entries[key])));
 	const [listeners] = useState([]);
 
 	const follow = (wanted) => {
 		const followed = new Set(listeners.flatMap(({ ids }) => ids));
 		const ids = wanted.filter((id) => !followed.has(id));
 		if (ids.length === 0) return;
-		const stop = editorial.watchDishes(ids, {
-			next: (dishes) => {
-				setData((known) => new Map([...known, ...dishes]));
-				setFailures((all) => all.filter((failure) => failure.ids !== ids));
-			},
-			error: (error) => setFailures((all) => [...all, { ids, error }]),
-		});
-		listeners.push({ ids, stop });
+		const key = `dishesById/${ids.join("/")}`;
+		const subscribe = (observer) => editorial.watchDishes(ids, observer);
+		listeners.push({ ids, stop: live.follow(key, { subscribe }) });
+		setKeys((earlier) => [...earlier, key]);
 	};
 	useEffect(() => () => listeners.splice(0).forEach(({ stop }) => stop()), [listeners]);
 
-	const retry = () => {
-		const stopped = listeners.splice(0);
-		stopped.forEach(({ stop }) => stop());
-		setFailures([]);
-		follow(stopped.flatMap(({ ids }) => ids));
-	};
-	return { ...viewOf({ data, error: failures[0]?.error, copyRead: true }, online, retry), follow };
+	const data = useMemo(
+		() => new Map(batches.flatMap((batch) => [...(batch?.data ?? [])])),
+		[batches],
+	);
+	const error = batches.find((batch) => batch?.error)?.error;
+	const retry = () => keys.forEach((key) => live.retry(key));
+	return { ...viewOf({ data, error, copyRead: true }, online, retry), follow };
 };
 
 export default useDishesById;

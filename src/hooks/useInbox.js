@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { BOOKING_STATUSES } from "../../functions/domain/bookingStatus.js";
 import { INBOX_PAGE, INBOX_TABS, withGuest } from "../utils/inbox";
-import { spanOfService } from "../utils/serviceDay";
+import { reachOfDay } from "../utils/serviceDay";
 import useManageView from "./useManageView";
 import useRestaurantBookings from "./useRestaurantBookings";
 
@@ -13,7 +13,7 @@ export const usePendingCount = (restaurant) =>
 
 /** A tab of the inbox, for all days or one `date`. A `search` finds that day's guests in any tab. */
 const useInbox = (restaurant, { tab, date, search }) => {
-	const span = date && spanOfService(restaurant.hours, date);
+	const span = date && reachOfDay(restaurant.hours, date);
 	const listed = useRestaurantBookings(restaurant, {
 		...INBOX_TABS[tab],
 		...span,
@@ -28,9 +28,13 @@ const useInbox = (restaurant, { tab, date, search }) => {
 		restaurant,
 		searchedDate === date && { statuses: BOOKING_STATUSES, ...span },
 	);
-	const found = useMemo(() => day.data && withGuest(day.data, search), [day.data, search]);
 
-	return search ? { ...day, data: found } : listed;
+	const source = search ? day : listed;
+	const data = useMemo(() => {
+		const bookings = source.data?.filter((booking) => !date || booking.date === date);
+		return bookings && search ? withGuest(bookings, search) : bookings;
+	}, [source.data, date, search]);
+	return { ...source, data };
 };
 
 export default useInbox;

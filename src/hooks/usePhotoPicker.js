@@ -9,7 +9,7 @@ import { PATIENCE_MS } from "../utils/waits";
  * not attached when it closes is taken back. `unsent` tells that `send` has a photo waiting.
  */
 const usePhotoPicker = (restaurantId, onUploaded) => {
-	const { media, photoPicker } = useServices();
+	const { media, photoPicker, newId } = useServices();
 	const [unsent, setUnsent] = useState(null);
 	const [{ loose, underWay }] = useState(() => ({ loose: new Set(), underWay: [] }));
 
@@ -27,8 +27,10 @@ const usePhotoPicker = (restaurantId, onUploaded) => {
 	const upload = async (picture) => {
 		setUnsent(null);
 		const file = await photoPicker.prepare(picture);
-		setUnsent(picture);
-		const url = await media.upload(file, `restaurants/${restaurantId}`);
+		// Sent again under the same id, a photo whose answer was lost is stored once.
+		const { uploadId = newId() } = picture;
+		setUnsent({ ...picture, uploadId });
+		const url = await media.upload({ ...file, uploadId }, `restaurants/${restaurantId}`);
 		setUnsent(null);
 		loose.add(url);
 		return url;

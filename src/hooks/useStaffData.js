@@ -1,8 +1,8 @@
-import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { inMenuOrder } from "../../functions/domain/menu.js";
 import { useServices } from "../context/AppContext";
 import { together, useMine } from "./useLive";
+import useMendMenu from "./useMendMenu";
 
 export const useStaffRestaurant = (restaurantId) => {
 	const { staff } = useServices();
@@ -32,14 +32,8 @@ export const useStaffMenu = (restaurantId) => {
 		[restaurant, sections, dishes],
 	);
 	// Dishes that were put into the database directly lack the `restaurantId` that finds them here.
-	// Any edit fills it in, even one that changes nothing.
-	const { staff } = useServices();
 	const neverEdited = restaurant?.menuRevision === 0 && sections?.length > 0;
-	useQuery({
-		queryKey: ["firstEdit", restaurantId],
-		queryFn: () => staff.saveRestaurant({ restaurantId }),
-		enabled: neverEdited && dishes?.length === 0,
-	});
+	useMendMenu(restaurantId, neverEdited && dishes?.length === 0);
 
 	return together(sources, menu);
 };

@@ -27,7 +27,6 @@ const useTranslationDrafts = (restaurantId) => {
 			read: ({ key }) => read(own)?.[key],
 			keep: ({ key }, entries) => change(own, (others) => ({ ...others, [key]: entries })),
 			discard,
-			discardAll: () => change(own, () => ({})),
 			// A save can be answered before the listener hears of it. Until the item changes, it is done.
 			finish: (task) => {
 				discard(task);

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { translationEntriesSchema } from "../../functions/domain/menuSchemas.js";
 import { INGREDIENT } from "../../functions/domain/translation.js";
 import { useServices } from "../context/AppContext";
@@ -7,6 +7,7 @@ import {
 	spanishChanges,
 	withStoredSpanish,
 	withStoredTargets,
+	wordingOf,
 } from "../utils/translationQueue";
 import useForm from "./useForm";
 import { useMine } from "./useLive";
@@ -16,12 +17,14 @@ const useTranslationForm = ({ restaurantId, task, drafts, onSaved }) => {
 	const { editorial } = useServices();
 	const { kind, item, language } = task;
 	const stored = entriesOf(task);
+	const [sent, setSent] = useState([]);
 
 	const form = useForm({
 		initialValues: { entries: drafts.read(task) ?? stored },
 		validationSchema: translationEntriesSchema,
 		onSubmit: async ({ entries }) => {
 			drafts.keep(task, entries);
+			setSent((earlier) => [...earlier, entries]);
 			await editorial.saveTranslation({
 				restaurantId,
 				kind,
@@ -68,6 +71,8 @@ const useTranslationForm = ({ restaurantId, task, drafts, onSaved }) => {
 	return {
 		form,
 		entries,
+		/** Whether what is stored is this form's own text, as after a save whose answer was lost. */
+		isOwnStored: [entries, ...sent].map(wordingOf).includes(wordingOf(stored)),
 		type: (row, target) => fill((_entry, index) => (index === row ? target : undefined)),
 		offerFor,
 		takeOffers: () => fill(offerFor),

@@ -1,7 +1,8 @@
 import { useEffect, useMemo, useState } from "react";
 import { TARGET_LANGUAGES } from "../../functions/domain/codes.js";
-import { finishedTasks, tasksOf } from "../utils/translationQueue";
+import { finishedTasks, isOpen, tasksOf } from "../utils/translationQueue";
 import useDishesById from "./useDishesById";
+import useMendMenu from "./useMendMenu";
 import useMenuOutline from "./useMenuOutline";
 import { useStaffPart } from "./useStaffData";
 import useTranslationDrafts from "./useTranslationDrafts";
@@ -10,8 +11,12 @@ const PAGE_SIZE = 10;
 
 const progressOf = (menu, language) => {
 	const tasks = tasksOf(menu, language);
-	const left = menu.restaurant.menuSummary.untranslated[language] ?? tasks.length;
-	return { language, tasks, total: tasks.length, done: Math.max(0, tasks.length - left) };
+	return {
+		language,
+		tasks,
+		total: tasks.length,
+		done: tasks.filter((task) => !isOpen(task)).length,
+	};
 };
 
 /**
@@ -64,21 +69,27 @@ const useTranslationQueue = ({ restaurantId, itemId, language: asked }, reviewed
 	const unread = wanted.filter(({ kind, item }) => kind === "dish" && !read.has(item.id));
 	useEffect(() => some.follow(unread.map(({ item }) => item.id)));
 
-	const { error, retry } = awaitsAll ? all : some;
-	const isWaiting = awaitsAll || unread.length > 0;
-	const canGrow = !isWaiting && wanted.length < listed.length;
+	// The outline misses a dish that was changed in the database directly, until the next edit. A
+	// language whose work ran out on the screen has just had one.
+	const [hadWork, setHadWork] = useState({});
+	if (!hadWork[language] && tasks.some(isOpen)) setHadWork({ ...hadWork, [language]: true });
+	const seemsDone = Boolean(menu) && reviewed === null && listed.length === 0 && !hadWork[language];
+	const mending = useMendMenu(restaurantId, seemsDone);
+
+	const awaited =
+		(awaitsAll && all) || (unread.length > 0 && some) || (seemsDone && !mending.data && mending);
+	const canGrow = !awaited && wanted.length < listed.length;
 	return {
 		source: { ...source, data: menu },
-		languages,
+		languages: languages.map((each) => ({ ...each, hasDrafts: each.tasks.some(hasDraft) })),
 		language,
 		nextLanguage: unfinished?.language,
 		drafts,
-		hasDrafts: Boolean(drafted),
 		isRestored,
 		listed,
 		page: {
 			tasks: wanted.filter((task) => !unread.includes(task)),
-			awaited: isWaiting && { error, retry },
+			awaited: awaited && { error: awaited.error, retry: awaited.retry },
 			loadMore: () => canGrow && setSizes({ ...sizes, [view]: size + PAGE_SIZE }),
 		},
 	};

@@ -1,25 +1,31 @@
+import { withServiceDay } from "../../functions/domain/availability.js";
 import { LIVE_STATUSES } from "../../functions/domain/bookingStatus.js";
 import { serviceMinutes } from "../../functions/domain/hours.js";
 import { addDays, instantsFrom, minutesOf, weekdayOf } from "../../functions/domain/time.js";
 import { sumOf } from "../utils/sums.js";
-import { startOfService } from "../utils/serviceDay.js";
+import { END_OF_MORNING, startOfService } from "../utils/serviceDay.js";
 
-/** Outside the hours, a morning time could be on either of two dates, so it is left out. */
+const END_OF_NIGHT = "05:00";
+
+/**
+ * A ledger does not say under which hours a time was booked. One in the night, or in a morning outside
+ * the hours, could be on either of two dates. It is left out, which has its day counted anew.
+ */
 const sittingsIn = (hours, { date, taken }) => {
 	const instantAt = instantsFrom(date);
 	return Object.entries(taken).flatMap(([time, guests]) => {
 		const minutes = serviceMinutes(hours, weekdayOf(date), time);
-		if (minutes === null && time < "12:00") return [];
-		return [{ slotTime: instantAt(minutes ?? minutesOf(time)), guests }];
+		if (time < (minutes === null ? END_OF_MORNING : END_OF_NIGHT)) return [];
+		return [{ slotTime: instantAt(minutes ?? minutesOf(time)), date, time, guests }];
 	});
 };
 
 const datesBetween = (from, to) => (from > to ? [] : [from, ...datesBetween(addDays(from, 1), to)]);
 
 /**
- * `{slotTime, guests}` for each booked time on the dates `from` to `to`, the last of which reaches
- * to `until`. A ledger tells a day's in one read, but may be missing. So the ledgers are held against
- * the bookings' total, halving the dates until the days that disagree are found and counted anew.
+ * `{slotTime, date, time, guests}` for each booked time on the dates `from` to `to`, the last of which
+ * reaches to `until`. A ledger tells a day's in one read, but may be missing. So the ledgers are held
+ * against the bookings' total, halving the dates until the days that disagree are found and counted anew.
  */
 export const countSittings = async (queries, { restaurantId, hours, ledgers, from, to, until }) => {
 	const live = { restaurantId, statuses: LIVE_STATUSES };
@@ -28,12 +34,12 @@ export const countSittings = async (queries, { restaurantId, hours, ledgers, fro
 	const fromBookings = async (span) => {
 		const [first] = await queries.readPage({ ...live, ...span, most: 1 });
 		if (!first) return [];
-		const { slotTime } = first;
+		const { slotTime, date, time } = withServiceDay(first, hours);
 		const [guests, later] = await Promise.all([
 			guestsIn({ from: slotTime, until: slotTime + 1 }),
 			fromBookings({ ...span, from: slotTime + 1 }),
 		]);
-		return [{ slotTime, guests }, ...later];
+		return [{ slotTime, date, time, guests }, ...later];
 	};
 
 	const sittingsOn = async (dates, end, total) => {

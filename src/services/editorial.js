@@ -18,15 +18,14 @@ import { chunks } from "../utils/lists";
 import { PATIENCE_MS } from "../utils/waits";
 import { read, watch } from "./firestore";
 import { within } from "./refusals";
+import { watchAll } from "./watchAll";
 
-/** Follows a Map from each key that has been answered to its document's record, or to null. */
-const watchEach = (keys, documentOf, { next, error }) => {
-	const known = new Map();
-	const stops = keys.map((key) =>
-		watch(documentOf(key), { next: (record) => next(new Map(known.set(key, record))), error }),
+/** Follows a Map from each key to its document's record, or to null. */
+const watchByKey = (keys, documentOf, { next, error }) =>
+	watchAll(
+		keys.map((key) => (observer) => watch(documentOf(key), observer)),
+		{ next: (records) => next(new Map(keys.map((key, index) => [key, records[index]]))), error },
 	);
-	return () => stops.forEach((stop) => stop());
-};
 
 const byName = (db, status, after) =>
 	query(
@@ -99,13 +98,9 @@ export const createEditorialService = ({ db, callables }) => ({
 	},
 
 	/** Follows a Map from every id to its dish, or to null. */
-	watchDishes: (ids, { next, error }) =>
-		watchEach(ids, (id) => doc(db, "dishes", id), {
-			next: (dishes) => dishes.size === ids.length && next(dishes),
-			error,
-		}),
+	watchDishes: (ids, observer) => watchByKey(ids, (id) => doc(db, "dishes", id), observer),
 
 	/** Follows a Map from each Spanish ingredient to its known translations, or to null. */
 	watchGlossary: (ingredients, observer) =>
-		watchEach(ingredients, (spanish) => doc(db, "glossary", glossaryId(spanish)), observer),
+		watchByKey(ingredients, (spanish) => doc(db, "glossary", glossaryId(spanish)), observer),
 });

@@ -6,6 +6,7 @@
  */
 export const followPages = (watchPage, { size, placeOf }, { next, error }) => {
 	const pages = [];
+	let isStopped = false;
 
 	const report = () => {
 		const failed = pages.find((page) => page.error);
@@ -14,7 +15,7 @@ export const followPages = (watchPage, { size, placeOf }, { next, error }) => {
 		// A record on its way from one page to another is in both for a moment.
 		const byId = new Map(pages.flatMap(({ items = [] }) => items).map((item) => [item.id, item]));
 		const more = (count = size) => {
-			if (last.through || last.items.length < last.most) return;
+			if (isStopped || last.through || last.items.length < last.most) return;
 			last.through = last.items.at(-1);
 			open(last.through, count);
 			report();
@@ -54,5 +55,8 @@ export const followPages = (watchPage, { size, placeOf }, { next, error }) => {
 	};
 
 	open(undefined, size);
-	return () => pages.forEach((page) => page.stop());
+	return () => {
+		isStopped = true;
+		pages.forEach((page) => page.stop());
+	};
 };

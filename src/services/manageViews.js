@@ -1,19 +1,7 @@
 import { countSittings } from "./countSittings.js";
 import { followPages } from "./livePages.js";
 import { createRecounter } from "./recounter.js";
-
-const stopAll = (stops) => () => stops.forEach((stop) => stop());
-
-/** Several listeners as one, which reports all their values once each has spoken. */
-const watchAll = (watches, { next, error }) => {
-	const values = watches.map(() => undefined);
-	if (watches.length === 0) next(values);
-	const hear = (index) => (value) => {
-		values[index] = value;
-		if (!values.includes(undefined)) next(values);
-	};
-	return stopAll(watches.map((watch, index) => watch({ next: hear(index), error })));
-};
+import { stopAll, watchAll } from "./watchAll.js";
 
 /** A restaurant's bookings and slots as live lists and figures that read little more than they show. */
 export const createManageViews = (queries) => {

@@ -4,10 +4,10 @@ import { photoIdOf, renditionFor } from "../../functions/domain/photo.js";
 export const createMediaStore = ({ call, functionsUrl }) => {
 	const uploadedFor = new Map();
 	return {
-		/** `file` is `{base64}` and `path` is "restaurants/<id>". Resolves to the photo's URL. */
-		upload: async (file, path) => {
+		/** The file is `{base64, uploadId}` and `path` is "restaurants/<id>". Resolves to its URL. */
+		upload: async ({ base64: fileBase64, uploadId }, path) => {
 			const [, restaurantId] = path.split("/");
-			const { url } = await call("uploadPhoto", { restaurantId, fileBase64: file.base64 });
+			const { url } = await call("uploadPhoto", { restaurantId, fileBase64, uploadId });
 			uploadedFor.set(url, restaurantId);
 			return url;
 		},

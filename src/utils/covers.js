@@ -21,6 +21,23 @@ export const mealSpans = (hours, date) => {
 	}));
 };
 
+/**
+ * The `totals` of a day's spans, less the bookings of the night `before` that are not this day's, and
+ * with those of the night `after` that are.
+ */
+export const withNights = (totals, date, before, after) => {
+	const gone = before.filter((booking) => booking.date !== date);
+	const come = after.filter((booking) => booking.date === date);
+	return totals.map(({ parties, guests }, index) => {
+		const less = index === 0 ? gone : [];
+		const more = index === totals.length - 1 ? come : [];
+		return {
+			parties: parties - less.length + more.length,
+			guests: guests - sumOf(less, "partySize") + sumOf(more, "partySize"),
+		};
+	});
+};
+
 /** Covers `booked` and on offer, in all and in each of the `spans` that has any. */
 export const coversIn = (spans, totals, sittings) => {
 	const parts = spans.map(({ meal, from, until }, index) => ({

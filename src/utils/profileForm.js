@@ -23,6 +23,9 @@ export const profileOf = (restaurant) => ({
 	hours: weekOf((weekday) => shiftsOn(restaurant.hours, weekday)),
 });
 
+export const picked = (object, names) =>
+	Object.fromEntries(names.map((name) => [name, object[name] ?? null]));
+
 const asStored = (value) => (typeof value === "string" ? value.trim() : JSON.stringify(value));
 
 /** The names of the fields in which two profiles differ. */

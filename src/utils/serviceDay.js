@@ -1,49 +1,58 @@
+import { withServiceDay } from "../../functions/domain/availability.js";
 import { closureOn, serviceMinutes, shiftsOn, spanOf } from "../../functions/domain/hours.js";
 import {
 	addDays,
 	instantOf,
-	madridDate,
-	madridTime,
 	MINUTES_A_DAY,
 	minutesOf,
 	timeOfMinutes,
 	weekdayOf,
 } from "../../functions/domain/time.js";
-import { groupsOf } from "./lists.js";
 
-const END_OF_NIGHT = minutesOf("05:00");
+// Which day a booking belongs to is `withServiceDay`'s to say. These are the spans to look for it in.
 
-/**
- * The instant at which one service day gives way to `date`: the end of the night, unless the hours
- * say otherwise. So a booking in the small hours keeps its day when its shift is shortened.
- */
-export const startOfService = (hours, date) => {
-	const spansOn = (day) => shiftsOn(hours, weekdayOf(day)).map(spanOf);
-	const minutes = Math.max(
-		Math.min(END_OF_NIGHT, ...spansOn(date).map(({ start }) => start)),
-		...spansOn(addDays(date, -1)).map(({ end }) => end - MINUTES_A_DAY),
+/** Until this time, a booking may belong to a shift of the day before that has since been shortened. */
+export const END_OF_MORNING = "12:00";
+
+const spansOn = (hours, date) => shiftsOn(hours, weekdayOf(date)).map(spanOf);
+
+// The hour that the clocks skip ends at 03:00.
+const instantOn = (date, minutes) =>
+	instantOf(date, timeOfMinutes(minutes)) ?? instantOf(date, "03:00");
+
+/** The instant at which `serviceDateAt` turns to `date`: midnight, or the end of a shift across it. */
+export const startOfService = (hours, date) =>
+	instantOn(
+		date,
+		Math.max(0, ...spansOn(hours, addDays(date, -1)).map(({ end }) => end - MINUTES_A_DAY)),
 	);
-	// The hour that the clocks skip ends at 03:00.
-	return instantOf(date, timeOfMinutes(minutes)) ?? instantOf(date, "03:00");
-};
 
 export const spanOfService = (hours, date) => ({
 	from: startOfService(hours, date),
 	until: startOfService(hours, addDays(date, 1)),
 });
 
-/** The service day whose span holds an instant. */
-export const dayOfService = (hours, instant) => {
-	const date = madridDate(instant);
-	return instant < startOfService(hours, date) ? addDays(date, -1) : date;
+/** The shut hours after a day's service, where the bookings of a shortened shift are left. */
+export const nightAfter = (hours, date) => {
+	const next = addDays(date, 1);
+	const from = startOfService(hours, next);
+	const opening = Math.min(
+		minutesOf(END_OF_MORNING),
+		...spansOn(hours, next).map(({ start }) => start),
+	);
+	return { from, until: Math.max(from, instantOn(next, opening)) };
 };
 
-/** Gives a list that is sorted by `slotTime` the `date` and `time` under which managers find it. */
-export const withDays = (hours, list) =>
-	groupsOf(list, ({ slotTime }) => slotTime).flatMap(([slotTime, items]) => {
-		const when = { date: dayOfService(hours, slotTime), time: madridTime(slotTime) };
-		return items.map((item) => ({ ...item, ...when }));
-	});
+/** Holds a day's bookings whatever the hours were when they were made, and some of other days. */
+export const reachOfDay = (hours, date) => {
+	const next = addDays(date, 1);
+	return {
+		from: instantOn(date, 0),
+		until: Math.max(startOfService(hours, next), instantOf(next, END_OF_MORNING)),
+	};
+};
+
+export const withDays = (hours, list) => list.map((each) => withServiceDay(each, hours));
 
 /** Why the restaurant is shut at a booking's time, "closed" or "outsideHours", or else null. */
 export const whyShut = (restaurant, { date, time }) => {

@@ -65,6 +65,10 @@ export const withStoredTargets = (entries, stored) =>
 		(entry) => (!entry.typed && stored.find((other) => isSameUnit(other, entry))) || entry,
 	);
 
+/** What entries say, in a form that is equal for those typed and the same ones once stored. */
+export const wordingOf = (entries) =>
+	JSON.stringify(entries.map(({ source, target }) => [source, target.trim()]));
+
 /** How the stored Spanish differs from the entries'. A removed text has an empty `source`. */
 export const spanishChanges = (entries, stored) => [
 	...entries

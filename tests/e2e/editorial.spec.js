@@ -172,8 +172,9 @@ test("a translator keeps typed text through a change of language and of the Span
 	await expect(field(next, /^Ingredient/)).toHaveValue("piment doux");
 
 	await button(desk, "Back").click();
-	await button(desk, "Discard").click();
 	await button(desk, new RegExp(`${name}.*31 translations to do`)).click();
+	await expect(field(next, /^Ingredient/)).toHaveValue("piment doux");
+	await button(next, "Discard").click();
 	await expect(field(next, /^Ingredient/)).toHaveValue("");
 });
 

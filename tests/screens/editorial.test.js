@@ -96,6 +96,19 @@ test("a change that got no answer is sent again after it is taken back", async (
 	expect(staff.saveRestaurant).toHaveBeenLastCalledWith({ restaurantId: "remei", collections: [] });
 });
 
+test("a change that was refused is not sent again after it is taken back", async () => {
+	const { staff } = await open("/remei", {
+		staff: { saveRestaurant: refusing("edited-elsewhere") },
+	});
+	await press(/Moods and collections/);
+	for (const outcome of [/someone else has just edited/, "Saved"]) {
+		await press("Fine dining", "checkbox");
+		await press("Save");
+		await expectText(outcome);
+	}
+	expect(staff.saveRestaurant).toHaveBeenLastCalledWith({ restaurantId: "remei" });
+});
+
 test("an address without an account is explained and kept", async () => {
 	await open("/remei/managers", { editorial: { assignManager: refusing("account-not-found") } });
 	await type("Manager's e-mail", "nobody@taula.test");

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import { withDefaults } from "../../functions/domain/records.js";
@@ -97,7 +97,10 @@ test("a recovered photo is squeezed under 2 MB, and taken back if it arrives aft
 	const { media } = await open("/dish", { media: { upload } });
 	await press("Use it here");
 	await waitFor(() =>
-		expect(upload).toHaveBeenCalledWith({ base64: "small" }, "restaurants/remei"),
+		expect(upload).toHaveBeenCalledWith(
+			{ base64: "small", uploadId: expect.any(String) },
+			"restaurants/remei",
+		),
 	);
 	expect(ImageManipulator.manipulate).toHaveBeenCalledWith("file:///photo.heic", {
 		maxWidth: 1600,
@@ -130,4 +133,39 @@ test("a save that loses a race is merged, and sent again on the winner's revisio
 	expect(first).toMatchObject({ revision: 0, priceCents: 1250, allergens: [] });
 	expect(second).toEqual({ ...first, revision: 1, allergens: ["milk"] });
 	expect(second).not.toHaveProperty("isLocalSpeciality");
+});
+
+test.each([
+	["heard", true],
+	["never heard", false],
+])(
+	"nuts put back after a save that was %s and got no answer are reviewed",
+	async (_how, isHeard) => {
+		const dishes = feed([aDish(0, { allergens: ["milk", "nuts"] })]);
+		const { staff } = await open("/dish?dishId=dish-0", { dishes });
+		let fail;
+		staff.saveDish.mockReturnValueOnce(new Promise((_resolve, reject) => (fail = reject)));
+		await fireEvent.press(await screen.findByRole("checkbox", { name: /nuts/i, checked: true }));
+		await press("Save");
+		await waitFor(() => expect(staff.saveDish).toHaveBeenCalled());
+		if (isHeard) await act(() => dishes.next([aDish(0, { revision: 1, allergens: ["milk"] })]));
+		await act(() => dishes.next([aDish(0, { revision: 2, allergens: ["milk", "nuts"] })]));
+		await act(() => fail(new Refusal("unconfirmed")));
+		expect(await screen.findByRole("button", { name: "Review the changes" })).toBeOnTheScreen();
+		expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
+	},
+);
+
+test("a photo is sent again under its id, and the next one under another", async () => {
+	const upload = jest.fn(async () => "photo:a").mockRejectedValueOnce(new Refusal("unconfirmed"));
+	ImagePicker.launchImageLibraryAsync.mockResolvedValue(PICKED);
+	await open("/dish", { media: { upload } });
+	await press("Gallery");
+	await press("Try again");
+	await screen.findByRole("button", { name: "Save", disabled: false });
+	await press("Gallery");
+	await waitFor(() => expect(upload).toHaveBeenCalledTimes(3));
+	const [first, again, next] = upload.mock.calls.map(([{ uploadId }]) => uploadId);
+	expect(again).toBe(first);
+	expect(next).not.toBe(first);
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Refusal } from "../../functions/domain/Refusal.js";
 import { range } from "../../src/utils/lists";
 import { DISH, expectText, open, refusing } from "./editorialDesk";
@@ -74,6 +74,39 @@ test("a menu whose outline could not be made offers to try again", async () => {
 	expect(saveRestaurant.mock.calls).toEqual(Array(2).fill([{ restaurantId: "remei" }]));
 });
 
+test("an outline that could not be checked says so beside the work that it lists", async () => {
+	const countDishes = refusing("unreachable").mockResolvedValue(1);
+	await open(QUEUE, { editorial: { countDishes } });
+	await expectText(/menu couldn't be checked/);
+	await expectText("Romesco");
+	await press("Try again");
+	await waitFor(() => expect(screen.queryByText(/menu couldn't be checked/)).toBeNull());
+	expect(countDishes).toHaveBeenCalledTimes(2);
+});
+
+test("a language is called up to date only once the server has gone through the dishes", async () => {
+	const saveRestaurant = refusing("unconfirmed");
+	await open(`${QUEUE}?language=en`, { dishes: [LARGE_MENU[0]], staff: { saveRestaurant } });
+	await expectText("Try again");
+	expect(screen.queryByText("English is up to date")).toBeNull();
+	await press("Try again");
+	await expectText("English is up to date");
+	expect(saveRestaurant).toHaveBeenCalledTimes(2);
+});
+
+test("a save whose answer was lost is not taken for a colleague's", async () => {
+	const { setDishes } = await open(QUEUE, {
+		editorial: { saveTranslation: refusing("unconfirmed") },
+	});
+	await type("Name", "Almond sauce ");
+	await press("Save and next");
+	await expectText(/couldn't reach Taula/);
+	const name = { ...DISH.name, en: "Almond sauce" };
+	await setDishes([{ ...DISH, name, translationStatus: { en: "done" } }]);
+	await expectText("Done");
+	expect(screen.queryByText(/translated meanwhile/)).toBeNull();
+});
+
 test("a save that crosses a Spanish edit carries the Spanish that was seen", async () => {
 	const saveTranslation = refusing("source-changed");
 	const { setDishes } = await open(QUEUE, { editorial: { saveTranslation } });
@@ -127,6 +160,15 @@ describe("text typed before the app was closed", () => {
 		await expectText("German · 400 to do");
 		await closeApp(app);
 		expect(await keptDrafts(store)).toEqual([]);
+	});
+
+	test("marks its language, and stays when the queue is left from another", async () => {
+		const app = await open(`${QUEUE}?language=en`, { store, dishes: LARGE_MENU });
+		await screen.findByRole("radio", { name: /^German.*Has unsaved text/ });
+		await press("Back");
+		await waitFor(() => expect(screen.queryByRole("radio", { name: /^German/ })).toBeNull());
+		await closeApp(app);
+		expect(await keptDrafts(store)).toHaveLength(1);
 	});
 
 	test.each([

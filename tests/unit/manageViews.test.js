@@ -67,6 +67,19 @@ test("a list has no upper end, and each of its bookings is read once", async () 
 	assert.deepEqual([list.items.length, queries.reads()], [2050, 2050]);
 });
 
+test("a list that has been stopped opens no further page", async () => {
+	const queries = memoryQueries({ bookings: [{ id: "a", slotTime: 1, status: "pending" }] });
+	let list;
+	const stop = createManageViews(queries).watchBookings(
+		{ statuses, size: 1 },
+		{ next: (all) => (list = all) },
+	);
+	await settled();
+	stop();
+	list.more();
+	assert.equal(queries.listeners(), 0);
+});
+
 const hours = range(6).map((weekday) => ({ weekday, open: "20:00", close: "01:00" }));
 // The clocks change on the 28th.
 const [FROM, TO] = ["2027-03-24", "2027-04-02"];
@@ -98,13 +111,30 @@ test("the guests at each time are right whichever ledgers are missing or behind"
 		fc.asyncProperty(fc.array(table), fc.nat(10), async (tables, noted) => {
 			const bookings = tables.map(aBooking);
 			const expected = groupsOf(bookings, ({ slotTime }) => slotTime)
-				.map(([slotTime, all]) => ({ slotTime, guests: sumOf(all, "partySize") }))
+				.map(([slotTime, all]) => ({
+					slotTime,
+					date: all[0].date,
+					time: all[0].time,
+					guests: sumOf(all, "partySize"),
+				}))
 				.sort((a, b) => a.slotTime - b.slotTime);
 			const { sittings } = await sittingsOf(bookings, ledgersOf(bookings.slice(0, noted)));
 			assert.deepEqual(sittings, expected);
 		}),
 		SEEDED,
 	);
+});
+
+test("a time after midnight keeps its instant when the day comes to open at midnight", async () => {
+	const bookings = [aBooking([2, "00:30", 4], 0)];
+	const [{ slotTime, date, time }] = bookings;
+	const sittings = await countSittings(memoryQueries({ bookings }), {
+		hours: range(7).map((weekday) => ({ weekday, open: "00:00", close: "00:00" })),
+		ledgers: ledgersOf(bookings),
+		from: FROM,
+		to: TO,
+	});
+	assert.deepEqual(sittings, [{ slotTime, date, time, guests: 4 }]);
 });
 
 test("ledgers that agree with the bookings cost one further read", async () => {

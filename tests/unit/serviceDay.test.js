@@ -2,13 +2,13 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { sittingsOn } from "../../functions/domain/availability.js";
-import { shiftsOverlap } from "../../functions/domain/hours.js";
+import { serviceDateAt, shiftsOverlap } from "../../functions/domain/hours.js";
 import { addDays, instantOf, timeOfMinutes } from "../../functions/domain/time.js";
 import { spansInConflict } from "../../src/utils/conflicts.js";
-import { coversIn, mealSpans } from "../../src/utils/covers.js";
+import { coversIn, mealSpans, withNights } from "../../src/utils/covers.js";
 import { withGuest } from "../../src/utils/inbox.js";
 import { range } from "../../src/utils/lists.js";
-import { dayOfService, withDays } from "../../src/utils/serviceDay.js";
+import { nightAfter, reachOfDay, spanOfService, withDays } from "../../src/utils/serviceDay.js";
 import { isOutsideHours, rangesOutside } from "../../src/utils/slotPlan.js";
 import { sumOf } from "../../src/utils/sums.js";
 
@@ -59,8 +59,32 @@ test("each kind of change names the guests that it leaves standing", () => {
 	assert.deepEqual(conflicts({ closures: [{ from: FRIDAY, to: FRIDAY }] }), ["15 closed"]);
 });
 
-test("a booking after midnight keeps its day when the shift is shortened", () => {
-	assert.equal(dayOfService([LUNCH], instantOf(SATURDAY, "00:30")), FRIDAY);
+const holds = ({ from, until }, { slotTime }) => from <= slotTime && slotTime < until;
+
+test("after the hours change, a booking is found and counted on its stored day, or else the server's", () => {
+	const hours = [
+		{ weekday: 5, open: "20:00", close: "00:00" },
+		{ weekday: 6, open: "07:00", close: "16:00" },
+	];
+	for (const [time, stored, expected] of [
+		["04:30", SATURDAY, SATURDAY],
+		["00:30", FRIDAY, FRIDAY],
+		["05:30", FRIDAY, FRIDAY],
+		["00:30", undefined, SATURDAY],
+	]) {
+		const [booking] = withDays(hours, [
+			{ slotTime: instantOf(SATURDAY, time), date: stored, partySize: 2 },
+		]);
+		assert.equal(booking.date, expected);
+		assert.ok(holds(reachOfDay(hours, expected), booking));
+		const within = (span) => (holds(span, booking) ? [booking] : []);
+		for (const date of [FRIDAY, SATURDAY]) {
+			const { length } = within(spanOfService(hours, date));
+			const nights = [addDays(date, -1), date].map((day) => within(nightAfter(hours, day)));
+			const [{ guests }] = withNights([{ parties: length, guests: 2 * length }], date, ...nights);
+			assert.equal(guests, date === expected ? 2 : 0);
+		}
+	}
 });
 
 const TIMES = range(16)
@@ -79,8 +103,10 @@ test("under any hours, each offered time lies in its own day, also when the cloc
 	fc.assert(
 		fc.property(anyHours, (hours) => {
 			for (const date of dates) {
-				for (const { slotTime } of sittingsOn({ hours }, EVERY_SLOT, date))
-					assert.equal(dayOfService(hours, slotTime), date);
+				for (const { slotTime } of sittingsOn({ hours }, EVERY_SLOT, date)) {
+					assert.equal(serviceDateAt({ hours }, slotTime), date);
+					assert.ok(holds(spanOfService(hours, date), { slotTime }));
+				}
 			}
 		}),
 		{ seed: 8 },

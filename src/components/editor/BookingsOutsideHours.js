@@ -3,6 +3,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/AppContext";
+import useRetryAction from "../../hooks/useRetryAction";
 import { whyShut } from "../../utils/serviceDay";
 import Notice from "../global/Notice";
 import Skeleton from "../global/Skeleton";
@@ -12,13 +13,14 @@ import StandingBookingsModal from "./StandingBookingsModal";
 const BookingsOutsideHours = ({ restaurant }) => {
 	const { t } = useTranslation("manage");
 	const { editorial } = useServices();
+	const retryAction = useRetryAction();
 	const [listing, setListing] = useState(false);
 	const { data, error, refetch } = useQuery({
 		queryKey: ["standingBookings", restaurant.id],
 		queryFn: () => editorial.listStandingBookings({ restaurantId: restaurant.id }),
 	});
 
-	const retry = { label: t("retry"), onPress: () => refetch() };
+	const retry = retryAction({ error, retry: refetch });
 	if (error) return <Notice tone="neutral" message={t("affected.unchecked")} action={retry} />;
 	if (!data) return <Skeleton count={1} />;
 

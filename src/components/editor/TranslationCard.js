@@ -20,7 +20,7 @@ import TranslationRow from "./TranslationRow";
 const TranslationCard = ({ sectionTitle, isNext, isRestored, correcting, ...props }) => {
 	const { restaurantId, task } = props;
 	const { t } = useTranslation("editorial");
-	const { form, entries, type, offerFor, takeOffers, changes, takeChanges, discard } =
+	const { form, entries, isOwnStored, type, offerFor, takeOffers, changes, takeChanges, discard } =
 		useTranslationForm(props);
 
 	const inputs = useRef([]);
@@ -46,6 +46,7 @@ const TranslationCard = ({ sectionTitle, isNext, isRestored, correcting, ...prop
 		);
 	};
 
+	const isDoneByMe = !isOpen(task) && isOwnStored;
 	const isDoneMeanwhile = !correcting && !isOpen(task) && !form.isSubmitting;
 	return (
 		<Card role="group" aria-label={t("queue.card", { name: titleOf(task) })}>
@@ -61,7 +62,7 @@ const TranslationCard = ({ sectionTitle, isNext, isRestored, correcting, ...prop
 					onPress={takeOffers}
 				/>
 			)}
-			{(isDoneMeanwhile || isRestored) && (
+			{(isDoneMeanwhile || isRestored) && !isDoneByMe && (
 				<Notice
 					message={isDoneMeanwhile ? t("queue.doneMeanwhile") : t("queue.restored")}
 					action={{ label: t("discard.action"), onPress: discard }}

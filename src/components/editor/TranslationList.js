@@ -14,6 +14,7 @@ import EmptyState from "../global/EmptyState";
 import Loadable from "../global/Loadable";
 import TranslationCard from "./TranslationCard";
 import TranslationSkeleton from "./TranslationSkeleton";
+import UncheckedMenuNotice from "./UncheckedMenuNotice";
 
 /**
  * The page of a `queue`: the tasks left, or the finished ones that the text `reviewed` finds, under
@@ -22,7 +23,7 @@ import TranslationSkeleton from "./TranslationSkeleton";
 const TranslationList = ({ queue, reviewed, header, whenDone }) => {
 	const { language, listed, drafts } = queue;
 	const { tasks, awaited, loadMore } = queue.page;
-	const menu = queue.source.data;
+	const { data: menu, failedCheck } = queue.source;
 	const { t } = useTranslation("editorial");
 	const list = useRef(null);
 	const { handlers } = useKeptInView(list);
@@ -101,6 +102,11 @@ const TranslationList = ({ queue, reviewed, header, whenDone }) => {
 			ListHeaderComponent={
 				<>
 					{header}
+					{failedCheck && (
+						<View style={[layout.gutter, styles.spaced]}>
+							<UncheckedMenuNotice check={failedCheck} />
+						</View>
+					)}
 					{!correcting && listed.length > 0 && (
 						<View style={[layout.tightWrap, layout.gutter, styles.spaced, styles.summary]}>
 							<AppText role="heading" variant="eyebrow" aria-live="polite">

@@ -7,6 +7,7 @@ import layout from "../../utils/styles/layout";
 import { sumOf } from "../../utils/sums";
 import AppButton from "../global/AppButton";
 import Notice from "../global/Notice";
+import AffectedCheck from "./AffectedCheck";
 import AffectedRows from "./AffectedRows";
 import TurnDownModal from "./TurnDownModal";
 
@@ -14,12 +15,13 @@ const FIRST_ROWS = 5;
 const MORE_ROWS = 25;
 
 /** Lists what `useAffectedBookings` finds, and reads only the rows that it shows. */
-const AffectedBookings = (plan) => {
+const AffectedBookings = ({ withCheck = true, ...plan }) => {
 	const { t } = useTranslation("manage");
 	const [rows, setRows] = useState(FIRST_ROWS);
 	const [openId, setOpenId] = useState(null);
 	const [turningDown, setTurningDown] = useState(null);
-	const { spans, count, isChecking, failed, retry } = useAffectedBookings(plan);
+	const affected = useAffectedBookings(plan);
+	const { spans, count } = affected;
 
 	const rowsOf = (span, index) => {
 		const left = rows - sumOf(spans.slice(0, index), "parties");
@@ -40,14 +42,7 @@ const AffectedBookings = (plan) => {
 
 	return (
 		<>
-			{isChecking && <Notice tone="neutral" message={t("affected.checking")} />}
-			{failed && (
-				<Notice
-					tone="neutral"
-					message={t("affected.unchecked")}
-					action={{ label: t("retry"), onPress: retry }}
-				/>
-			)}
+			{withCheck && <AffectedCheck affected={affected} />}
 			{count > 0 && (
 				<View style={layout.stack}>
 					<Notice

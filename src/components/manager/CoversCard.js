@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import useDayCovers from "../../hooks/useDayCovers";
 import useErrorText from "../../hooks/useErrorText";
 import useFormat from "../../hooks/useFormat";
+import useRetryAction from "../../hooks/useRetryAction";
 import useTextScale from "../../hooks/useTextScale";
 import layout from "../../utils/styles/layout";
 import { colors, sizes, space } from "../../utils/styles/theme";
@@ -21,6 +22,7 @@ const CoversCard = ({ restaurant, date, onPress }) => {
 	const { scale } = useTextScale();
 	const format = useFormat();
 	const errorText = useErrorText();
+	const retryAction = useRetryAction();
 	const { data: day, error, retry } = useDayCovers(restaurant, date, { byMeal: true });
 
 	if (!day && error)
@@ -29,7 +31,7 @@ const CoversCard = ({ restaurant, date, onPress }) => {
 				tone="neutral"
 				title={t("covers.today")}
 				message={errorText(error)}
-				action={{ label: t("retry"), onPress: retry }}
+				action={retryAction({ error, retry })}
 			/>
 		);
 	if (!day)

@@ -29,7 +29,8 @@ const InboxCard = ({ restaurant, booking, onTurnDown, style }) => {
 	const { isLarge } = useTextScale();
 	const { device } = useServices();
 	const call = useAction(() => device.call(booking.guestPhone));
-	const name = booking.guestName || t("inbox.deletedGuest");
+	const name =
+		booking.guestName || t(booking.byPhone ? "phoneBooking.title" : "inbox.deletedGuest");
 	const phone = format.phone(booking.guestPhone);
 
 	return (

@@ -1,6 +1,6 @@
 import Inbox from "lucide-react-native/icons/inbox";
 import SearchX from "lucide-react-native/icons/search-x";
-import { useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import useInbox from "../../hooks/useInbox";
 import { useRestaurantBooking } from "../../hooks/useRestaurantBookings";
@@ -27,6 +27,15 @@ const InboxList = ({ restaurant, view, linkedId, onPickDate, onTurnDown }) => {
 			),
 		[inbox.data, linkedId],
 	);
+
+	// A list tells of its end only once, and `more` may not be there just then.
+	const listKey = `${tab} ${date}`;
+	const [end, setEnd] = useState({ listKey, length: 0 });
+	if (end.listKey !== listKey) setEnd({ listKey, length: 0 });
+	const { data: { length } = [], more } = inbox;
+	useEffect(() => {
+		if (length <= end.length) more?.();
+	}, [length, end, more]);
 
 	const continuesLinkedDay = ({ key }) => key === sections[0].key && key === linked.data?.date;
 
@@ -64,7 +73,7 @@ const InboxList = ({ restaurant, view, linkedId, onPickDate, onTurnDown }) => {
 		<Loadable source={inbox} skeleton={<InboxSkeleton padded />}>
 			{() => (
 				<CardList
-					key={`${tab} ${date}`}
+					key={listKey}
 					sections={sections}
 					renderSectionHeader={({ section }) =>
 						!continuesLinkedDay(section) && (
@@ -81,10 +90,8 @@ const InboxList = ({ restaurant, view, linkedId, onPickDate, onTurnDown }) => {
 					)}
 					ListHeaderComponent={header()}
 					ListEmptyComponent={linkedId ? null : empty}
-					ListFooterComponent={inbox.more || inbox.isGrowing ? <NextPage source={inbox} /> : null}
-					onEndReached={() => inbox.more?.()}
-					initialNumToRender={8}
-					windowSize={5}
+					ListFooterComponent={more || inbox.isGrowing ? <NextPage source={inbox} /> : null}
+					onEndReached={() => !search && setEnd({ listKey, length })}
 				/>
 			)}
 		</Loadable>

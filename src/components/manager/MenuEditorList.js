@@ -63,8 +63,6 @@ const MenuEditorList = ({ menu, view, today, edit, onAddDish }) => {
 				key={view.tab}
 				data={view.rows}
 				renderItem={renderItem}
-				initialNumToRender={8}
-				windowSize={7}
 				ListEmptyComponent={
 					<EmptyState
 						icon={SearchX}

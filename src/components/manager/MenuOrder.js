@@ -87,7 +87,6 @@ const MenuOrder = ({ menu, sectionId, edit, onDone }) => {
 				data={items}
 				renderItem={renderItem}
 				initialNumToRender={12}
-				windowSize={5}
 			/>
 		</Screen>
 	);

@@ -1,13 +1,12 @@
 import { FormikProvider } from "formik";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { profileSchema } from "../../../functions/domain/restaurantSchemas.js";
-import { useConfirm, useServices, useToast } from "../../context/AppContext";
+import { useConfirm, useToast } from "../../context/AppContext";
 import useDiscardGuard from "../../hooks/useDiscardGuard";
 import useForm from "../../hooks/useForm";
 import usePhotoPicker from "../../hooks/usePhotoPicker";
-import { clashes, differences, profileOf } from "../../utils/profileForm";
-import { gotNoAnswer } from "../../utils/waits";
+import useRestaurantSave from "../../hooks/useRestaurantSave";
+import { clashes, profileOf } from "../../utils/profileForm";
 import FormSubmit from "../global/FormSubmit";
 import Screen from "../global/Screen";
 import ScreenHeader from "../global/ScreenHeader";
@@ -20,16 +19,9 @@ const schema = profileSchema.omit(["closures"]);
 /** Sends only what was changed, and asks before replacing what someone else saved meanwhile. */
 const RestaurantProfileForm = ({ restaurant, hoursFirst }) => {
 	const { t } = useTranslation("manage");
-	const { staff } = useServices();
 	const confirm = useConfirm();
 	const toast = useToast();
-	// Kept apart from Formik, whose reset would lose what is typed while a save is under way.
-	const [saved, setSaved] = useState(() => profileOf(restaurant));
-	// Saves that got no answer. Any of them may be what is stored, so their fields are sent again.
-	const [unconfirmed, setUnconfirmed] = useState([]);
-	const namesToSend = (values) => [
-		...new Set([values, ...unconfirmed].flatMap((each) => differences(saved, each))),
-	];
+	const { saved, known, unsaved, save } = useRestaurantSave(restaurant.id, profileOf(restaurant));
 
 	const mayOverwrite = (names) =>
 		names.length === 0 ||
@@ -46,20 +38,9 @@ const RestaurantProfileForm = ({ restaurant, hoursFirst }) => {
 		initialValues: saved,
 		validationSchema: schema,
 		onSubmit: async (values) => {
-			const names = namesToSend(values);
-			const known = [saved, values, ...unconfirmed];
+			const names = unsaved(values);
 			if (!(await mayOverwrite(clashes(names, known, profileOf(restaurant))))) return;
-			const changes = Object.fromEntries(names.map((name) => [name, values[name]]));
-			try {
-				await picker.attach(values.photoUrls, () =>
-					staff.saveRestaurant({ restaurantId: restaurant.id, ...changes }),
-				);
-			} catch (error) {
-				if (gotNoAnswer(error)) setUnconfirmed([...unconfirmed, values]);
-				throw error;
-			}
-			setUnconfirmed([]);
-			setSaved(values);
+			await picker.attach(values.photoUrls, () => save(values, names));
 			toast(t("saved"));
 		},
 	});
@@ -69,7 +50,7 @@ const RestaurantProfileForm = ({ restaurant, hoursFirst }) => {
 			photoUrls: [...new Set([...values.photoUrls, url])],
 		})),
 	);
-	const isChanged = namesToSend(form.values).length > 0;
+	const isChanged = unsaved(form.values).length > 0;
 	useDiscardGuard(isChanged || picker.busy);
 
 	const hoursEditor = (

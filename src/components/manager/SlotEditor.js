@@ -18,6 +18,7 @@ import Screen from "../global/Screen";
 import ScreenHeader from "../global/ScreenHeader";
 import WaitingScreen from "../global/WaitingScreen";
 import AffectedBookings from "./AffectedBookings";
+import AffectedCheck from "./AffectedCheck";
 import SlotDay from "./SlotDay";
 import SlotWeek from "./SlotWeek";
 
@@ -63,6 +64,7 @@ const SlotEditor = ({ restaurant, firstWeekday }) => {
 				scrollRef={page}
 				footer={
 					<>
+						<AffectedCheck affected={affected} />
 						{affected.count > 0 && (
 							<Notice
 								tone="warning"
@@ -92,7 +94,7 @@ const SlotEditor = ({ restaurant, firstWeekday }) => {
 						form.setValues((edits) => withChanges(stored, edits, changes, newId))
 					}
 				/>
-				<AffectedBookings {...plan} />
+				<AffectedBookings {...plan} withCheck={false} />
 			</Screen>
 		</FormikProvider>
 	);

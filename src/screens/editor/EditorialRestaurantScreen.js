@@ -11,6 +11,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import CurationModal from "../../components/editor/CurationModal";
 import RestaurantSummary from "../../components/editor/RestaurantSummary";
+import UncheckedMenuNotice from "../../components/editor/UncheckedMenuNotice";
 import Card from "../../components/global/Card";
 import ListRow from "../../components/global/ListRow";
 import Screen from "../../components/global/Screen";
@@ -112,6 +113,7 @@ const EditorialRestaurantScreen = ({ navigation, route }) => {
 					onPress={open("PublishChecklist")}
 				/>
 			</Card>
+			{source.failedCheck && <UncheckedMenuNotice check={source.failedCheck} />}
 			<TileGrid tiles={tiles} />
 			{curating && <CurationModal restaurant={restaurant} onClose={() => setCurating(false)} />}
 		</Screen>

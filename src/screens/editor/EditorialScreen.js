@@ -87,7 +87,6 @@ const EditorialScreen = ({ navigation }) => {
 						renderItem={({ item }) => (
 							<EditorialRestaurantCard restaurant={item} language={text ? undefined : language} />
 						)}
-						windowSize={7}
 						onEndReached={source.loadMore}
 						onEndReachedThreshold={0.5}
 						ListEmptyComponent={<EmptyState {...emptyState()} />}

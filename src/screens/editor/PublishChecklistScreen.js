@@ -94,7 +94,6 @@ const PublishChecklistScreen = ({ navigation, route }) => {
 				ref={list}
 				data={failing}
 				renderItem={({ item }) => <FailingDishCard menu={menu} dish={item} />}
-				windowSize={7}
 				ListHeaderComponentStyle={styles.top}
 				ListHeaderComponent={
 					<>

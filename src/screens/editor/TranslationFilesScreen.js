@@ -6,6 +6,7 @@ import { untranslatedItems } from "../../../functions/domain/translation.js";
 import LanguageChips from "../../components/editor/LanguageChips";
 import TranslationExportCard from "../../components/editor/TranslationExportCard";
 import TranslationImportReview from "../../components/editor/TranslationImportReview";
+import UncheckedMenuNotice from "../../components/editor/UncheckedMenuNotice";
 import ChooseFileCard from "../../components/global/ChooseFileCard";
 import Notice from "../../components/global/Notice";
 import Screen from "../../components/global/Screen";
@@ -53,6 +54,7 @@ const TranslationFilesScreen = ({ route, navigation }) => {
 				/>
 			}
 		>
+			{source.failedCheck && <UncheckedMenuNotice check={source.failedCheck} />}
 			{upload.result && <Notice icon={CircleCheck} title={t("translations.imported")} />}
 			<TranslationExportCard
 				restaurantId={restaurantId}

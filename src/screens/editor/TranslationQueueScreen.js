@@ -12,7 +12,6 @@ import Pinned from "../../components/global/Pinned";
 import Screen from "../../components/global/Screen";
 import ScreenHeader from "../../components/global/ScreenHeader";
 import WaitingScreen from "../../components/global/WaitingScreen";
-import useDiscardGuard from "../../hooks/useDiscardGuard";
 import useTranslationQueue from "../../hooks/useTranslationQueue";
 
 /** Opens on `language`, or on the first with work left. The item with `itemId` comes first. */
@@ -22,7 +21,6 @@ const TranslationQueueScreen = ({ navigation, route }) => {
 	const [reviewed, setReviewed] = useState(null);
 	const queue = useTranslationQueue(route.params, reviewed);
 	const { source, languages, language, nextLanguage } = queue;
-	useDiscardGuard(queue.hasDrafts, queue.drafts?.discardAll);
 
 	const choose = (chosen) => navigation.setParams({ language: chosen });
 	// Finishing a language must not move the translator on to another unasked.

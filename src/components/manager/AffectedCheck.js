@@ -1,0 +1,14 @@
+import { useTranslation } from "react-i18next";
+import useRetryAction from "../../hooks/useRetryAction";
+import Notice from "../global/Notice";
+
+/** Says that what `useAffectedBookings` tells is not up to date: it is checking, or it failed. */
+const AffectedCheck = ({ affected }) => {
+	const { t } = useTranslation("manage");
+	const retryAction = useRetryAction();
+	if (affected.isChecked) return null;
+	if (!affected.error) return <Notice tone="neutral" message={t("affected.checking")} />;
+	return <Notice tone="neutral" message={t("affected.unchecked")} action={retryAction(affected)} />;
+};
+
+export default AffectedCheck;
