@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { parseEnv } from "node:util";
+import { smtpPort } from "../functions/messaging/settings.js";
 import { main, ROOT, Stop } from "./lib/processes.js";
 
 // The Firebase CLI runs this before it deploys, and sets these two.
@@ -21,4 +22,9 @@ main(() => {
 	const missing = Object.keys(settings).filter((name) => !settings[name].trim());
 	if (missing.length > 0)
 		throw new Stop(`functions/${file} needs ${missing.sort().join(", ")}. See docs/deployment.md.`);
+	try {
+		smtpPort(settings);
+	} catch ({ message }) {
+		throw new Stop(message);
+	}
 });

@@ -1,19 +1,11 @@
 import { FieldValue } from "firebase-admin/firestore";
+import { ERASED_GUEST } from "../bookings/eraseContacts.js";
 import { moveIfStillDue } from "../bookings/moveBooking.js";
-import { ERASED_CONTACT } from "../bookings/records.js";
 import { isLive } from "../domain/bookingStatus.js";
 import { toRecord } from "../domain/records.js";
 import { pagesOf, writeEach } from "../server/pages.js";
 import { unlessAccountGone } from "./lookUp.js";
 import { managedBy } from "./roles.js";
-
-const ERASED_GUEST = {
-	...ERASED_CONTACT,
-	userId: FieldValue.delete(),
-	guestName: FieldValue.delete(),
-	// A manager's message can name the guest or their allergy.
-	managerNote: FieldValue.delete(),
-};
 
 /**
  * Erases an account whose profile is marked `deleting`. Every step can be repeated, and the
@@ -25,7 +17,11 @@ export const eraseAccount = async (context, uid) => {
 
 	for await (const page of pagesOf(own("bookings"))) {
 		for (const { id } of page.map(toRecord).filter(isLive))
-			await moveIfStillDue(context, id, { by: "deletion", to: "cancelled", fields: ERASED_GUEST });
+			await moveIfStillDue(context, id, {
+				by: "deletion",
+				to: "cancelled",
+				fieldsOf: () => ERASED_GUEST,
+			});
 	}
 	await writeEach(own("bookings"), (batch, ref) => batch.update(ref, ERASED_GUEST));
 	await writeEach(own("favourites"), (batch, ref) => batch.delete(ref));

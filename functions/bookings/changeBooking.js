@@ -3,7 +3,7 @@ import { changeSchema } from "../domain/bookingSchemas.js";
 import { whyNot } from "../domain/bookingStatus.js";
 import { notAllowed, Refusal, signInRequired } from "../domain/Refusal.js";
 import { parse } from "../domain/validate.js";
-import { commitOptimistically, unchanged } from "../server/optimistic.js";
+import { commitOptimistically, saveIfUnchanged } from "../server/optimistic.js";
 import { readGuestDay } from "./guestDay.js";
 import { readLedger } from "./ledger.js";
 import { requirePublished } from "./readDay.js";
@@ -57,7 +57,7 @@ export default async function changeBooking(context, caller, data) {
 			write: (transaction) => {
 				if (!sameDay) oldLedger.save(transaction, freed);
 				day.ledger.save(transaction, withCovers(taken, time, partySize));
-				transaction.update(snapshot.ref, changes, unchanged(snapshot));
+				saveIfUnchanged(transaction, snapshot, changes);
 				day.claim(transaction);
 			},
 		};

@@ -1,22 +1,26 @@
 import { claimSitting } from "../domain/availability.js";
-import { bookingSchema } from "../domain/bookingSchemas.js";
+import { guestBookingSchema } from "../domain/bookingSchemas.js";
 import { LIMITS } from "../domain/limits.js";
 import { Refusal } from "../domain/Refusal.js";
 import { parse } from "../domain/validate.js";
 import { commitOptimistically } from "../server/optimistic.js";
 import { readGuestDay } from "./guestDay.js";
 import { requirePublished } from "./readDay.js";
-import { differs, heldAt, receiptOf, writeNewBooking } from "./records.js";
+import { differs, heldAt, receiptOf, sentBefore, writeNewBooking } from "./records.js";
 
+/** A request is a repeat if its form's `bookingId` exists, or the guest holds its sitting. */
 export default async function createBooking(context, caller, data) {
 	const { db, clock } = context;
-	const request = parse(bookingSchema, data);
+	const { bookingId, ...request } = parse(guestBookingSchema, data);
+	const chosenRefs = bookingId ? [db.doc(`bookings/${bookingId}`)] : [];
 	return commitOptimistically(db, async () => {
 		const now = clock.now();
-		const day = await readGuestDay(context, caller, request, now);
+		const day = await readGuestDay(context, caller, request, now, ...chosenRefs);
 		if (!day) return { stale: true };
 
-		const duplicate = heldAt(day, request.time);
+		const [chosen] = day.others;
+		const duplicate =
+			(chosen && sentBefore(chosen, { userId: caller.uid })) ?? heldAt(day, request.time);
 		if (duplicate)
 			return {
 				result: { ...receiptOf(duplicate), ...(differs(duplicate, request) && { differs: true }) },
@@ -26,7 +30,7 @@ export default async function createBooking(context, caller, data) {
 		const { slotTime } = claimSitting(day, { ...request, now });
 		if (day.upcoming.length >= LIMITS.upcomingBookings) throw new Refusal("too-many-bookings");
 
-		const ref = db.collection("bookings").doc();
+		const ref = chosen?.ref ?? db.collection("bookings").doc();
 		const booking = {
 			...request,
 			userId: caller.uid,

@@ -1,16 +1,14 @@
 import { claimSitting } from "../domain/availability.js";
 import { phoneBookingSchema } from "../domain/bookingSchemas.js";
-import { toRecord } from "../domain/records.js";
 import { notAllowed, Refusal } from "../domain/Refusal.js";
 import { parse } from "../domain/validate.js";
 import { liveUser, manages, userRefOf } from "../server/access.js";
 import { commitOptimistically } from "../server/optimistic.js";
 import { readDay } from "./readDay.js";
-import { differs, receiptOf, writeNewBooking } from "./records.js";
+import { differs, receiptOf, sentBefore, writeNewBooking } from "./records.js";
 
 // A form altered after an answer was lost must not look as if its alterations were saved.
 const repeatedReceipt = (booking, request) => {
-	if (booking.restaurantId !== request.restaurantId) throw notAllowed();
 	if (differs(booking, request)) throw new Refusal("already-sent");
 	return receiptOf(booking);
 };
@@ -23,8 +21,8 @@ export default async function createPhoneBooking({ db, clock }, caller, data) {
 		const day = await readDay(db, request.restaurantId, request.date, userRefOf(db, caller), ref);
 		if (!manages(liveUser(day.others[0], caller), day.restaurant)) throw notAllowed();
 
-		const sentBefore = toRecord(day.others[1]);
-		if (sentBefore) return { result: repeatedReceipt(sentBefore, request) };
+		const earlier = sentBefore(day.others[1], { restaurantId: request.restaurantId });
+		if (earlier) return { result: repeatedReceipt(earlier, request) };
 
 		const now = clock.now();
 		const { slotTime } = claimSitting(day, { ...request, now, lead: 0 });

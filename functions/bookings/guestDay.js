@@ -3,7 +3,7 @@ import { ensureProfile } from "../accounts/profile.js";
 import { isLive } from "../domain/bookingStatus.js";
 import { toRecord } from "../domain/records.js";
 import { liveUser, userRefOf } from "../server/access.js";
-import { unchanged } from "../server/optimistic.js";
+import { saveIfUnchanged } from "../server/optimistic.js";
 import { readDay } from "./readDay.js";
 
 /**
@@ -11,7 +11,7 @@ import { readDay } from "./readDay.js";
  * Every commit that gives a guest a table calls `claim`, which rewrites their profile, so two such
  * commits, or one and the account's deletion, cannot both pass on the same reading.
  */
-export const readGuestDay = async (context, caller, { restaurantId, date }, now) => {
+export const readGuestDay = async (context, caller, { restaurantId, date }, now, ...otherRefs) => {
 	const { db } = context;
 	const profileRef = userRefOf(db, caller);
 	const upcomingQuery = db
@@ -20,10 +20,10 @@ export const readGuestDay = async (context, caller, { restaurantId, date }, now)
 		.where("slotTime", ">", new Date(now))
 		.orderBy("slotTime", "desc");
 	const [day, alongside] = await Promise.all([
-		readDay(db, restaurantId, date, profileRef),
+		readDay(db, restaurantId, date, profileRef, ...otherRefs),
 		upcomingQuery.get(),
 	]);
-	const [profile] = day.others;
+	const [profile, ...others] = day.others;
 	if (!profile.exists) {
 		await ensureProfile(context, caller);
 		return null;
@@ -37,12 +37,9 @@ export const readGuestDay = async (context, caller, { restaurantId, date }, now)
 	const upcoming = isCurrent ? alongside : await upcomingQuery.get();
 	return {
 		...day,
+		others,
 		upcoming: upcoming.docs.map(toRecord).filter(isLive),
 		claim: (transaction) =>
-			transaction.update(
-				profile.ref,
-				{ bookingRevision: FieldValue.increment(1) },
-				unchanged(profile),
-			),
+			saveIfUnchanged(transaction, profile, { bookingRevision: FieldValue.increment(1) }),
 	};
 };

@@ -2,7 +2,7 @@ import { withCovers, withServiceDay } from "../domain/availability.js";
 import { isLive, whyNot } from "../domain/bookingStatus.js";
 import { toRecord, withDefaults } from "../domain/records.js";
 import { Refusal } from "../domain/Refusal.js";
-import { commitOptimistically, unchanged } from "../server/optimistic.js";
+import { commitOptimistically, saveIfUnchanged } from "../server/optimistic.js";
 import { readLedger } from "./ledger.js";
 import { readBooking } from "./records.js";
 
@@ -10,7 +10,7 @@ import { readBooking } from "./records.js";
  * Moves a booking along the table of transitions, freeing its covers in the same commit. A booking
  * that already has the status is left alone. `check(booking, restaurant)` may refuse the move.
  */
-export const moveBooking = ({ db, clock }, bookingId, { by, to, fields, check }) =>
+export const moveBooking = ({ db, clock }, bookingId, { by, to, fieldsOf, check }) =>
 	commitOptimistically(db, async () => {
 		const { snapshot, booking } = await readBooking(db, bookingId);
 		const restaurant =
@@ -30,11 +30,12 @@ export const moveBooking = ({ db, clock }, bookingId, { by, to, fields, check })
 			result,
 			write: (transaction) => {
 				ledger?.save(transaction, withCovers(ledger.taken, time, -partySize));
-				transaction.update(
-					snapshot.ref,
-					{ ...fields, status: to, changedBy: by, updatedAt: new Date(now) },
-					unchanged(snapshot),
-				);
+				saveIfUnchanged(transaction, snapshot, {
+					...fieldsOf?.(booking),
+					status: to,
+					changedBy: by,
+					updatedAt: new Date(now),
+				});
 			},
 		};
 	});

@@ -1,14 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
-import { FieldValue } from "firebase-admin/firestore";
 import { withCovers, withServiceDay } from "../domain/availability.js";
 import { toRecord } from "../domain/records.js";
-import { notFound } from "../domain/Refusal.js";
-
-export const ERASED_CONTACT = {
-	guestPhone: FieldValue.delete(),
-	note: FieldValue.delete(),
-	allergens: FieldValue.delete(),
-};
+import { notAllowed, notFound } from "../domain/Refusal.js";
 
 export const readBooking = async (db, bookingId) => {
 	const snapshot = await db.doc(`bookings/${bookingId}`).get();
@@ -48,3 +41,13 @@ export const offerOf = ({ time, slotTime }) => ({
 
 export const differs = (booking, request) =>
 	!isDeepStrictEqual({ ...booking, ...request }, booking);
+
+/**
+ * The booking that a form has already made under the id that it chose, if any. The id is refused if
+ * its booking lacks the `owner`'s fields.
+ */
+export const sentBefore = (snapshot, owner) => {
+	const booking = toRecord(snapshot);
+	if (booking && differs(booking, owner)) throw notAllowed();
+	return booking;
+};

@@ -16,7 +16,8 @@ export default async function setBookingStatus(context, caller, data) {
 	return moveBooking(context, bookingId, {
 		by: "manager",
 		to: status,
-		fields: { managerNote: reason },
+		// Nobody reads or erases a message to a guest who has deleted their account.
+		fieldsOf: ({ guestPhone }) => guestPhone && { managerNote: reason },
 		check,
 	});
 }

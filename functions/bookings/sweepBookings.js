@@ -1,8 +1,8 @@
 import { LIMITS } from "../domain/limits.js";
 import { DAY, HOUR, madridDate } from "../domain/time.js";
 import { pagesOf, writeEach } from "../server/pages.js";
+import { eraseContacts } from "./eraseContacts.js";
 import { moveIfStillDue } from "./moveBooking.js";
-import { ERASED_CONTACT } from "./records.js";
 import { remindGuests } from "./remindGuests.js";
 
 /** Moves the bookings of one status whose slot is no later than `until`. */
@@ -25,17 +25,6 @@ const moveDue = async (context, { from, to, until }, onFailure) => {
 		await Promise.all([...new Set(page.map((doc) => doc.get("restaurantId")))].map(moveAllOf));
 	}
 };
-
-// Every booking is made with a phone number, and ordering by it leaves out those that have lost it.
-const eraseContacts = ({ db }, before) =>
-	writeEach(
-		db
-			.collection("bookings")
-			.where("slotTime", "<=", new Date(before))
-			.orderBy("slotTime")
-			.orderBy("guestPhone"),
-		(batch, ref) => batch.update(ref, ERASED_CONTACT),
-	);
 
 const dropLedgers = ({ db }, before) =>
 	writeEach(db.collection("ledgers").where("date", "<", madridDate(before)), (batch, ref) =>

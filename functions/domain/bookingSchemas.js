@@ -29,6 +29,8 @@ export const bookingSchema = tableSchema.shape({
 
 export const bookingIdSchema = object({ bookingId: idRule });
 
+export const guestBookingSchema = bookingSchema.shape({ bookingId: omittable(idRule.optional()) });
+
 export const phoneBookingSchema = bookingSchema.concat(bookingIdSchema);
 
 export const changeSchema = tableSchema.concat(bookingIdSchema);

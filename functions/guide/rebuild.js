@@ -1,3 +1,4 @@
+import { finishErasures } from "../bookings/eraseContacts.js";
 import { rebuildLedgers } from "../bookings/rebuildLedgers.js";
 import { SHARD_IDS } from "../domain/guideIndex.js";
 import { rememberIngredients } from "../editorial/glossary.js";
@@ -46,7 +47,10 @@ const removeOrphans = async ({ db }, knownIds) => {
 	}
 };
 
-/** Makes every derived document anew from the seven collections. Safe while the app is in use. */
+/**
+ * Makes every derived document anew from the seven collections, and finishes the erasure of old
+ * bookings. Safe while the app is in use.
+ */
 export const rebuildDerived = async (context) => {
 	const ids = new Set();
 	for await (const page of pagesOf(context.db.collection("restaurants").select())) {
@@ -62,5 +66,6 @@ export const rebuildDerived = async (context) => {
 	}
 	await removeOrphans(context, ids);
 	await rebuildIndex(context);
+	await finishErasures(context);
 	return { restaurants: ids.size };
 };

@@ -1,7 +1,6 @@
 import { createHash, randomUUID } from "node:crypto";
 import { FieldValue } from "firebase-admin/firestore";
 import { photoIdOf, RENDITIONS } from "../domain/photo.js";
-import { toRecord } from "../domain/records.js";
 import { DAY } from "../domain/time.js";
 import { commitOptimistically, saveIfUnchanged } from "../server/optimistic.js";
 
@@ -16,11 +15,11 @@ const renditionRef = (db, photoId, size) => db.doc(`photos/${photoId}_${size}`);
 
 /**
  * Stores a restaurant's photo, given as bytes by rendition, and returns its immutable URL. The same
- * photo from the same `sender` has the same URL, so an upload sent twice is stored once.
+ * photo with the same `uploadId` has the same URL, so an upload sent twice is stored once.
  */
-export const storePhoto = (context, restaurantId, renditions, sender = randomUUID()) => {
+export const storePhoto = (context, restaurantId, renditions, uploadId = randomUUID()) => {
 	const { db, clock, photoBaseUrl } = context;
-	const hash = createHash("sha256").update(`${restaurantId} ${sender} `).update(renditions.large);
+	const hash = createHash("sha256").update(`${restaurantId} ${uploadId} `).update(renditions.large);
 	const photoId = hash.digest("hex").slice(0, 32);
 	const sizes = Object.keys(renditions);
 	const refs = sizes.map((size) => renditionRef(db, photoId, size));
@@ -40,13 +39,15 @@ export const storePhoto = (context, restaurantId, renditions, sender = randomUUI
 	});
 };
 
-export const readRendition = async ({ db }, photoId, size) =>
-	(await renditionRef(db, photoId, size).get()).get("bytes");
+// Firestore deletes a photo's renditions one by one, at some time after their `discardAt`.
+const isDiscarded = (doc, clock) => doc.get("discardAt")?.toMillis() <= clock.now();
 
-/**
- * Those of the URLs that are stored photos of this restaurant. One past its `discardAt` is not:
- * Firestore deletes its renditions one by one, at some time after that.
- */
+export const readRendition = async ({ db, clock }, photoId, size) => {
+	const doc = await renditionRef(db, photoId, size).get();
+	return isDiscarded(doc, clock) ? undefined : doc.get("bytes");
+};
+
+/** Those of the URLs that are stored photos of this restaurant, and not discarded. */
 export const ownPhotos = async (transaction, { db, clock, photoBaseUrl }, restaurantId, urls) => {
 	const ours = urls.filter((url) => url === `${photoBaseUrl}/${photoIdOf(url)}`);
 	if (ours.length === 0) return new Set();
@@ -54,9 +55,8 @@ export const ownPhotos = async (transaction, { db, clock, photoBaseUrl }, restau
 		...ours.map((url) => renditionRef(db, photoIdOf(url), "small")),
 		WITHOUT_BYTES,
 	);
-	const isOwn = (photo) =>
-		photo?.restaurantId === restaurantId && !(photo.discardAt <= clock.now());
-	return new Set(ours.filter((_, index) => isOwn(toRecord(docs[index]))));
+	const isOwn = (doc) => doc.get("restaurantId") === restaurantId && !isDiscarded(doc, clock);
+	return new Set(ours.filter((_, index) => isOwn(docs[index])));
 };
 
 const refsOf = (db, url) =>
@@ -69,4 +69,15 @@ export const keepPhoto = (transaction, { db }, url) => {
 
 export const deletePhoto = (transaction, { db }, url) => {
 	for (const ref of refsOf(db, url)) transaction.delete(ref);
+};
+
+/**
+ * Ends the photos that an edit drops. One alone is deleted. The bytes of several could overfill the
+ * commit, so they are discarded: no longer served, and left for Firestore to delete.
+ */
+export const dropPhotos = (transaction, context, urls) => {
+	if (urls.length === 1) return deletePhoto(transaction, context, urls[0]);
+	const discardAt = new Date(context.clock.now());
+	for (const ref of urls.flatMap((url) => refsOf(context.db, url)))
+		transaction.update(ref, { discardAt });
 };

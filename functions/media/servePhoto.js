@@ -1,6 +1,6 @@
 import * as logger from "firebase-functions/logger";
 import { photoIdOf, RENDITIONS } from "../domain/photo.js";
-import { within } from "../server/within.js";
+import { within } from "../domain/within.js";
 import { readRendition, STORAGE_TIMEOUT_MS } from "./photoBytes.js";
 
 const HEADERS = {

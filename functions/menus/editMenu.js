@@ -3,22 +3,12 @@ import { findById, inMenuOrder, photoUrlsOf } from "../domain/menu.js";
 import { summaryOf } from "../domain/publishedMenu.js";
 import { notAllowed, Refusal } from "../domain/Refusal.js";
 import { parse } from "../domain/validate.js";
-import { deletePhoto, keepPhoto, ownPhotos } from "../media/photoBytes.js";
-import { PHOTOS_BESIDE_AN_EDIT, removeDropped } from "../media/unusedPhotos.js";
+import { dropPhotos, keepPhoto, ownPhotos } from "../media/photoBytes.js";
 import { isStaff, requireAccess } from "../server/access.js";
 import { commitOptimistically } from "../server/optimistic.js";
 import { checkEdit } from "./checkEdit.js";
 import { withMenu } from "./readMenu.js";
-import {
-	dishesWithCards,
-	isPublished,
-	writeOutline,
-	writePublished,
-	writeSources,
-} from "./writeMenu.js";
-
-// Deleted cards count towards a commit's 10 MiB with their index entries, as do the seven menus.
-const CARDS_REMOVED_AT_ONCE = 200;
+import { dishesWithCards, writeOutline, writePublished, writeSources } from "./writeMenu.js";
 
 /** The changed menu in order, with its summary and next revision; `before` if nothing differs. */
 const settled = (before, menu) => {
@@ -64,10 +54,10 @@ const storedCards = async (reading, { db }, restaurantId) => {
 /**
  * The one way to change a restaurant, its sections or its dishes. `change` takes the menu,
  * `{restaurant, sections, dishes}`, and returns the next; it may run more than once. The edit, the
- * published menus, the dish cards and the removal of a replaced photo are one transaction. With
+ * published menus, the dish cards and the removal of dropped photos are one transaction. With
  * `rebuild`, no stored dish card is assumed to be right.
  */
-export const editMenu = async (context, restaurantId, change, { rebuild = false } = {}) => {
+export const editMenu = (context, restaurantId, change, { rebuild = false } = {}) => {
 	const decide = async ({ menu: before, snapshot, reading }) => {
 		const after = settled(before, change(before));
 		checkEdit(before, after);
@@ -76,26 +66,18 @@ export const editMenu = async (context, restaurantId, change, { rebuild = false 
 		const carded = rebuild
 			? await storedCards(reading, context, restaurantId)
 			: dishesWithCards(before);
-		const cardsLeft = isPublished(after) ? [] : carded.splice(CARDS_REMOVED_AT_ONCE);
 		return {
-			result: { after, released, cardsLeft },
+			result: after,
 			write: (transaction) => {
 				writeSources(transaction, context, snapshot, before, after);
 				writePublished(transaction, context, carded, after);
 				writeOutline(transaction, context, after);
 				for (const url of attached) keepPhoto(transaction, context, url);
-				for (const url of released.slice(0, PHOTOS_BESIDE_AN_EDIT))
-					deletePhoto(transaction, context, url);
+				dropPhotos(transaction, context, released);
 			},
 		};
 	};
-	const { after, released, cardsLeft } = await commitOptimistically(context.db, () =>
-		withMenu(context, restaurantId, decide),
-	);
-	await removeDropped(context, restaurantId, released.slice(PHOTOS_BESIDE_AN_EDIT));
-	if (cardsLeft.length > 0)
-		await editMenu(context, restaurantId, (menu) => menu, { rebuild: true });
-	return after;
+	return commitOptimistically(context.db, () => withMenu(context, restaurantId, decide));
 };
 
 /** `editMenu` for a caller of whom `may(user, restaurant)` holds. `change` also gets the user. */

@@ -14,10 +14,12 @@ export default async function saveDish(context, caller, data) {
 		const stored = revision === null ? findById(menu.dishes, dishId) : requireDish(menu, dishId);
 		const dish = requireDish(withDishFields(menu, dishId, fields), dishId);
 
-		// A save sent twice finds its own work, which is no conflict.
-		if (isDeepStrictEqual(dish, stored)) return menu;
-		if (stored && stored.revision !== revision)
+		if (stored && stored.revision !== revision) {
+			// A save sent twice finds its own work, which is no conflict.
+			if (isDeepStrictEqual(dish, stored)) return menu;
 			throw new Refusal("edited-elsewhere", { revision: stored.revision }, "aborted");
+		}
+		// Even a save that changes nothing takes a revision, so no stalled one can land on top of it.
 		return withDish(menu, { ...dish, revision: dish.revision + 1 });
 	});
 	return { id: dishId, revision: requireDish(saved, dishId).revision };

@@ -1,5 +1,5 @@
 import { createTransport } from "nodemailer";
-import { within } from "../server/within.js";
+import { within } from "../domain/within.js";
 
 /** Sends plain-text mail from the address `from`. The other settings are nodemailer's for SMTP. */
 export const createMailer = ({ from, timeoutMs = 10_000, ...smtp }) => {

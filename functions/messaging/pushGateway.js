@@ -1,4 +1,4 @@
-import { within } from "../server/within.js";
+import { within } from "../domain/within.js";
 
 /** The server's PushGateway: each token goes through its own operating system's channel. */
 export const createPushGateway = ({ android, ios, timeoutMs = 20_000 }) => ({

@@ -6,10 +6,15 @@ const required = (env, name) => {
 	return env[name];
 };
 
-export const smtpSettings = (env) => {
+export const smtpPort = (env) => {
 	const port = Number(env.SMTP_PORT || IMPLICIT_TLS_PORT);
 	if (port === BLOCKED_PORT)
 		throw new Error("Cloud Functions cannot reach port 25. Set SMTP_PORT to 465 or 587.");
+	return port;
+};
+
+export const smtpSettings = (env) => {
+	const port = smtpPort(env);
 	return {
 		host: required(env, "SMTP_HOST"),
 		port,

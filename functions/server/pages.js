@@ -9,11 +9,11 @@ export async function* pagesOf(query, size = PAGE_SIZE) {
 	}
 }
 
-/** Calls `write(batch, ref)` for every document of a query, and commits a page at a time. */
+/** Calls `write(batch, ref, doc)` for each document of a query, and commits a page at a time. */
 export const writeEach = async (query, write) => {
 	for await (const page of pagesOf(query)) {
 		const batch = query.firestore.batch();
-		for (const { ref } of page) write(batch, ref);
+		for (const doc of page) write(batch, doc.ref, doc);
 		await batch.commit();
 	}
 };

@@ -1,4 +1,5 @@
 import { Refusal } from "../../functions/domain/Refusal.js";
+import { Overdue, within as bounded } from "../../functions/domain/within.js";
 
 const REASONS = {
 	"permission-denied": "not-allowed",
@@ -29,10 +30,6 @@ export const rethrowAsUnconfirmed = (refusal) => {
 
 /** The promise's outcome, or a refusal for this reason once the time is up. */
 export const within = (milliseconds, promise, reason = "unreachable") =>
-	new Promise((resolve, reject) => {
-		const timer = setTimeout(() => reject(new Refusal(reason)), milliseconds);
-		promise
-			.catch(rethrowAsRefusal)
-			.then(resolve, reject)
-			.finally(() => clearTimeout(timer));
+	bounded(milliseconds, promise).catch((error) => {
+		throw error instanceof Overdue ? new Refusal(reason) : toRefusal(error);
 	});

@@ -12,6 +12,26 @@ const context = createTestContext();
 const LATE_FRIDAY = { hours: [{ weekday: 5, open: "20:00", close: "01:00" }] };
 
 describe("createBooking", () => {
+	test("one form makes one booking, whatever is changed between its tries", async () => {
+		const venue = await addVenue(context, { times: ["21:00", "22:00"] });
+		const [[guest, other], bookingId] = [await addGuests(context, 2), uniqueId()];
+		const receipt = await venue.book(guest, { bookingId });
+		assert.equal(receipt.id, bookingId);
+		assert.deepEqual(await venue.book(guest, { bookingId }), receipt);
+		assert.deepEqual(await venue.book(guest, { bookingId: uniqueId() }), receipt);
+		for (const change of [{ time: "22:00" }, { date: "2027-05-15" }, { allergens: ["nuts"] }])
+			assert.deepEqual(await venue.book(guest, { bookingId, ...change }), {
+				...receipt,
+				differs: true,
+			});
+		await assertRefused(venue.book(other, { bookingId }), "not-allowed");
+		assert.deepEqual(await venue.taken(), { "21:00": 2 });
+
+		const form = { bookingId: uniqueId() };
+		await Promise.all(["21:00", "22:00"].map((time) => venue.book(other, { ...form, time })));
+		assert.equal((await venue.bookings()).length, 2);
+	});
+
 	test("stores a pending booking with its service day and a normalised phone", async () => {
 		const [venue, guest] = [await addVenue(context, { name: "Can Prova" }), await addUser(context)];
 		const receipt = await venue.book(guest, {

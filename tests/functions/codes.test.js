@@ -96,6 +96,23 @@ test("a recovery that was interrupted is finished by sending it again", async (t
 	assert.equal(await isVerified(context, user), true);
 });
 
+test("a recovery sent again waits for the first, but for no more than a minute", async (t) => {
+	const context = createTestContext();
+	const user = await unverified(context);
+	const code = await recoveryCode(context, user.email);
+	await new Promise((reached) => {
+		t.mock.method(context.auth, "updateUser", () => new Promise(() => reached()), { times: 1 });
+		recover(context, user.email, code);
+	});
+	wait(context, 0.9);
+	await assertRefused(recover(context, user.email, code), "busy");
+	await assertRefused(recover(context, user.email, anotherCode(code)), "code-expired");
+	assert.equal(await isVerified(context, user), false);
+	wait(context, 0.1);
+	await recover(context, user.email, code);
+	assert.equal(await isVerified(context, user), true);
+});
+
 test("a code serves only its own purpose and address", async () => {
 	const context = createTestContext();
 	const [user, other] = [await unverified(context), await unverified(context)];

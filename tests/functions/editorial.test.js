@@ -149,7 +149,7 @@ describe("publishing", () => {
 		assert.equal((await kitchen.decide({ id }, "confirmed")).status, "confirmed");
 	});
 
-	test("unpublishing takes every card of a menu that is too long for one commit", async () => {
+	test("unpublishing takes every card of a long menu", async () => {
 		const { call, editor, cards } = await addKitchen(context, Array(201).fill({}));
 		await call(unpublishRestaurant, editor);
 		assert.deepEqual(await cards(), []);

@@ -39,6 +39,15 @@ const prepare = async (name) => {
 	return { context, send: () => send({ previewId }) };
 };
 
+// Of two recoveries at once, one is told to wait, and is sent again when the other has ended.
+const sendTogether = async (name, send) => {
+	const calls = [send(), send()];
+	await Promise.allSettled(calls);
+	const again = (error) =>
+		name === "recoverAccount" && error.reason === "busy" ? send() : Promise.reject(error);
+	return Promise.all(calls.map((call) => call.catch(again)));
+};
+
 describe("a request sent again after its reply was lost", { concurrency: 4 }, () => {
 	for (const name of CALLABLES) {
 		test(`${name} succeeds again and does nothing twice, even while the first is under way`, async () => {
@@ -57,7 +66,7 @@ describe("a request sent again after its reply was lost", { concurrency: 4 }, ()
 			assert.deepEqual(await effectsOf(context), once);
 
 			const race = await prepare(name);
-			const [first, second] = await Promise.all([race.send(), race.send()]);
+			const [first, second] = await sendTogether(name, race.send);
 			assert.deepEqual(gistOf(second), gistOf(first));
 			const count = ({ documents }) => Object.keys(documents).length;
 			assert.equal(count(await stateOf(race.context)), count(once));

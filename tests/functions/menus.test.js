@@ -130,6 +130,14 @@ describe("several people at once", () => {
 		assert.deepEqual(await tally(saves), { ok: 1, "edited-elsewhere": 2 });
 	});
 
+	test("a stalled save cannot land on top of a later one that changed nothing", async () => {
+		const { dishes, save, shown } = await addKitchen(context, [{ allergens: ["milk", "nuts"] }]);
+		await save(dishes[0]);
+		assert.equal((await save(dishes[0], { revision: 1 })).revision, 2);
+		await assertRefused(save(dishes[0], { revision: 1, allergens: ["milk"] }), "edited-elsewhere");
+		assert.deepEqual((await shown())[0].allergens, ["milk", "nuts"]);
+	});
+
 	test("a form sent twice saves once, with no conflict", async () => {
 		const { dishes, save } = await addKitchen(context);
 		for (const changes of [asNew(), { name: "Otro nombre" }]) {

@@ -71,8 +71,17 @@ describe("mail", () => {
 			skipAhead(t, 10_000);
 			return send(message);
 		};
-		await assertRefused(ask(user, slowly), "mail-failed");
+		await assertRefused(ask(user, slowly, "same"), "mail-failed");
+		// Its mail may never arrive, so the same request is tried anew.
+		await assertRefused(ask(user, slowly, "same"), "mail-failed");
 		await verifyAddress(context, user, lastCode());
+	});
+
+	test("slow: a request repeated while its mail is on the way sends no second one", async (t) => {
+		const user = await addUser(context, { emailVerified: false });
+		const second = t.mock.fn();
+		await ask(user, () => ask(user, second, "same"), "same");
+		assert.equal(second.mock.callCount(), 0);
 	});
 
 	test("down: an outage gives nobody more guesses", async () => {
@@ -81,7 +90,8 @@ describe("mail", () => {
 			await outcomeOf(verifyAddress(context, user, { code: anotherCode(codeIn(message)) }));
 			return FAULTS.down();
 		};
-		for (let n = 0; n < 5; n += 1) await assertRefused(ask(user, guessMeanwhile), "mail-failed");
+		for (let n = 0; n < 5; n += 1)
+			await assertRefused(ask(user, guessMeanwhile, "same"), "mail-failed");
 		await assertRefused(ask(user), "too-many-codes");
 	});
 });

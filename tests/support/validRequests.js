@@ -89,7 +89,7 @@ export const addValidRequests = async (context) => {
 
 		getAvailability: [ANYONE, { restaurantId, date, partySize: 2, bookingId, byPhone: false }],
 		findTables: [ANYONE, { ...table, restaurantIds: [restaurantId] }],
-		createBooking: [SIGNED_IN, booking],
+		createBooking: [SIGNED_IN, { ...booking, bookingId: uniqueId() }],
 		createPhoneBooking: [MANAGER, { ...booking, bookingId: uniqueId() }],
 		changeBooking: [GUEST, { ...table, bookingId }],
 		cancelBooking: [GUEST, { bookingId }],
@@ -124,7 +124,7 @@ export const addValidRequests = async (context) => {
 		moveDish: [STAFF, { ...dish, ...section, index: 0 }],
 		setSoldOut: [STAFF, { ...dish, soldOut: true }],
 		deleteDish: [STAFF, dish],
-		uploadPhoto: [STAFF, { restaurantId, fileBase64: await pictureOf(16) }],
+		uploadPhoto: [STAFF, { restaurantId, fileBase64: await pictureOf(16), uploadId: uniqueId() }],
 		removePhoto: [STAFF, { restaurantId, url }],
 
 		createRestaurant: [EDITOR, { ...place, restaurantId: uniqueId() }],

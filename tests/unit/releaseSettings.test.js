@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { spawnSync } from "node:child_process";
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { appendFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { test } from "node:test";
@@ -36,6 +36,12 @@ test("each EAS profile has its lane, and only a checked build has the store's id
 	assert.throws(() => laneOf({ APP_ENV: "prod" }), /one of development, testing, production/);
 });
 
+test("a submission names the production lane's identifier", () => {
+	const { android, ios } = eas.submit.production;
+	const { id } = laneOf({ ...eas.build.production.env, ...ALL_SET });
+	assert.deepEqual([android.applicationId, ios.bundleIdentifier], [id, id]);
+});
+
 test("a build on EAS needs what starts the app, and in production its own platform's keys", () => {
 	const testing = { EAS_BUILD: "true", APP_ENV: "testing" };
 	assert.throws(() => laneOf(testing), /needs FIREBASE_API_KEY, .*, OPERATOR_EMAIL\./);
@@ -44,7 +50,7 @@ test("a build on EAS needs what starts the app, and in production its own platfo
 	assert.throws(() => laneOf({ ...env, EAS_BUILD_PLATFORM: "ios" }), /needs GOOGLE_MAPS_IOS_KEY\./);
 });
 
-test("a deploy of the functions fails, naming every missing setting", (t) => {
+test("a deploy of the functions fails on port 25, and names every missing setting", (t) => {
 	const folder = mkdtempSync(join(tmpdir(), "taula-"));
 	t.after(() => rmSync(folder, { recursive: true }));
 	const set = (file, names) =>
@@ -57,4 +63,6 @@ test("a deploy of the functions fails, naming every missing setting", (t) => {
 	assert.deepEqual(check(), { status: 1, missing });
 	set(".env.demo-check", missing);
 	assert.equal(check().status, 0);
+	appendFileSync(join(folder, ".env.demo-check"), "SMTP_PORT=25\n");
+	assert.equal(check().status, 1);
 });

@@ -14,7 +14,7 @@ export default (days) => ({
 		},
 		bookings: {
 			title: "Reservierungen",
-			text: `Wer ein Restaurant verwaltet, sieht Ihre Reservierungen dort mit Name, Telefonnummer und Notiz. Nummer, Notiz und geteilte Allergene löschen wir ${days.contact} Tage nach dem reservierten Datum, Ihren Namen zusammen mit Ihrem Konto.`,
+			text: `Wer ein Restaurant verwaltet, sieht Ihre Reservierungen dort mit Name, Telefonnummer und Notiz. Nummer, Notiz, geteilte Allergene und die Nachricht des Restaurants löschen wir ${days.contact} Tage nach dem reservierten Datum, Ihren Namen zusammen mit Ihrem Konto. Wenn Sie telefonisch reservieren, kann das Restaurant dieselben Angaben in Taula eintragen. Dann löschen wir sie alle, auch Ihren Namen, ${days.contact} Tage nach dem reservierten Datum.`,
 		},
 		allergens: {
 			title: "Allergene sind Daten zur Gesundheit",

@@ -14,7 +14,7 @@ export default (days) => ({
 		},
 		bookings: {
 			title: "Bookings",
-			text: `A restaurant's managers see the bookings you make there, with your name, phone number and note. We erase the number, the note and shared allergens ${days.contact} days after the booked date, and your name when you delete your account.`,
+			text: `A restaurant's managers see the bookings you make there, with your name, phone number and note. We erase the number, the note, shared allergens and the restaurant's message ${days.contact} days after the booked date, and your name when you delete your account. If you book by calling a restaurant, its managers may enter the same details in Taula. We then erase them all, your name included, ${days.contact} days after the booked date.`,
 		},
 		allergens: {
 			title: "Allergens are health data",

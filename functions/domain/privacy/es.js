@@ -13,7 +13,7 @@ export default (days) => ({
 		},
 		bookings: {
 			title: "Reservas",
-			text: `Quienes gestionan un restaurante ven las reservas que haces en él, con tu nombre, teléfono y nota. Borramos el teléfono, la nota y los alérgenos compartidos ${days.contact} días después de la fecha reservada, y tu nombre cuando eliminas la cuenta.`,
+			text: `Quienes gestionan un restaurante ven las reservas que haces en él, con tu nombre, teléfono y nota. Borramos el teléfono, la nota, los alérgenos compartidos y el mensaje del restaurante ${days.contact} días después de la fecha reservada, y tu nombre cuando eliminas la cuenta. Si reservas llamando a un restaurante, quienes lo gestionan pueden anotar esos mismos datos en Taula. En ese caso los borramos todos, también tu nombre, ${days.contact} días después de la fecha reservada.`,
 		},
 		allergens: {
 			title: "Los alérgenos son datos de salud",

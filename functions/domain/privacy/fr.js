@@ -14,7 +14,7 @@ export default (days) => ({
 		},
 		bookings: {
 			title: "Réservations",
-			text: `Les gérants d’un restaurant voient les réservations que vous y faites, avec vos nom, numéro et note. Nous effaçons le numéro, la note et les allergènes partagés ${days.contact} jours après la date réservée, et votre nom quand vous supprimez votre compte.`,
+			text: `Les gérants d’un restaurant voient les réservations que vous y faites, avec vos nom, numéro et note. Nous effaçons le numéro, la note, les allergènes partagés et le message du restaurant ${days.contact} jours après la date réservée, et votre nom quand vous supprimez votre compte. Si vous réservez en appelant un restaurant, ses gérants peuvent saisir ces mêmes informations dans Taula. Nous les effaçons alors toutes, y compris votre nom, ${days.contact} jours après la date réservée.`,
 		},
 		allergens: {
 			title: "Les allergènes sont des données de santé",

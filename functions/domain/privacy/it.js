@@ -14,7 +14,7 @@ export default (days) => ({
 		},
 		bookings: {
 			title: "Prenotazioni",
-			text: `Chi gestisce un ristorante vede le prenotazioni che fai lì, con nome, numero e nota. Cancelliamo il numero, la nota e gli allergeni condivisi ${days.contact} giorni dopo la data prenotata, e il nome quando elimini l’account.`,
+			text: `Chi gestisce un ristorante vede le prenotazioni che fai lì, con nome, numero e nota. Cancelliamo il numero, la nota, gli allergeni condivisi e il messaggio del ristorante ${days.contact} giorni dopo la data prenotata, e il nome quando elimini l’account. Se prenoti telefonando a un ristorante, chi lo gestisce può inserire gli stessi dati in Taula. In quel caso li cancelliamo tutti, nome compreso, ${days.contact} giorni dopo la data prenotata.`,
 		},
 		allergens: {
 			title: "Gli allergeni sono dati sulla salute",
