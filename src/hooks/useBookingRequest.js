@@ -1,36 +1,26 @@
 import { useState } from "react";
-import { isLive } from "../../functions/domain/bookingStatus.js";
 import { Refusal } from "../../functions/domain/Refusal.js";
 import { useServices } from "../context/AppContext";
-import { gotNoAnswer } from "../utils/waits";
 import useMyBookings from "./useMyBookings";
 
-const SAME_TABLE = ["restaurantId", "date", "time"];
-
 /**
- * `send` requests a booking and gives its id. A request whose answer was lost may have gone through:
- * `arrivedId` then names its booking, so that the guest does not go on to book a second table.
+ * One form's request for a table. Its id is chosen once, so however often and with whatever changes
+ * it is sent, it makes one booking. That is `made` once an answer or the guest's list tells of it.
  */
 const useBookingRequest = () => {
-	const { bookings } = useServices();
-	const held = useMyBookings().data?.filter(isLive);
-	const [unanswered, setUnanswered] = useState([]);
-	const bookingFor = (request) =>
-		held?.find((booking) => SAME_TABLE.every((field) => booking[field] === request[field]));
+	const { bookings, newId } = useServices();
+	const [bookingId] = useState(newId);
+	const [answered, setAnswered] = useState();
+	const listed = useMyBookings().data?.find(({ id }) => id === bookingId);
 
 	const send = async (request) => {
-		try {
-			const { id, differs } = await bookings.createBooking(request);
-			if (differs) throw new Refusal("already-booked");
-			return id;
-		} catch (error) {
-			// A table that was held before sending says nothing of this request.
-			if (gotNoAnswer(error) && !bookingFor(request)) setUnanswered([...unanswered, request]);
-			throw error;
-		}
+		const { id, differs } = await bookings.createBooking({ ...request, bookingId });
+		if (differs && id !== bookingId) throw new Refusal("already-booked");
+		setAnswered(differs ? { id } : { ...request, id });
+		if (differs) throw new Refusal("changes-not-sent");
 	};
 
-	return { send, arrivedId: unanswered.map(bookingFor).find(Boolean)?.id };
+	return { send, made: answered ?? listed };
 };
 
 export default useBookingRequest;

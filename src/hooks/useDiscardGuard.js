@@ -3,13 +3,12 @@ import { useTranslation } from "react-i18next";
 import { useConfirm } from "../context/AppContext";
 
 /** Asks before the screen is left while it holds input that is not saved. */
-const useDiscardGuard = (hasUnsavedInput, onDiscard) => {
+const useDiscardGuard = (hasUnsavedInput) => {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const confirm = useConfirm();
 	usePreventRemove(hasUnsavedInput, async ({ data }) => {
 		if (!(await confirm(discardQuestion(t)))) return;
-		onDiscard?.();
 		navigation.dispatch(data.action);
 	});
 };

@@ -5,20 +5,25 @@ import { isHiddenBy } from "../../functions/domain/allergens.js";
 import { DISH_PAGE_SIZE, dishKeyOf, dishMatches } from "../../functions/domain/dishSearch.js";
 import { filterCards } from "../../functions/domain/finder.js";
 import { MINUTE } from "../../functions/domain/time.js";
-import { useAllergens, useGuideStore, useOnline, useServices } from "../context/AppContext";
+import { useOnline, useServices } from "../context/AppContext";
+import { useGuide } from "./useGuide";
+import useKnownAllergens from "./useKnownAllergens";
 import useNow from "./useNow";
 
 // Each page costs reads, so the query waits for a pause in typing.
 const PAUSE_MS = 250;
 
-/** The dishes that the Finder's text names, at restaurants that pass its other filters. */
+/**
+ * The dishes that the Finder's text names, at restaurants that pass its other filters. They wait
+ * for the query, the guide and the visitor's allergens; `error` and `retry` cover all three.
+ */
 const useDishSearch = (filters) => {
 	const { guide } = useServices();
 	const online = useOnline();
 	const focused = useIsFocused();
 	const now = useNow();
-	const catalogue = useGuideStore((state) => state.catalogue);
-	const { chosen, known } = useAllergens();
+	const index = useGuide();
+	const allergens = useKnownAllergens();
 
 	const key = dishKeyOf(filters.text);
 	const [settledKey, setSettledKey] = useState(key);
@@ -37,14 +42,21 @@ const useDishSearch = (filters) => {
 		refetchOnWindowFocus: true,
 	});
 
-	if (!query.data || !catalogue || !known) return { key, query };
+	const pages = { data: query.data, error: query.error, retry: query.refetch };
+	const awaited = [pages, index, allergens].filter(({ data }) => !data);
+	if (awaited.length > 0) {
+		const failed = awaited.filter(({ error }) => error);
+		const retry = () => failed.forEach((source) => source.retry());
+		return { key, query, error: failed[0]?.error, retry };
+	}
+
 	const passing = new Set(
-		filterCards(catalogue, { ...filters, text: "" }, now).map(({ id }) => id),
+		filterCards(index.data, { ...filters, text: "" }, now).map(({ id }) => id),
 	);
 	const named = query.data.pages
 		.flat()
 		.filter((dish) => passing.has(dish.restaurantId) && dishMatches(dish, filters.text));
-	const dishes = named.filter((dish) => !isHiddenBy(dish, chosen));
+	const dishes = named.filter((dish) => !isHiddenBy(dish, allergens.data));
 	return {
 		key,
 		query,

@@ -15,7 +15,8 @@ export const viewOf = ({ data, error, confirmed, savedAt, copyRead }, online, re
 /**
  * Follows server data for as long as the component is mounted: `{data, error, savedAt, retry}`.
  * `key` names the data, or is null to follow nothing. `subscribe({next, error})` starts a listener.
- * With `save`, the data is kept on the phone and shown until the server answers.
+ * With `save`, the data is kept on the phone and shown until the server answers. A function,
+ * `save(data)`, writes that copy its own way.
  */
 const useLive = (key, subscribe, { save = false } = {}) => {
 	const online = useOnline();

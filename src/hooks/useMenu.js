@@ -1,12 +1,7 @@
 import { sortedMasksOf } from "../../functions/domain/allergens.js";
-import {
-	useAllergens,
-	useGuideStore,
-	useLanguage,
-	useServices,
-	useSession,
-} from "../context/AppContext";
+import { useGuideStore, useLanguage, useServices } from "../context/AppContext";
 import { useCard } from "./useGuide";
+import useKnownAllergens from "./useKnownAllergens";
 import useMenuInAnotherLanguage from "./useMenuInAnotherLanguage";
 import { useRestaurantPage } from "./useRestaurant";
 
@@ -18,8 +13,7 @@ import { useRestaurantPage } from "./useRestaurant";
 const useMenu = (restaurantId) => {
 	const { guide } = useServices();
 	const language = useLanguage((state) => state.language);
-	const known = useAllergens((state) => state.known);
-	const { profileError, retryProfile } = useSession();
+	const allergens = useKnownAllergens();
 	const own = useRestaurantPage(restaurantId, `menu/${language}`, (observer) =>
 		guide.watchMenu(restaurantId, language, observer),
 	);
@@ -31,7 +25,7 @@ const useMenu = (restaurantId) => {
 		Boolean(card && source.savedAt && source.error) &&
 		guideCheckedAt > source.savedAt &&
 		String(sortedMasksOf(dishesOf(source.data))) !== String(card.allergenMasks);
-	return known ? { ...source, outdated } : { error: profileError, retry: retryProfile };
+	return allergens.data ? { ...source, outdated } : allergens;
 };
 
 export const dishesOf = (menu) => menu.sections.flatMap(({ dishes }) => dishes);

@@ -33,7 +33,7 @@ const useTableForm = ({ restaurantId, changing, byPhone, onSubmit, ...options })
 
 	const { setFieldValue } = form;
 	const isUnchecked = Boolean(time && !availability.offer) && !gotNoAnswer(form.status);
-	const isTimeGone = isUnchecked && availability.times !== undefined;
+	const isTimeGone = isUnchecked && availability.times !== undefined && !form.isSubmitting;
 	useEffect(() => {
 		if (isTimeGone) setFieldValue("time", "");
 	}, [isTimeGone, setFieldValue]);

@@ -4,11 +4,15 @@ import TextGrowthContext from "../context/TextGrowthContext";
 
 const FEWEST_POINTS_SIDE_BY_SIDE = 270;
 
-/** The `scale` of body text, and whether it `isLarge`: so large that it needs a line to itself. */
+/**
+ * The `scale` of body text, the `room` that a line has in points of unscaled text, and whether the
+ * text `isLarge`: so large that it needs a line to itself.
+ */
 const useTextScale = () => {
 	const { width, fontScale } = useWindowDimensions();
 	const scale = Math.min(fontScale, useContext(TextGrowthContext));
-	return { scale, isLarge: width / scale < FEWEST_POINTS_SIDE_BY_SIDE };
+	const room = width / scale;
+	return { scale, room, isLarge: room < FEWEST_POINTS_SIDE_BY_SIDE };
 };
 
 export default useTextScale;

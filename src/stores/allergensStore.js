@@ -34,8 +34,9 @@ export const createAllergensStore = ({ persisted }, settings, session) =>
 
 			start: () =>
 				session.subscribe((now, before) => {
+					const wasAsked = now.leaving || before.deletionAsked;
 					// A sign-in that ends by itself must not switch the filter off unnoticed.
-					if (before.user && !now.user && !now.leaving) setOnDevice(get().chosen);
+					if (before.user && !now.user && !wasAsked) setOnDevice(get().chosen);
 					else set(stateFor(get().onDevice));
 				}),
 		};

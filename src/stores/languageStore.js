@@ -1,17 +1,25 @@
 import { createStore } from "zustand";
 import { LANGUAGES } from "../../functions/domain/codes.js";
 import { createI18n } from "../config/i18n";
+import { NO_LANGUAGE } from "../services/persisted/settings";
+
+const FALLBACK = "en";
+
+const followsPhone = ({ language, deviceLanguage }) =>
+	language === (deviceLanguage === NO_LANGUAGE ? FALLBACK : deviceLanguage);
 
 export const createLanguageStore = async ({ device, persisted }, settings) => {
 	const deviceLanguage = device.languages().find((code) => LANGUAGES.includes(code)) ?? null;
-	// The phone's settings offer a language for each app, and the later of the two choices counts.
-	const isSwitched =
-		Boolean(deviceLanguage && settings.deviceLanguage) &&
-		deviceLanguage !== settings.deviceLanguage;
-	const chosen = settings.language && (isSwitched ? deviceLanguage : settings.language);
-	if (chosen && deviceLanguage !== settings.deviceLanguage)
-		persisted.settings.save({ deviceLanguage, language: chosen });
-	const i18n = await createI18n(chosen ?? deviceLanguage ?? "en");
+	// The phone's language for this app cannot be told from that of the whole phone, and a change of
+	// the latter must not undo a choice made here.
+	const chosen =
+		settings.language && deviceLanguage && followsPhone(settings)
+			? deviceLanguage
+			: settings.language;
+	const recorded = deviceLanguage ?? settings.deviceLanguage ?? NO_LANGUAGE;
+	if (chosen && recorded !== settings.deviceLanguage)
+		persisted.settings.save({ deviceLanguage: recorded, language: chosen });
+	const i18n = await createI18n(chosen ?? deviceLanguage ?? FALLBACK);
 	return createStore((set, get) => ({
 		i18n,
 		deviceLanguage,
@@ -27,7 +35,7 @@ export const createLanguageStore = async ({ device, persisted }, settings) => {
 		choose: (language) => {
 			get().preview(language);
 			set({ isChosen: true });
-			persisted.settings.save({ deviceLanguage, language });
+			persisted.settings.save({ deviceLanguage: deviceLanguage ?? NO_LANGUAGE, language });
 		},
 	}));
 };

@@ -15,16 +15,18 @@ export const createLiveStore = ({ persisted, clock }, session) =>
 		const isFormerUsers = (key) =>
 			key.startsWith(PERSONAL) && !key.startsWith(`${PERSONAL}${session.getState().user?.uid}/`);
 
-		const keep = (key, data) => {
+		const keep = (key, data, save) => {
+			if (isFormerUsers(key)) return;
 			if (data === null) persisted.copies.forget((other) => other === key);
-			else if (!isFormerUsers(key)) persisted.copies.save(key, data);
+			else if (save === true) persisted.copies.save(key, data);
+			else save(data);
 		};
 
 		const listen = (key, { subscribe, save }) =>
 			subscribe({
 				next: (data) => {
 					update(key, { data, error: null, confirmed: true, savedAt: clock.now() });
-					if (save) keep(key, data);
+					if (save) keep(key, data, save);
 				},
 				error: (error) =>
 					update(key, {

@@ -1,10 +1,18 @@
 import { createStore } from "zustand";
+import { Refusal } from "../../functions/domain/Refusal.js";
 import { within } from "../services/refusals";
 import { PATIENCE_MS } from "../utils/waits";
 import { followProfile } from "./followProfile";
 
 const SAVED_KEY = "user/session";
-const SIGNED_OUT = { user: null, roles: [], profile: null, profileError: null };
+const SIGNED_OUT = {
+	user: null,
+	roles: [],
+	profile: null,
+	profileError: null,
+	/** This phone asked to delete the account, which may be done long after the wait for it. */
+	deletionAsked: false,
+};
 
 const hasAnswer = ({ user, profile, profileError }) => !user || profile || profileError;
 
@@ -13,7 +21,7 @@ const hasAnswer = ({ user, profile, profileError }) => !user || profile || profi
  * long to say; `settled` tells that it has.
  */
 export const createSessionStore = async (
-	{ account, persisted, reconnect },
+	{ account, persisted },
 	{ language, feedback, onProfileCreated },
 ) => {
 	const saved = (await persisted.copies.read(SAVED_KEY))?.data;
@@ -22,12 +30,14 @@ export const createSessionStore = async (
 		let stopProfile;
 		let newcomer;
 		let deletedUid;
+		let askedUid;
+		let authTimer;
 
 		const update = (uid, changes) => {
 			if (get().user?.uid !== uid) return;
 			set(changes);
-			const { user, roles, profile } = get();
-			persisted.copies.save(SAVED_KEY, { user, roles, profile });
+			const { user, roles, profile, deletionAsked } = get();
+			persisted.copies.save(SAVED_KEY, { user, roles, profile, deletionAsked });
 		};
 
 		const unfollow = () => {
@@ -40,7 +50,12 @@ export const createSessionStore = async (
 				{ account, language },
 				{ uid, displayName: newcomer?.email === email ? newcomer.displayName : "" },
 				{
-					onChange: (changes) => update(uid, changes),
+					onChange: (changes) => {
+						// A request from before this launch that has left the profile whole never arrived.
+						if (changes.profile && !changes.profile.deleting && uid !== askedUid)
+							set({ deletionAsked: false });
+						update(uid, changes);
+					},
 					onCreated: onProfileCreated,
 					onEnded: ({ deleted }) => {
 						if (deleted) deletedUid = uid;
@@ -50,22 +65,33 @@ export const createSessionStore = async (
 			);
 		};
 
-		const sayWhyEnded = ({ uid }) => {
+		const sayWhyEnded = ({ user, profile, deletionAsked }) => {
 			const { t } = language.getState().i18n;
-			const why = uid === deletedUid ? t("account:deletion.done") : t("account:signInEnded");
+			const isDeleted = user.uid === deletedUid || (deletionAsked && profile?.deleting);
+			const why = isDeleted ? t("account:deletion.done") : t("account:signInEnded");
 			feedback.getState().toast(why);
 		};
 
+		// Without a saved profile, every dish waits for Firebase's word.
+		const awaitAuth = () => {
+			clearTimeout(authTimer);
+			set({ profileError: null });
+			authTimer = setTimeout(() => {
+				if (!get().profile) set({ profileError: new Refusal("unreachable") });
+			}, PATIENCE_MS.answer);
+		};
+
 		const onUser = (user) => {
+			clearTimeout(authTimer);
 			const before = get();
 			if (user?.uid !== before.user?.uid) {
 				unfollow();
 				set({ ...SIGNED_OUT, user });
 				set({ leaving: false });
 				persisted.forgetPersonal();
-				if (!user && !before.leaving) sayWhyEnded(before.user);
+				if (!user && !before.leaving) sayWhyEnded(before);
 			}
-			set({ settled: true });
+			if (!before.settled) set({ settled: true, profileError: null });
 			if (!user) return;
 			update(user.uid, { user });
 			follow(user);
@@ -112,9 +138,16 @@ export const createSessionStore = async (
 		};
 
 		// Where the answer is lost, the end of the profile tells just as well.
-		const erase = () => {
-			const { uid } = get().user;
-			return Promise.race([account.deleteAccount(), until(() => uid === deletedUid)]);
+		const erase = async () => {
+			const { user, deletionAsked } = get();
+			askedUid = user.uid;
+			update(user.uid, { deletionAsked: true });
+			try {
+				await Promise.race([account.deleteAccount(), until(() => user.uid === deletedUid)]);
+			} catch (error) {
+				if (error.reason !== "unconfirmed") update(user.uid, { deletionAsked });
+				throw error;
+			}
 		};
 
 		return {
@@ -127,17 +160,19 @@ export const createSessionStore = async (
 			busy: null,
 
 			start: () => {
+				awaitAuth();
 				const stopUser = account.watchUser(onUser);
 				return () => {
+					clearTimeout(authTimer);
 					stopUser();
 					unfollow();
 				};
 			},
 
 			retryProfile: () => {
-				reconnect();
 				unfollow();
-				follow(get().user);
+				if (get().settled) follow(get().user);
+				else awaitAuth();
 			},
 
 			signIn: enterBy("signIn"),

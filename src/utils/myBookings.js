@@ -1,3 +1,4 @@
+import { bookingSchema } from "../../functions/domain/bookingSchemas.js";
 import { isUpcoming } from "../../functions/domain/bookingStatus.js";
 import { madridDate } from "../../functions/domain/time.js";
 
@@ -16,3 +17,11 @@ export const upcomingAndPast = (bookings, now) => {
 };
 
 export const isFromEarlierYear = ({ date }, now) => date < madridDate(now).slice(0, 4);
+
+/** Whether a booking holds all that a request asks for. A time that was let go asks for nothing. */
+export const fulfils = (booking, request) => {
+	const [held, asked] = [booking, { ...request, time: request.time || booking.time }].map(
+		(details) => bookingSchema.cast(details, { assert: false }),
+	);
+	return Object.keys(request).every((field) => String(held[field]) === String(asked[field]));
+};

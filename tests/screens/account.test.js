@@ -3,8 +3,8 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { Refusal } from "../../functions/domain/Refusal.js";
 import { createPushGateway } from "../../src/services/pushGateway";
-import { feed } from "./fakeServices";
-import { press, renderApp, type } from "./renderApp";
+import { feed, memoryStore } from "./fakeServices";
+import { closeApp, press, renderApp, type } from "./renderApp";
 
 jest.mock("expo-notifications", () => ({
 	AndroidImportance: { HIGH: 6 },
@@ -156,6 +156,41 @@ test.each([
 	await waitFor(() => expect(deleteAccount).toHaveBeenCalled());
 	await act(() => account.watchProfile.next(null));
 	expect(await screen.findByText("Your account has been deleted.")).toBeOnTheScreen();
+});
+
+const failToDelete = async (reason, store) => {
+	const deleteAccount = jest.fn().mockRejectedValue(new Refusal(reason));
+	const app = await renderApp({
+		path: "account/delete",
+		user: { allergens: ["nuts"] },
+		store,
+		services: { account: { deleteAccount } },
+	});
+	await begin("Delete my account");
+	await press("Delete for good");
+	await waitFor(() => expect(deleteAccount).toHaveBeenCalled());
+	return app;
+};
+
+const allergensLeftBy = async ({ account, persisted }) => {
+	await act(() => account.watchUser.next(null));
+	return (await persisted.settings.load()).allergens;
+};
+
+test.each([
+	["unconfirmed", []],
+	["unreachable", ["nuts"]],
+])("a sign-in that ends after an %s deletion leaves %j on the phone", async (reason, left) => {
+	expect(await allergensLeftBy(await failToDelete(reason))).toEqual(left);
+});
+
+test.each([
+	["gone", undefined, []],
+	["whole", { allergens: ["nuts"] }, ["nuts"]],
+])("a deletion is remembered until a launch finds the account %s", async (_state, user, left) => {
+	const store = memoryStore();
+	await closeApp(await failToDelete("unconfirmed", store));
+	expect(await allergensLeftBy(await renderApp({ user, store, settings: null }))).toEqual(left);
 });
 
 test.each([

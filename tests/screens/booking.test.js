@@ -1,4 +1,4 @@
-import { act, screen, waitFor, within } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor, within } from "@testing-library/react-native";
 import { withDefaults } from "../../functions/domain/records.js";
 import { Refusal } from "../../functions/domain/Refusal.js";
 import { feed } from "./fakeServices";
@@ -53,6 +53,7 @@ test("a number typed the French way is sent as E.164, and allergens go only when
 	await press("Request booking");
 
 	const sent = {
+		bookingId: "new-1",
 		restaurantId: "remei",
 		date: "2027-05-14",
 		time: "21:00",
@@ -155,19 +156,67 @@ test("a request that got no answer keeps its time, though it may have filled the
 	expect(createBooking.mock.lastCall[0].time).toBe("21:00");
 });
 
-test.each([
-	["leads to its booking once that arrives", [], 1],
-	["is not taken for a booking that was held before", [aBooking(OFFERS[1])], 0],
-])("a request that got no answer %s", async (_outcome, before, confirmations) => {
-	const watchMine = feed(before);
-	const createBooking = jest.fn().mockRejectedValue(new Refusal("unreachable"));
+/** Sends a request whose answer is lost, and gives the function that brings its booking. */
+const loseAnswer = async () => {
+	const createBooking = jest.fn().mockRejectedValueOnce(new Refusal("unreachable"));
+	const watchMine = feed([]);
 	await open("restaurants/remei/book", { createBooking, watchMine });
 	await press("21:00", "radio");
 	await type("Phone", "07400 123456");
+	await type("Note (optional)", "A high chair ");
 	await press("Request booking");
 	await screen.findByText(/couldn't reach Taula/);
-	await act(() => watchMine.next([aBooking(OFFERS[1])]));
+	const stored = { ...OFFERS[1], guestPhone: "+447400123456", note: "A high chair" };
+	const arrive = (id = "new-1") => act(() => watchMine.next([aBooking({ ...stored, id })]));
+	return { createBooking, arrive };
+};
+
+test.each([
+	["leads to its booking once that arrives", "new-1", 1],
+	["is not taken for another booking at its time", "table", 0],
+])("a request that got no answer %s", async (_outcome, id, confirmations) => {
+	const { arrive } = await loseAnswer();
+	await arrive(id);
 	expect(screen.queryAllByText("Your table is booked")).toHaveLength(confirmations);
+	expect(screen.queryByText(/changes were not sent/)).toBeNull();
+});
+
+test.each([
+	["allergens", () => press(/Tell the restaurant my allergens/, "checkbox")],
+	["note", () => type("Note (optional)", "No nuts, please")],
+	["time", () => press("14:00", "radio")],
+])("a booking that arrives without the form's new %s says so", async (_what, change) => {
+	const { arrive } = await loseAnswer();
+	await change();
+	await arrive();
+	expect(screen.getByText(/your changes were not sent/)).toBeOnTheScreen();
+	await press("See the earlier request");
+	expect(await screen.findByText("Your table is booked")).toBeOnTheScreen();
+});
+
+test("another time after a lost answer books no second table", async () => {
+	const { createBooking } = await loseAnswer();
+	createBooking.mockResolvedValue({ id: "new-1", differs: true });
+	await press("14:00", "radio");
+	await press("Request booking");
+	expect(await screen.findByText(/your changes were not sent/)).toBeOnTheScreen();
+	expect(createBooking.mock.calls.map(([{ bookingId }]) => bookingId)).toEqual(["new-1", "new-1"]);
+	await press("See the earlier request");
+	expect(await screen.findByRole("heading", { name: "Your booking" })).toBeOnTheScreen();
+});
+
+test("a sheet on a covered screen takes no question, and comes back with its input", async () => {
+	const { push } = await open("restaurants/remei/book", {
+		watchMine: feed([aBooking(OFFERS[1])]),
+	});
+	await press(/^Country code/);
+	await type("Country or code", "france");
+	await act(() => push.onOpen.next("taula://bookings/table"));
+	expect(screen.queryByLabelText("Country or code", { includeHiddenElements: true })).toBeNull();
+	await userEvent.press(await screen.findByRole("button", { name: "Cancel booking" }));
+	await press("Keep it");
+	await press("Back");
+	expect(await screen.findByLabelText("Country or code")).toHaveDisplayValue("france");
 });
 
 test("new details for a time already held are not passed off as sent", async () => {

@@ -38,14 +38,39 @@ const open = ({ path = "bookings", store, online = true, ...bookings }) =>
 		},
 	});
 
-test("the copy that 1.0.0 saved opens whole offline, its past bookings too", async () => {
+const storeOfFirstRelease = () => {
 	const store = memoryStore();
 	for (const [key, data] of Object.entries({
 		"user/session": { user: { uid: "user-1" }, roles: ["visitor"], profile: null },
 		"user/user-1/bookings": [AHEAD, LAST_WEEK, LAST_YEAR],
 	}))
 		store.items.set(`taula/${key}`, JSON.stringify({ version: 1, savedAt: NOW - DAY, data }));
-	await open({ store, online: false });
+	return store;
+};
+
+test.each([
+	["at once", (store) => open({ store, online: false })],
+	[
+		"after a launch that read the upcoming ones",
+		async (store) => {
+			const app = await open({ path: "", store });
+			await act(() => app.bookings.watchMine.next([AHEAD]));
+			await closeApp(app);
+			await open({ store, online: false });
+		},
+	],
+	[
+		"after a page of the past was read",
+		async (store) => {
+			const { bookings, device, persisted } = await open({ store });
+			await act(() => bookings.watchMine.next([AHEAD]));
+			await act(() => bookings.watchPast.next([LAST_WEEK]));
+			await persisted.copies.forget(() => false);
+			await act(() => device.watchConnection.next(false));
+		},
+	],
+])("the copy that 1.0.0 saved opens whole offline %s", async (_when, goOffline) => {
+	await goOffline(storeOfFirstRelease());
 	for (const name of [/15 May.*Confirmed/, /7 May.*Completed/])
 		expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
 	await press(/14 May 2026.*No-show/);
@@ -90,4 +115,19 @@ test("the booking form reads one past booking for the guest's phone number", asy
 	await open({ path: "restaurants/remei/book", watchMine: feed([]), watchPast });
 	expect(await screen.findByRole("button", { name: /^Country code: France/ })).toBeOnTheScreen();
 	expect(watchPast.mock.calls.map(([, { count }]) => count)).toEqual([1]);
+});
+
+test.each([
+	["unreachable", 1],
+	["busy", 0],
+])("trying again after “%s” reconnects %i times", async (reason, times) => {
+	const { bookings, reconnect } = await open({});
+	await act(() => bookings.watchMine.fail(new Refusal(reason)));
+	await press("Try again");
+	expect(reconnect).toHaveBeenCalledTimes(times);
+
+	await act(() => bookings.watchMine.next([AHEAD]));
+	await act(() => bookings.watchPast.fail(new Refusal(reason)));
+	await press("Try again");
+	expect(reconnect).toHaveBeenCalledTimes(2 * times);
 });

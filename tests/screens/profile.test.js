@@ -1,7 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { OPERATOR } from "../../dev/operator.js";
+import { createPersisted } from "../../src/services/persisted";
+import { createLanguageStore } from "../../src/stores/languageStore";
 import { memoryStore } from "./fakeServices";
-import { closeApp, press, renderApp } from "./renderApp";
+import { press, renderApp } from "./renderApp";
 
 test.each([
 	["profile", "Privacy policy"],
@@ -15,18 +17,21 @@ test.each([
 	await waitFor(() => expect(write).toHaveBeenCalledWith(OPERATOR.email));
 });
 
-test("the chosen language holds until the phone's settings name another", async () => {
-	const store = memoryStore();
-	const launch = async (deviceLanguage, title, settings = null) => {
-		const services = { device: { languages: () => [deviceLanguage] } };
-		const app = await renderApp({ path: "profile", store, settings, services });
-		expect(await screen.findByRole("heading", { name: title })).toBeOnTheScreen();
-		await closeApp(app);
-	};
-	await launch("de", "Your Taula", { language: "en" });
-	await launch("de", "Your Taula");
-	await launch("ru", "Ваша Taula");
-	await launch("ja", "Ваша Taula");
+test.each([
+	["ko", ["en", "es"], "ko"],
+	["en", ["de", "ru"], "en"],
+	["en", ["en", "ru", "ja"], "ru"],
+	["ru", ["ru", "ja", "es"], "es"],
+	["en", ["nl", "de"], "de"],
+])("with %s chosen, a phone set to %j in turn ends in %s", async (language, phone, expected) => {
+	const persisted = createPersisted(memoryStore(), { now: () => 0 });
+	await persisted.settings.save({ language });
+	let store;
+	for (const code of phone) {
+		const device = { languages: () => [code] };
+		store = await createLanguageStore({ device, persisted }, await persisted.settings.load());
+	}
+	expect(store.getState().language).toBe(expected);
 });
 
 test("an account that is being deleted is offered nothing that it is shut out of", async () => {

@@ -3,7 +3,7 @@ import { ImageManipulator } from "expo-image-manipulator";
 import { photoPicker } from "../../src/services/photoPicker";
 import { PATIENCE_MS } from "../../src/utils/waits";
 import { feed } from "./fakeServices";
-import { aRestaurant } from "./guideData";
+import { aRestaurant, DISHES, guideOf, MENU } from "./guideData";
 import { press, renderApp, type } from "./renderApp";
 
 jest.mock("expo-image-manipulator", () => ({ ImageManipulator: { manipulate: jest.fn() } }));
@@ -41,4 +41,19 @@ test("neither a picker nor a resize that hangs keeps a form from being saved", a
 	await save(false);
 	expect(screen.getByText("The photo wasn't added")).toBeOnTheScreen();
 	expect(screen.getByLabelText("Name")).toHaveDisplayValue("Can Nou");
+});
+
+test("a menu that waits for Firebase to say who is signed in says so, and opens once it has", async () => {
+	const { account } = await renderApp({
+		path: MENU,
+		services: { guide: guideOf([aRestaurant()], DISHES), account: { watchUser: feed() } },
+	});
+	await wait(PATIENCE_MS.answer);
+	await press("Try again");
+	expect(screen.queryByText(/couldn't reach Taula/)).toBeNull();
+	await wait(PATIENCE_MS.answer);
+	expect(screen.getByText(/couldn't reach Taula/)).toBeOnTheScreen();
+	expect(screen.queryByText("Escalivada")).toBeNull();
+	await act(() => account.watchUser.next(null));
+	expect(await screen.findByText("Escalivada")).toBeOnTheScreen();
 });

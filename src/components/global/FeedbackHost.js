@@ -1,6 +1,6 @@
+import { useEffect, useId } from "react";
 import { View } from "react-native";
 import { useFeedback } from "../../context/AppContext";
-import useIsInFront from "../../hooks/useIsInFront";
 import layout from "../../utils/styles/layout";
 import ConfirmDialog from "./ConfirmDialog";
 import Toast from "./Toast";
@@ -10,8 +10,10 @@ import Toast from "./Toast";
  * a question. A sheet covers the app's own host, so each sheet has another.
  */
 const FeedbackHost = ({ children }) => {
-	const { notice, dismissToast, question, answer } = useFeedback();
-	const isInFront = useIsInFront();
+	const { notice, dismissToast, question, answer, layers, addLayer } = useFeedback();
+	const id = useId();
+	useEffect(() => addLayer(id), [addLayer, id]);
+	const isInFront = layers.at(-1) === id;
 	const asking = isInFront && question !== null;
 	return (
 		<>

@@ -2,8 +2,8 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import Lock from "lucide-react-native/icons/lock";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useTranslation } from "react-i18next";
-import { useServices } from "../../context/AppContext";
 import useErrorText from "../../hooks/useErrorText";
+import useRetryAction from "../../hooks/useRetryAction";
 import EmptyState from "./EmptyState";
 import Skeleton from "./Skeleton";
 
@@ -15,12 +15,8 @@ import Skeleton from "./Skeleton";
 const Loadable = ({ source, missing, skeleton = "rows", children }) => {
 	const { t } = useTranslation();
 	const errorText = useErrorText();
-	const { data, error, retry = source.refetch } = source;
-	const { reconnect } = useServices();
-	const tryAgain = () => {
-		reconnect();
-		retry();
-	};
+	const retryAction = useRetryAction();
+	const { data, error } = source;
 
 	if (data === null)
 		return <EmptyState icon={SearchX} tone="neutral" title={missing ?? t("reasons.not-found")} />;
@@ -32,7 +28,7 @@ const Loadable = ({ source, missing, skeleton = "rows", children }) => {
 			tone="neutral"
 			title={t("loadFailed")}
 			message={errorText(error)}
-			action={{ label: t("retry"), variant: "tonal", onPress: tryAgain }}
+			action={{ ...retryAction(source), variant: "tonal" }}
 		/>
 	);
 };

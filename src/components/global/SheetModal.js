@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
@@ -18,17 +19,20 @@ const keepToSheet = (event) => event.stopPropagation();
 
 /**
  * A sheet from the bottom, open for as long as it is mounted. A `tall` one leaves scrolling to its
- * content. While `dirty`, it asks before closing.
+ * content. While `dirty`, it asks before closing. It is away while another screen covers its own,
+ * so what is typed belongs in the state of whoever renders it.
  */
 const SheetModal = ({ title, onClose, footer, tall, dirty, children }) => {
 	const { t } = useTranslation();
 	const insets = useSafeAreaInsets();
 	const paddingBottom = Math.max(insets.bottom, space.m);
 	const confirm = useConfirm();
+	const focused = useIsFocused();
 	const close = async () => {
 		if (!dirty || (await confirm(discardQuestion(t)))) onClose();
 	};
 
+	if (!focused) return null;
 	return (
 		<Modal
 			transparent

@@ -4,7 +4,11 @@ import { colors, sizes } from "../../utils/styles/theme";
 import Icon from "./Icon";
 import ListRow from "./ListRow";
 
-/** The whole row is the switch, so that a thumb cannot miss it. The track only shows its state. */
+/**
+ * The whole row is the switch, so that a thumb cannot miss it. The track only shows its state.
+ * Paper's Switch is the platform's own: it would look like a stock control, be a second one inside
+ * the row, and have no tick for those who cannot tell its colours apart.
+ */
 const SwitchRow = ({ value, onChange, ...props }) => (
 	<ListRow
 		role="switch"

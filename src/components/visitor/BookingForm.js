@@ -10,18 +10,18 @@ import useFormat from "../../hooks/useFormat";
 import { useLastPhone } from "../../hooks/useMyBookings";
 import useTableForm from "../../hooks/useTableForm";
 import { dotted } from "../../utils/formats";
+import { fulfils } from "../../utils/myBookings";
 import { neighbourhoodLabel } from "../../utils/neighbourhoods";
+import AppButton from "../global/AppButton";
 import Card from "../global/Card";
 import CheckRow from "../global/CheckRow";
 import GuestFields from "../global/GuestFields";
+import Notice from "../global/Notice";
 import Screen from "../global/Screen";
 import ScreenHeader from "../global/ScreenHeader";
 import Section from "../global/Section";
 import TableFields from "../global/TableFields";
 import BookingFooter from "./BookingFooter";
-
-const showSent = (navigation, bookingId) =>
-	navigation.replace("BookingDetail", { bookingId, sent: "true" });
 
 /** Signed out, it leads through sign-in and waits underneath with its input. */
 const BookingForm = ({ restaurant, table }) => {
@@ -30,7 +30,7 @@ const BookingForm = ({ restaurant, table }) => {
 	const navigation = useNavigation();
 	const toast = useToast();
 	const focused = useIsFocused();
-	const { send, arrivedId } = useBookingRequest();
+	const { send, made } = useBookingRequest();
 	const { user, profile } = useSession();
 	const chosen = useAllergens((state) => state.chosen);
 	const lastPhone = useLastPhone(Boolean(profile) && !profile.phone);
@@ -39,6 +39,10 @@ const BookingForm = ({ restaurant, table }) => {
 		guestPhone: profile?.phone ?? lastPhone ?? "",
 	};
 
+	const requestOf = ({ sharesAllergens, ...values }) => ({
+		...values,
+		allergens: sharesAllergens ? chosen : [],
+	});
 	const form = useTableForm({
 		restaurantId: restaurant.id,
 		initialValues: {
@@ -49,10 +53,9 @@ const BookingForm = ({ restaurant, table }) => {
 			sharesAllergens: false,
 		},
 		validationSchema: bookingSchema,
-		onSubmit: async ({ sharesAllergens, ...values }) => {
-			const id = await send({ ...values, allergens: sharesAllergens ? chosen : [] });
-			if (navigation.isFocused()) showSent(navigation, id);
-			else toast(t("outcome.pending.title"));
+		onSubmit: async (values) => {
+			await send(requestOf(values));
+			if (!navigation.isFocused()) toast(t("outcome.pending.title"));
 		},
 	});
 
@@ -65,11 +68,28 @@ const BookingForm = ({ restaurant, table }) => {
 	const hasTyped = Object.entries({ ...known, note: "" }).some(
 		([name, value]) => form.values[name] && form.values[name] !== value,
 	);
-	useDiscardGuard(hasTyped && !form.isSubmitting && !arrivedId);
+	useDiscardGuard(hasTyped && !form.isSubmitting && !made);
 
+	const isOver = Boolean(made) && !form.isSubmitting;
+	const isSent = isOver && fulfils(made, requestOf(form.values));
+	const showBooking = () =>
+		navigation.replace("BookingDetail", { bookingId: made.id, sent: "true" });
+	const moveOn = useEffectEvent(showBooking);
 	useEffect(() => {
-		if (arrivedId && focused && !form.isSubmitting) showSent(navigation, arrivedId);
-	}, [arrivedId, focused, form.isSubmitting, navigation]);
+		if (isSent && focused) moveOn();
+	}, [isSent, focused]);
+
+	const changesNotSent = (
+		<>
+			<Notice tone="alert" message={t("reasons.changes-not-sent")} />
+			<AppButton label={t("seeEarlier")} onPress={showBooking} />
+		</>
+	);
+	const submit = user ? (
+		<BookingFooter label={t("submit")} />
+	) : (
+		<BookingFooter label={t("signInToBook")} onPress={() => navigation.navigate("SignIn")} />
+	);
 
 	return (
 		<FormikProvider value={form}>
@@ -81,16 +101,7 @@ const BookingForm = ({ restaurant, table }) => {
 						subtitle={dotted(restaurant.name, neighbourhoodLabel(restaurant.neighbourhood))}
 					/>
 				}
-				footer={
-					user ? (
-						<BookingFooter label={t("submit")} />
-					) : (
-						<BookingFooter
-							label={t("signInToBook")}
-							onPress={() => navigation.navigate("SignIn")}
-						/>
-					)
-				}
+				footer={isOver && !isSent ? changesNotSent : submit}
 			>
 				<TableFields restaurant={restaurant} />
 				<Section title={t("yourDetails")}>

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useOnline } from "../../context/AppContext";
+import useRetryAction from "../../hooks/useRetryAction";
 import AppButton from "../global/AppButton";
 import Notice from "../global/Notice";
 import Skeleton from "../global/Skeleton";
@@ -8,6 +9,7 @@ import Skeleton from "../global/Skeleton";
 const EarlierBookings = ({ page, onMore }) => {
 	const { t } = useTranslation("booking");
 	const online = useOnline();
+	const retryAction = useRetryAction();
 	if (onMore) return <AppButton variant="tonal" label={t("mine.more")} onPress={onMore} />;
 	if (page.data) return null;
 	if (!page.error) return <Skeleton shape="photoRows" count={1} />;
@@ -15,7 +17,7 @@ const EarlierBookings = ({ page, onMore }) => {
 		<Notice
 			tone="neutral"
 			message={online ? t("mine.pastFailed") : t("mine.pastOffline")}
-			action={online && { label: t("retry"), onPress: page.retry }}
+			action={online && retryAction(page)}
 		/>
 	);
 };

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useAllergens, useOnline } from "../../context/AppContext";
 import useErrorText from "../../hooks/useErrorText";
+import useRetryAction from "../../hooks/useRetryAction";
 import { paramsOf } from "../../utils/resultsParams";
 import Notice from "../global/Notice";
 import Section from "../global/Section";
@@ -11,22 +12,24 @@ import HiddenDishesNotice from "./HiddenDishesNotice";
 const SHOWN = 3;
 
 /** The first dishes of a `useDishSearch`. It takes no room until it has something to say. */
-const FoundDishes = ({ search: { key, query, dishes = [], hiddenCount = 0 }, filters }) => {
+const FoundDishes = ({ search, filters }) => {
+	const { key, query, error, dishes = [], hiddenCount = 0 } = search;
 	const { t } = useTranslation("guide");
 	const errorText = useErrorText();
 	const navigation = useNavigation();
 	const online = useOnline();
+	const retryAction = useRetryAction();
 	const chosen = useAllergens((state) => state.chosen);
 
 	if (!key) return null;
 	if (!query.data && !online) return <Notice tone="neutral" message={t("dishSearch.offline")} />;
-	if (query.isLoadingError)
+	if (error)
 		return (
 			<Notice
 				tone="neutral"
 				title={t("dishSearch.title")}
-				message={errorText(query.error)}
-				action={{ label: t("retry"), onPress: () => query.refetch() }}
+				message={errorText(error)}
+				action={retryAction(search)}
 			/>
 		);
 	if (dishes.length + hiddenCount === 0 && !query.hasNextPage) return null;

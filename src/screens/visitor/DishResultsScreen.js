@@ -19,11 +19,11 @@ const DishResultsScreen = ({ navigation, route }) => {
 	const online = useOnline();
 	const chosen = useAllergens((state) => state.chosen);
 	const { filters } = searchOf(route.params);
-	const { key, query, dishes, hiddenCount, savedAt } = useDishSearch(filters);
+	const { key, query, dishes, hiddenCount, savedAt, error, retry } = useDishSearch(filters);
 	const source = {
 		data: key ? dishes : [],
-		error: online ? query.error : new Refusal("unreachable"),
-		retry: query.refetch,
+		error: online ? error : new Refusal("unreachable"),
+		retry,
 	};
 
 	const more = (

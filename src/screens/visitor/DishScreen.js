@@ -26,8 +26,8 @@ const DishScreen = ({ navigation, route }) => {
 
 	const dish = source.data && (dishesOf(source.data).find(({ id }) => id === dishId) ?? null);
 	const { routes } = navigation.getState();
-	const cameFromMenu =
-		routes[routes.findIndex(({ key }) => key === route.key) - 1]?.name === "Menu";
+	const below = routes[routes.findIndex(({ key }) => key === route.key) - 1];
+	const cameFromMenu = below?.name === "Menu" && below.params.restaurantId === restaurantId;
 	const toMenu = () =>
 		cameFromMenu ? navigation.goBack() : navigation.replace("Menu", { restaurantId });
 	if (!dish)

@@ -1,3 +1,4 @@
+import { createBookingCopies } from "./bookingCopies.js";
 import { createSavedCopies, PERSONAL } from "./savedCopies.js";
 import { createSettings } from "./settings.js";
 import { createStorage } from "./storage.js";
@@ -9,6 +10,7 @@ export const createPersisted = (store, clock, migrations) => {
 	return {
 		settings: createSettings(storage),
 		copies,
+		bookings: createBookingCopies(copies),
 		forgetViewedPages: (restaurantId) =>
 			copies.forget((key) => key.startsWith(`restaurant/${restaurantId}/`)),
 		forgetPersonal: () => copies.forget((key) => key.startsWith(PERSONAL)),

@@ -47,6 +47,17 @@ export const createSavedCopies = (storage, clock) => {
 		}
 	};
 
+	const write = async (sizes, key, data) => {
+		const text = storage.encode(data);
+		const bytes = bytesOf(key, text);
+		sizes.delete(key);
+		if (bytes <= MOST_BYTES) await makeRoom(sizes, bytes);
+		if (bytes <= MOST_BYTES && (await storage.write(key, text)))
+			sizes.set(key, { savedAt: clock.now(), bytes });
+		// An older copy is known to be outdated, perhaps in an allergen.
+		else await storage.remove(key);
+	};
+
 	return {
 		/** `{savedAt, data}` or null. */
 		read: async (key) => {
@@ -54,16 +65,13 @@ export const createSavedCopies = (storage, clock) => {
 			return entry && hasItsShape(key, entry.data) ? entry : null;
 		},
 
-		save: (key, data) =>
+		save: (key, data) => inTurn((sizes) => write(sizes, key, data)),
+
+		/** Saves what `make()` gives, if anything. It reads the copies as earlier changes left them. */
+		saveFrom: (key, make) =>
 			inTurn(async (sizes) => {
-				const text = storage.encode(data);
-				const bytes = bytesOf(key, text);
-				sizes.delete(key);
-				if (bytes <= MOST_BYTES) await makeRoom(sizes, bytes);
-				if (bytes <= MOST_BYTES && (await storage.write(key, text)))
-					sizes.set(key, { savedAt: clock.now(), bytes });
-				// An older copy is known to be outdated, perhaps in an allergen.
-				else await storage.remove(key);
+				const data = await make();
+				if (data) await write(sizes, key, data);
 			}),
 
 		forget: (isUnwanted) =>

@@ -4,11 +4,14 @@ import { allergensRule } from "../../../functions/domain/validate.js";
 
 export const SETTINGS_KEY = "settings";
 
-const language = string().oneOf(LANGUAGES).nullable().default(null);
+/** The `deviceLanguage` of a phone that has none of ours. Null means that it was never recorded. */
+export const NO_LANGUAGE = "none";
+
+const oneOf = (codes) => string().oneOf(codes).nullable().default(null);
 
 const SCHEMA = {
-	language,
-	deviceLanguage: language,
+	language: oneOf(LANGUAGES),
+	deviceLanguage: oneOf([...LANGUAGES, NO_LANGUAGE]),
 	allergens: allergensRule.default([]),
 	neighbourhood: string().nullable().default(null),
 	usesLocation: boolean().default(false),
