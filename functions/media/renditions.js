@@ -3,8 +3,8 @@ import { LIMITS } from "../domain/limits.js";
 import { RENDITIONS } from "../domain/photo.js";
 import { invalid } from "../domain/Refusal.js";
 
-const MOST_BYTES = { small: 25_000, medium: 200_000, large: 900_000 };
-const QUALITIES = [76, 60, 44, 28, 12, 1];
+const MOST_BYTES = { small: 20_000, medium: 200_000, large: 900_000 };
+const QUALITIES = [70, 56, 42, 28, 14, 1];
 
 const unreadable = () => {
 	throw invalid("photo-type");
@@ -17,7 +17,7 @@ const encode = async (image, size) => {
 		const bytes = await image
 			.clone()
 			.resize(side, side, shape)
-			.webp({ quality, effort: 2 })
+			.webp({ quality, effort: 4 })
 			.toBuffer()
 			.catch(unreadable);
 		if (bytes.length <= MOST_BYTES[size]) return bytes;

@@ -1,6 +1,10 @@
 import { createStore } from "zustand";
 import { SHARD_IDS, unpackCards } from "../../functions/domain/guideIndex.js";
 import { catalogueOf } from "../utils/catalogue";
+import { chunks } from "../utils/lists";
+
+// All reads share one stream, where whatever the visitor opens waits behind the shards asked for.
+const SHARDS_AT_ONCE = 4;
 
 const copyKey = (shardId) => `guide/${shardId}`;
 
@@ -41,7 +45,8 @@ export const createGuideStore = ({ guide, persisted, clock }) =>
 			const changed = SHARD_IDS.filter(
 				(shardId) => shards.get(shardId)?.version !== versions[shardId],
 			);
-			await Promise.all(changed.map((shardId) => fetchShard(shardId, versions[shardId])));
+			for (const some of chunks(changed, SHARDS_AT_ONCE))
+				await Promise.all(some.map((shardId) => fetchShard(shardId, versions[shardId])));
 			if (changed.length > 0 || !get().catalogue) publish();
 			set({ error: null, confirmed: true, savedAt: clock.now() });
 			persisted.copies.save(copyKey("checked"), versions);

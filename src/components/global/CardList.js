@@ -1,6 +1,10 @@
+import { useState } from "react";
 import { FlatList, SectionList, StyleSheet, View } from "react-native";
 import { sizes, space } from "../../utils/styles/theme";
 import AppText from "./AppText";
+
+// In screenfuls. Until it is scrolled, a list draws only what is in view, and loads only those photos.
+const WINDOW = { atRest: 1, scrolled: 5 };
 
 const Separator = () => <View style={styles.separator} />;
 
@@ -20,10 +24,14 @@ const BY_SECTION = {
  * draws every row to the end.
  */
 const CardList = (props) => {
+	const [wasScrolled, setWasScrolled] = useState(false);
 	const List = props.sections ? SectionList : FlatList;
 	return (
 		<List
 			tabIndex={0}
+			initialNumToRender={6}
+			windowSize={wasScrolled ? WINDOW.scrolled : WINDOW.atRest}
+			onScroll={() => setWasScrolled(true)}
 			ItemSeparatorComponent={Separator}
 			ListHeaderComponentStyle={styles.above}
 			ListFooterComponentStyle={styles.below}

@@ -92,8 +92,6 @@ const MenuList = ({ sections, renderDish, header, empty, footer }) => {
 				renderItem={({ item }) => (
 					<Row section={item.section} dish={item.dish} renderDish={renderDish} />
 				)}
-				initialNumToRender={7}
-				windowSize={9}
 				viewabilityConfig={VIEWABLE}
 				onViewableItemsChanged={follow}
 				onScrollToIndexFailed={approach}

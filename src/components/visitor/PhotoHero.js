@@ -15,9 +15,9 @@ const PhotoHero = ({ urls, name }) => {
 	const { t } = useTranslation("guide");
 	const { width } = useWindowDimensions();
 	// The sharp copy of a photo loads only once it is in view.
-	const photo = (url, { isCurrent }) => (
+	const photo = (url, { isCurrent, hasMoved }) => (
 		<Photo
-			url={url}
+			url={(isCurrent || hasMoved) && url}
 			width={isCurrent && WIDEST}
 			label={t("photoOf", { name })}
 			style={layout.fill}

@@ -9,7 +9,7 @@ import AppText from "../global/AppText";
 import Photo from "../global/Photo";
 import Touchable from "../global/Touchable";
 
-const RailCard = ({ card, metres, size, inView, wasDragged }) => {
+const RailCard = ({ card, metres, size, inView, withPhoto, wasDragged }) => {
 	const format = useFormat();
 	const navigation = useNavigation();
 	const where = metres === null ? neighbourhoodLabel(card.neighbourhood) : format.distance(metres);
@@ -19,7 +19,7 @@ const RailCard = ({ card, metres, size, inView, wasDragged }) => {
 			tabIndex={inView ? 0 : -1}
 			style={[styles.card, size]}
 		>
-			<Photo url={card.photoUrl} style={StyleSheet.absoluteFill} />
+			<Photo url={withPhoto && card.photoUrl} style={StyleSheet.absoluteFill} />
 			<LinearGradient
 				colors={[colors.clear, colors.photoShade]}
 				locations={[0, 0.45]}

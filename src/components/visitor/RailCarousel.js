@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import useTextScale from "../../hooks/useTextScale";
 import { chunks } from "../../utils/lists";
 import { colors, sizes, space } from "../../utils/styles/theme";
 import RailCard from "./RailCard";
@@ -11,10 +12,11 @@ const GAP = 10;
 
 /** How many whole cards fit between the gutters, and how large they are. The next one peeks in. */
 const useRailSizes = () => {
-	const { width, fontScale } = useWindowDimensions();
+	const { width } = useWindowDimensions();
+	const { scale } = useTextScale();
 	const pageWidth = width - 2 * sizes.gutter + GAP;
-	const perPage = Math.max(1, Math.floor(pageWidth / (NARROWEST_CARD * fontScale)));
-	const height = PHOTO_HEIGHT + CAPTION_HEIGHT * fontScale;
+	const perPage = Math.max(1, Math.floor(pageWidth / (NARROWEST_CARD * scale)));
+	const height = PHOTO_HEIGHT + CAPTION_HEIGHT * scale;
 	return { width, pageWidth, perPage, card: { width: pageWidth / perPage - GAP, height } };
 };
 
@@ -26,7 +28,7 @@ const RailCarousel = ({ results, label }) => {
 		<SideCarousel
 			key={[perPage, ...results.map(({ card }) => card.id)].join()}
 			pages={pages}
-			renderPage={(page, { isCurrent, wasDragged }) => (
+			renderPage={(page, { isCurrent, hasMoved, wasDragged }) => (
 				<View style={styles.page}>
 					{page.map(({ card, metres }) => (
 						<RailCard
@@ -35,6 +37,7 @@ const RailCarousel = ({ results, label }) => {
 							metres={metres}
 							size={size}
 							inView={isCurrent}
+							withPhoto={hasMoved || isCurrent || card === results[perPage].card}
 							wasDragged={wasDragged}
 						/>
 					))}

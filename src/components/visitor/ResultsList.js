@@ -45,7 +45,6 @@ const ResultsList = ({ results, table, header, footer }) => {
 				renderItem={({ item }) => (
 					<RestaurantCard card={item.card} metres={item.metres} footer={timesOf(item.card)} />
 				)}
-				initialNumToRender={6}
 				onEndReached={() => setCount(shown.length + PAGE)}
 				onEndReachedThreshold={1}
 				ListHeaderComponent={header}

@@ -15,6 +15,7 @@ const sidewaysOnly = (gesture) => {
  * A carousel of `pages`, for use inside a screen that scrolls. Screen readers get the current page
  * alone, and turn to the others by the control named `label`, which `renderIndicator` draws. A page
  * travels with the finger, so it is told by `wasDragged()` whether what looks like a tap ended a drag.
+ * Until the carousel `hasMoved`, photos that are out of view need not load.
  */
 const SideCarousel = ({
 	pages,
@@ -28,6 +29,7 @@ const SideCarousel = ({
 	...props
 }) => {
 	const dragged = useRef(false);
+	const [hasMoved, setHasMoved] = useState(false);
 	const [turnedTo, setTurnedTo] = useState(0);
 	// In a browser the carousel follows neither a new width nor, in its `aria-hidden`, a `scrollTo`.
 	// So it starts afresh, on the current page, for a new width and for a turn by the control.
@@ -35,11 +37,21 @@ const SideCarousel = ({
 	const current = Math.min(turnedTo, pages.length - 1);
 	const wasDragged = () => dragged.current;
 
-	const turn = (index) => {
+	const startDrag = () => {
+		dragged.current = true;
+		setHasMoved(true);
+	};
+
+	const settle = (index) => {
 		setTurnedTo(index);
-		setTurns(turns + 1);
+		setHasMoved(true);
 		// A screen reader's tap comes with no touch that would reset this.
 		dragged.current = false;
+	};
+
+	const turn = (index) => {
+		settle(index);
+		setTurns(turns + 1);
 	};
 
 	return (
@@ -52,10 +64,10 @@ const SideCarousel = ({
 				// The default would send back a drag that comes to rest, however far it went.
 				snapMode="nearest"
 				snapMomentum={FLICK_SECONDS}
-				onScrollStart={() => (dragged.current = true)}
-				onSnapToItem={setTurnedTo}
+				onScrollStart={startDrag}
+				onSnapToItem={settle}
 				renderItem={({ item, index }) =>
-					renderPage(item, { isCurrent: index === current, wasDragged })
+					renderPage(item, { isCurrent: index === current, hasMoved, wasDragged })
 				}
 				overscrollEnabled={false}
 				onConfigurePanGesture={sidewaysOnly}

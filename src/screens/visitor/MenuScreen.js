@@ -29,6 +29,7 @@ import useMenuFilter from "../../hooks/useMenuFilter";
 import usePicked from "../../hooks/usePicked";
 import useServiceDate from "../../hooks/useServiceDate";
 import useShownSections from "../../hooks/useShownSections";
+import useTextScale from "../../hooks/useTextScale";
 import { dotted } from "../../utils/formats";
 import { space } from "../../utils/styles/theme";
 
@@ -43,7 +44,8 @@ const MenuScreen = ({ navigation, route }) => {
 	const source = useMenu(restaurantId);
 	const filter = useMenuFilter();
 	const picked = usePicked(restaurantId);
-	const { height, fontScale } = useWindowDimensions();
+	const { height } = useWindowDimensions();
+	const { scale } = useTextScale();
 	const [text, setText] = useState(null);
 
 	const menu = source.data;
@@ -71,7 +73,7 @@ const MenuScreen = ({ navigation, route }) => {
 	const emptyTitle =
 		hiddenCount > 0 ? t("allHidden") : text ? t("nothingFound", { text }) : t("empty");
 
-	const isRoomy = height / fontScale >= ROOMY_HEIGHT && !searching;
+	const isRoomy = height / scale >= ROOMY_HEIGHT && !searching;
 	const controls = menu && (
 		<View style={styles.controls}>
 			<SavedMenuNotices source={source} />
