@@ -15,9 +15,9 @@ const contentOf = (snapshot) => (snapshot.docs ? snapshot.docs.map(toRecord) : t
  * that may be empty, or on a stalled connection not at all: `error` hears of either as
  * "unreachable", and `next` follows again once the server is back.
  */
-export const watch = (source, { next, error }) => {
+export const watch = (source, { next, error }, patience = PATIENCE_MS.answer) => {
 	const giveUp = () => error(new Refusal("unreachable"));
-	let timer = setTimeout(giveUp, PATIENCE_MS.answer);
+	let timer = setTimeout(giveUp, patience);
 	let isFirst = true;
 	const unsubscribe = onSnapshot(
 		source,

@@ -1,4 +1,5 @@
 import { collection, doc, query, where } from "firebase/firestore";
+import { PATIENCE_MS } from "../utils/waits";
 import { watch } from "./firestore";
 
 /** A restaurant and its menu as its managers and the editors see and change them. */
@@ -14,7 +15,11 @@ export const createStaffService = ({ db, callables }) => ({
 		"setSoldOut",
 	),
 	watchRestaurant: (id, observer) => watch(doc(db, "restaurants", id), observer),
-	/** `part` is "sections", "dishes" or "slots". */
+	/** `part` is "sections", "dishes" or "slots". A long menu in seven languages weighs as much as a file. */
 	watchPart: (part, restaurantId, observer) =>
-		watch(query(collection(db, part), where("restaurantId", "==", restaurantId)), observer),
+		watch(
+			query(collection(db, part), where("restaurantId", "==", restaurantId)),
+			observer,
+			PATIENCE_MS.transfer,
+		),
 });

@@ -4,7 +4,7 @@ import { catalogueOf } from "../utils/catalogue";
 import { chunks } from "../utils/lists";
 
 // All reads share one stream, where whatever the visitor opens waits behind the shards asked for.
-const SHARDS_AT_ONCE = 4;
+const SHARDS_AT_ONCE = 2;
 
 const copyKey = (shardId) => `guide/${shardId}`;
 
