@@ -69,6 +69,7 @@ export default [
 			"prefer-const": "error",
 			"import-x/default": "error",
 			"import-x/named": "error",
+			"import-x/no-cycle": ["error", { ignoreExternal: true }],
 			"import-x/no-duplicates": "error",
 			"import-x/no-unresolved": ["error", { ignore: ["^[^.]"] }],
 			"import-x/no-restricted-paths": ["error", { zones }],

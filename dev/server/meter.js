@@ -18,8 +18,8 @@ export const countDocuments = (db) => {
 			start: (metadata, _listener, next) =>
 				next(metadata, {
 					onReceiveMessage: (message, pass) => {
-						if (message.document || message.found || message.missing) delivered += 1;
-						count.writes += message.writeResults?.length ?? 0;
+						if (message?.document || message?.found || message?.missing) delivered += 1;
+						count.writes += message?.writeResults?.length ?? 0;
 						pass(message);
 					},
 					onReceiveStatus: (status, pass) => {

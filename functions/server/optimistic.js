@@ -13,7 +13,7 @@ const ATTEMPTS = 60;
 const LONGEST_PAUSE_MS = 400;
 
 /** The precondition that a document is still as this snapshot saw it. */
-export const unchanged = (snapshot) => ({ lastUpdateTime: snapshot.updateTime });
+const unchanged = (snapshot) => ({ lastUpdateTime: snapshot.updateTime });
 
 /** Updates or creates a document, failing the commit if it was written since this snapshot. */
 export const saveIfUnchanged = (transaction, snapshot, fields) =>

@@ -13,7 +13,7 @@ const LINES_KEPT = 15;
 const TROUBLE = /"severity":"(ERROR|WARNING)"|\bError\b|Failed to load function/;
 
 /** Prints only what went wrong in a function. */
-export const logTrouble = (line) => TROUBLE.test(line) && console.error(line);
+const logTrouble = (line) => TROUBLE.test(line) && console.error(line);
 
 /**
  * Starts the Auth, Firestore and Functions emulators, empty, on loopback. By default the emulator

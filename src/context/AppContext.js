@@ -11,7 +11,7 @@ const hookFor = (name) =>
 	};
 
 export const useAllergens = hookFor("allergens");
-export const useConnection = hookFor("connection");
+const useConnection = hookFor("connection");
 export const useDrafts = hookFor("drafts");
 export const useFeedback = hookFor("feedback");
 export const useFinder = hookFor("finder");

@@ -2,7 +2,7 @@ import { SETTINGS_KEY } from "./settings.js";
 import { hasItsShape } from "./shapes.js";
 
 // Android gives an app 6 MB, which the sign-in and the settings share.
-export const MOST_BYTES = 3_900_000;
+const MOST_BYTES = 3_900_000;
 
 /** Keys of personal copies start with this. They are wiped on sign-out. */
 export const PERSONAL = "user/";

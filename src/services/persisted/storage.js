@@ -2,7 +2,7 @@
  * `MIGRATIONS[n]` turns what version n + 1 stored into version n + 2, as `(data, key) => data`.
  * Whoever changes a stored shape adds one here.
  */
-export const MIGRATIONS = [];
+const MIGRATIONS = [];
 
 const PREFIX = "taula/";
 
