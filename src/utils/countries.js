@@ -41,5 +41,9 @@ const indexes = {};
 
 export const countriesIn = (language) => ({
 	nameOf: (code) => namesOf(code, language)[0],
-	search: (text) => (indexes[language] ??= indexOf(language))(text),
+	/** By name, after the `chosen` one. */
+	search: (text, chosen) =>
+		(indexes[language] ??= indexOf(language))(text).sort(
+			(a, b) => (b.code === chosen) - (a.code === chosen),
+		),
 });

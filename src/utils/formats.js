@@ -43,6 +43,7 @@ const createFormats = (locale, t) => {
 		...DATE_STYLES.day,
 		hour: "2-digit",
 		minute: "2-digit",
+		hourCycle: "h23",
 	});
 	const dates = {};
 

@@ -9,10 +9,8 @@ import useFormat from "../../hooks/useFormat";
 import { coordinatesText, parseCoordinates } from "../../utils/coordinates";
 import { neighbourhoodLabel, NEIGHBOURHOODS } from "../../utils/neighbourhoods";
 import { sizes } from "../../utils/styles/theme";
-import Card from "../global/Card";
-import FieldError from "../global/FieldError";
 import FormField from "../global/FormField";
-import ListRow from "../global/ListRow";
+import PickerField from "../global/PickerField";
 import NeighbourhoodModal from "../global/NeighbourhoodModal";
 import Notice from "../global/Notice";
 import PlaceMap from "../global/PlaceMap";
@@ -54,15 +52,13 @@ const PlaceFields = () => {
 
 	return (
 		<>
-			<Card flush>
-				<ListRow
-					icon={values.neighbourhood ? MapPin : Search}
-					title={neighbourhoodLabel(values.neighbourhood) || t("neighbourhood.choose")}
-					subtitle={values.neighbourhood ? t("place.neighbourhood") : t("place.neighbourhoodHint")}
-					onPress={() => setPicking(true)}
-				/>
-			</Card>
-			{submitCount > 0 && <FieldError error={errors.neighbourhood} />}
+			<PickerField
+				error={submitCount > 0 && errors.neighbourhood}
+				icon={values.neighbourhood ? MapPin : Search}
+				title={neighbourhoodLabel(values.neighbourhood) || t("neighbourhood.choose")}
+				subtitle={values.neighbourhood ? t("place.neighbourhood") : t("place.neighbourhoodHint")}
+				onPress={() => setPicking(true)}
+			/>
 			{Boolean(values.neighbourhood) && (
 				<>
 					<FormField name="address" label={t("place.address")} hint={t("place.addressHint")} />

@@ -16,7 +16,7 @@ import CalendarModal from "./CalendarModal";
 import ChoiceTile from "./ChoiceTile";
 import Section from "./Section";
 
-const STEP = 66;
+const STEP = 63;
 const GAP = 6;
 const DAYS_BEFORE_CHOSEN = 2;
 

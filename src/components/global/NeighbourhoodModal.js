@@ -9,7 +9,7 @@ const NeighbourhoodModal = ({ selected, ...props }) => {
 	const { t } = useTranslation();
 	const rowOf = ({ name, label, district }) => ({
 		title: label,
-		subtitle: dotted(normalise(name) !== normalise(label) && name, district),
+		subtitle: dotted(!normalise(name).endsWith(normalise(label)) && name, district),
 		checked: name === selected,
 	});
 	return (

@@ -5,7 +5,7 @@ import useAnnouncement from "../../hooks/useAnnouncement";
 import useTextScale from "../../hooks/useTextScale";
 import { dotted } from "../../utils/formats";
 import layout from "../../utils/styles/layout";
-import { sizes, space, tones } from "../../utils/styles/theme";
+import { colors, sizes, space, tones } from "../../utils/styles/theme";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
@@ -30,7 +30,7 @@ const Notice = ({
 			onPress={action.onPress}
 			style={[styles.action, isLong ? styles.below : styles.beside]}
 		>
-			<AppText variant="label" color={color} center>
+			<AppText variant="label" color={tone === "neutral" ? colors.primary : color} center>
 				{action.label}
 			</AppText>
 		</Touchable>

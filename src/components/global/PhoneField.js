@@ -76,7 +76,7 @@ const PhoneField = ({ name, label, hint, country }) => {
 				<PickerModal
 					title={t("phone.chooseCountry")}
 					searchLabel={t("phone.searchCountry")}
-					search={countries.search}
+					search={(text) => countries.search(text, entry.country)}
 					rowOf={(each) => ({
 						title: each.name,
 						note: each.prefix,

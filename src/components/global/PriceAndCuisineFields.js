@@ -16,6 +16,7 @@ const PriceAndCuisineFields = () => {
 		<>
 			<Section title={t("profile.priceLevel")}>
 				<Segmented
+					even
 					label={t("profile.priceLevel")}
 					options={PRICE_LEVELS.map((value) => ({ value, label: priceSigns(value) }))}
 					value={values.priceLevel}

@@ -20,7 +20,7 @@ const ScreenHeader = ({ eyebrow, title, subtitle, action, tabs, open, children }
 				{ paddingTop: top + (eyebrow ? space.l : space.s) },
 			]}
 		>
-			<View style={[styles.content, (tabs || open) && styles.aboveTabs]}>
+			<View style={[styles.content, tabs && styles.aboveTabs]}>
 				<View style={layout.row}>
 					{!eyebrow && <BackButton style={styles.back} />}
 					<View style={layout.fill}>

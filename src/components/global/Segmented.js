@@ -6,7 +6,7 @@ import Pinned from "./Pinned";
 import Touchable from "./Touchable";
 
 /** One choice of a few `options`, `{value, label, icon?}`: a full-width bar, or a small `pill`. */
-const Segmented = ({ label, options, value, onChange, pill, iconsOnly, style }) => (
+const Segmented = ({ label, options, value, onChange, pill, even, iconsOnly, style }) => (
 	<View role="radiogroup" aria-label={label} style={[pill ? styles.pill : styles.bar, style]}>
 		{options.map((option, index) => {
 			const chosen = option.value === value;
@@ -23,6 +23,7 @@ const Segmented = ({ label, options, value, onChange, pill, iconsOnly, style }) 
 						styles.segment,
 						pill ? styles.pillSegment : styles.barSegment,
 						!pill && index > 0 && styles.divided,
+						even && styles.even,
 						chosen && styles.chosen,
 					]}
 				>
@@ -57,6 +58,7 @@ const styles = StyleSheet.create({
 	pill: { flexDirection: "row", borderRadius: sizes.round, backgroundColor: colors.tint },
 	segment: { minHeight: sizes.target, alignItems: "center", justifyContent: "center" },
 	barSegment: { flexGrow: 1, flexShrink: 1, minWidth: sizes.target, paddingHorizontal: space.s },
+	even: { flexBasis: 0 },
 	pillSegment: { paddingHorizontal: space.m, borderRadius: sizes.round },
 	divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
 	chosen: { backgroundColor: colors.primary },

@@ -3,7 +3,7 @@ import Coffee from "lucide-react-native/icons/coffee";
 import Moon from "lucide-react-native/icons/moon";
 import Sun from "lucide-react-native/icons/sun";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { closureOn, mealOf, shiftsOn } from "../../../functions/domain/hours.js";
 import { minutesOf, weekdayOf } from "../../../functions/domain/time.js";
 import { useOnline } from "../../context/AppContext";
@@ -11,6 +11,7 @@ import useErrorText from "../../hooks/useErrorText";
 import useFormat from "../../hooks/useFormat";
 import { groupsOf } from "../../utils/lists";
 import layout from "../../utils/styles/layout";
+import { space } from "../../utils/styles/theme";
 import AppButton from "./AppButton";
 import IconText from "./IconText";
 import { calendarDateOf } from "./MidnightNotice";
@@ -66,6 +67,7 @@ const TimePicker = ({
 							compact
 							label={format.date(date)}
 							onPress={() => onChange({ date, time })}
+							style={styles.day}
 						/>
 					))}
 				</View>
@@ -87,5 +89,9 @@ const TimePicker = ({
 		</View>
 	));
 };
+
+const styles = StyleSheet.create({
+	day: { flexGrow: 1, paddingHorizontal: space.xs },
+});
 
 export default TimePicker;

@@ -6,10 +6,8 @@ import { useTranslation } from "react-i18next";
 import { findById } from "../../../functions/domain/menu.js";
 import { dotted } from "../../utils/formats";
 import { colors } from "../../utils/styles/theme";
-import Card from "../global/Card";
-import FieldError from "../global/FieldError";
 import Icon from "../global/Icon";
-import ListRow from "../global/ListRow";
+import PickerField from "../global/PickerField";
 import Section from "../global/Section";
 import SheetModal from "../global/SheetModal";
 import SectionChoices from "./SectionChoices";
@@ -31,15 +29,13 @@ const DishSectionField = ({ menu: { restaurant, sections } }) => {
 			title={t("fields.sectionId")}
 			action={{ icon: Plus, label: t("section.new"), onPress: () => setSheet("new") }}
 		>
-			<Card flush>
-				<ListRow
-					title={title}
-					aria-label={dotted(t("fields.sectionId"), title)}
-					trailing={<Icon of={ChevronDown} color={colors.muted} />}
-					onPress={() => setSheet(sections.length > 0 ? "choose" : "new")}
-				/>
-			</Card>
-			{touched && <FieldError error={error} />}
+			<PickerField
+				error={touched && error}
+				title={title}
+				aria-label={dotted(t("fields.sectionId"), title)}
+				trailing={<Icon of={ChevronDown} color={colors.muted} />}
+				onPress={() => setSheet(sections.length > 0 ? "choose" : "new")}
+			/>
 			{sheet === "choose" && (
 				<SheetModal title={t("section.choose")} onClose={close}>
 					<SectionChoices sections={sections} value={value} onPick={pick} />

@@ -33,7 +33,7 @@ const InboxActions = ({ booking, onTurnDown }) => {
 
 	const moves = [
 		{ status: "declined", variant: "outline", start: turnDown },
-		{ status: "cancelled", variant: "text", start: turnDown },
+		{ status: "cancelled", variant: "outline", start: turnDown },
 		{ status: "no_show", variant: "outline", start: askNoShow },
 		{ status: "confirmed", icon: Check, start: move.mutate },
 	].filter(({ status }) => canMove(booking, "manager", status, now));

@@ -64,7 +64,7 @@ const SlotEditor = ({ restaurant, firstWeekday }) => {
 				scrollRef={page}
 				footer={
 					<>
-						<AffectedCheck affected={affected} />
+						{(form.dirty || affected.error) && <AffectedCheck affected={affected} />}
 						{affected.count > 0 && (
 							<Notice
 								tone="warning"

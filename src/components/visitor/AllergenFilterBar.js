@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import layout from "../../utils/styles/layout";
-import { colors, space } from "../../utils/styles/theme";
+import { sizes } from "../../utils/styles/theme";
 import Chip from "../global/Chip";
 import { CODE_ICONS } from "../global/codeIcons";
 import Pinned from "../global/Pinned";
@@ -32,6 +32,11 @@ const AllergenFilterBar = ({ filter: { active, lifted, toggle } }) => {
 		<>
 			<Pinned>
 				<View role="group" aria-label={t("filter.title")} style={layout.row}>
+					<Chip
+						icon={SlidersHorizontal}
+						label={t("filter.all")}
+						onPress={() => setChoosing(true)}
+					/>
 					<ScrollView
 						key={leading.join()}
 						horizontal
@@ -50,11 +55,6 @@ const AllergenFilterBar = ({ filter: { active, lifted, toggle } }) => {
 							/>
 						))}
 					</ScrollView>
-					<Chip
-						icon={SlidersHorizontal}
-						label={t("filter.all")}
-						onPress={() => setChoosing(true)}
-					/>
 				</View>
 			</Pinned>
 			{choosing && <AllergenModal selected={active} onToggle={toggle} onClose={close} />}
@@ -63,8 +63,8 @@ const AllergenFilterBar = ({ filter: { active, lifted, toggle } }) => {
 };
 
 const styles = StyleSheet.create({
-	strip: { borderRightWidth: 1, borderRightColor: colors.border },
-	chips: { paddingRight: space.s },
+	strip: { marginRight: -sizes.gutter },
+	chips: { paddingRight: sizes.gutter },
 });
 
 export default AllergenFilterBar;

@@ -18,7 +18,7 @@ import StaleNote from "./StaleNote";
 // A name that would get narrower has the price under it.
 const NARROWEST_NAME = 230;
 
-/** All that a published menu says of a dish. `warnings` stand above it, `children` under its description. */
+/** All that a published menu says of a dish. `warnings` stand above it, `children` under its ingredients. */
 const DishDetails = ({ dish, today, warnings, children }) => {
 	const { t } = useTranslation("menu");
 	const format = useFormat();
@@ -57,7 +57,6 @@ const DishDetails = ({ dish, today, warnings, children }) => {
 				{Boolean(dish.description) && <AppText>{dish.description}</AppText>}
 				{dish.stale && <StaleNote />}
 			</View>
-			{children}
 			<Section title={t("allergensTitle")}>
 				<AllergenPills
 					large
@@ -76,6 +75,7 @@ const DishDetails = ({ dish, today, warnings, children }) => {
 					))}
 				</View>
 			</Section>
+			{children}
 			{Boolean(dish.localNote) && (
 				<View style={styles.about}>
 					<IconText

@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
 		pointerEvents: "box-none",
 	},
 	overWidePhoto: { left: -space.xs },
-	beside: { flex: 1, justifyContent: "center" },
+	beside: { flex: 1 },
 	top: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start", columnGap: space.s },
 	title: { flexGrow: 1, flexShrink: 1 },
 	details: { gap: 6, alignItems: "stretch" },

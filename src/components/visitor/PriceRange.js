@@ -49,7 +49,7 @@ const PriceRange = ({ minPrice, maxPrice, onChange }) => {
 					<AppText variant="label" color={colors.muted} style={{ minWidth: LABEL_WIDTH * scale }}>
 						{short}
 					</AppText>
-					<Segmented options={OPTIONS} style={!isLarge && layout.fill} {...end} />
+					<Segmented even options={OPTIONS} style={!isLarge && layout.fill} {...end} />
 				</View>
 			))}
 		</Section>

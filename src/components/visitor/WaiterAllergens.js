@@ -12,7 +12,7 @@ const WaiterAllergens = ({ allergens }) => {
 	const { t, i18n } = useTranslation("menu");
 
 	const phrase = (variant, pick, own) => (
-		<View style={layout.shrink}>
+		<View style={[layout.shrink, variant === "title" && layout.stack]}>
 			<AppText lang="es" accessibilityLanguage="es" variant={variant} color={colors.allergen}>
 				{pick(phrases.es)}
 			</AppText>

@@ -10,13 +10,16 @@ import Logo from "../../components/visitor/Logo";
 import NearMeRail from "../../components/visitor/NearMeRail";
 import Rail from "../../components/visitor/Rail";
 import { useGuide } from "../../hooks/useGuide";
+import useTextScale from "../../hooks/useTextScale";
 import { colors, sizes, space } from "../../utils/styles/theme";
 
 const RAILS = COLLECTIONS.map((collection) => ({ ...NO_FILTERS, collection }));
+const WIDEST_MOOD = 160;
 
 const DiscoverScreen = ({ navigation }) => {
 	const { t } = useTranslation("guide");
 	const guide = useGuide();
+	const { scale } = useTextScale();
 	// Shortest first, which fills the fewest rows.
 	const byLength = [...MOODS].sort((a, b) => t(`moods.${a}`).length - t(`moods.${b}`).length);
 	return (
@@ -38,7 +41,7 @@ const DiscoverScreen = ({ navigation }) => {
 						kind="moods"
 						label={t("finder.mood")}
 						codes={byLength}
-						chipStyle={styles.mood}
+						chipStyle={[styles.mood, { maxWidth: WIDEST_MOOD * scale }]}
 						onPress={(mood) => navigation.navigate("Results", { mood })}
 					/>
 				</View>
@@ -66,7 +69,6 @@ const styles = StyleSheet.create({
 	page: { flexGrow: 1, gap: space.l, paddingBottom: sizes.gutter },
 	moods: {
 		paddingHorizontal: sizes.gutter,
-		paddingTop: space.s,
 		paddingBottom: space.m,
 		backgroundColor: colors.card,
 		borderBottomWidth: 1,

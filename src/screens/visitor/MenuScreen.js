@@ -4,7 +4,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import X from "lucide-react-native/icons/x";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import AppButton from "../../components/global/AppButton";
 import AppText from "../../components/global/AppText";
 import EmptyState from "../../components/global/EmptyState";
@@ -31,7 +31,7 @@ import useServiceDate from "../../hooks/useServiceDate";
 import useShownSections from "../../hooks/useShownSections";
 import useTextScale from "../../hooks/useTextScale";
 import { dotted } from "../../utils/formats";
-import { space } from "../../utils/styles/theme";
+import layout from "../../utils/styles/layout";
 
 // In a shorter window, with larger text or over a keyboard, the filter scrolls away with the dishes.
 const ROOMY_HEIGHT = 780;
@@ -75,7 +75,7 @@ const MenuScreen = ({ navigation, route }) => {
 
 	const isRoomy = height / scale >= ROOMY_HEIGHT && !searching;
 	const controls = menu && (
-		<View style={styles.controls}>
+		<View style={layout.stack}>
 			<SavedMenuNotices source={source} />
 			{!searching && <AllergenFilterBar filter={filter} />}
 			<MenuFilterNotices
@@ -157,9 +157,5 @@ const MenuScreen = ({ navigation, route }) => {
 		</Screen>
 	);
 };
-
-const styles = StyleSheet.create({
-	controls: { gap: space.s, paddingBottom: space.xs },
-});
 
 export default MenuScreen;

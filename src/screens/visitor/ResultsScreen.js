@@ -36,8 +36,9 @@ const ResultsScreen = ({ navigation, route }) => {
 	const resetFinder = useFinder((finder) => finder.reset);
 	const nearMe = useNearMe();
 
+	const typed = filters.text.trim();
 	const summary = dotted(
-		filters.text.trim() && t("results.text", { text: filters.text.trim() }),
+		typed && t("results.text", { text: typed }),
 		filters.collection && t(`collections.${filters.collection}`),
 		found.data?.radius && t("near.within", { distance: format.distance(found.data.radius) }),
 		format.cuisines(filters.cuisines),
@@ -68,6 +69,7 @@ const ResultsScreen = ({ navigation, route }) => {
 				<EmptyState
 					icon={SearchX}
 					title={t("results.empty")}
+					message={typed ? t("nothingFound", { text: typed }) : undefined}
 					action={{ label: t("results.reset"), onPress: reset }}
 				/>
 			);
