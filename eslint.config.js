@@ -126,7 +126,7 @@ export default [
 		},
 	},
 	{
-		files: ["dev/index.js", "dev/app/**", "tests/e2e/**", "bench/**"],
+		files: ["dev/index.js", "dev/app/**", "tests/e2e/**", "bench/**", "scripts/screenshots.js"],
 		languageOptions: { globals: globals.browser },
 	},
 	{ files: ["tests/screens/**"], languageOptions: { globals: globals.jest } },

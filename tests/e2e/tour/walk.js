@@ -53,7 +53,7 @@ export const settle = (page, { mayBeBusy } = {}) =>
 	page.evaluate(comeToRest, { mayBeBusy, timeout: PATIENCE_MS });
 
 /** Opens a path as a link would, without loading the page again. */
-export const goTo = (page, path) =>
+const goTo = (page, path) =>
 	page.evaluate((target) => {
 		const url = new URL(target, location.href);
 		// An address that was never seen makes every screen start afresh.
