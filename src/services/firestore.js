@@ -2,7 +2,8 @@ import { getDocFromServer, getDocsFromServer, onSnapshot } from "firebase/firest
 import { toRecord } from "../../functions/domain/records.js";
 import { Refusal } from "../../functions/domain/Refusal.js";
 import { PATIENCE_MS } from "../utils/waits.js";
-import { rethrowAsUnconfirmed, toRefusal, within } from "./refusals.js";
+import { timeRead } from "./readTimer.js";
+import { rethrowAsRefusal, rethrowAsUnconfirmed, toRefusal, within } from "./refusals.js";
 
 const CACHE_GRACE_MS = 1500;
 
@@ -15,9 +16,14 @@ const contentOf = (snapshot) => (snapshot.docs ? snapshot.docs.map(toRecord) : t
  * that may be empty, or on a stalled connection not at all: `error` hears of either as
  * "unreachable", and `next` follows again once the server is back.
  */
-export const watch = (source, { next, error }, patience = PATIENCE_MS.answer) => {
+export const watch = (source, { next, error }, options) => {
 	const giveUp = () => error(new Refusal("unreachable"));
-	let timer = setTimeout(giveUp, patience);
+	const stopTiming = timeRead(giveUp, options);
+	let grace;
+	const stopWaiting = () => {
+		stopTiming();
+		clearTimeout(grace);
+	};
 	let isFirst = true;
 	const unsubscribe = onSnapshot(
 		source,
@@ -27,17 +33,17 @@ export const watch = (source, { next, error }, patience = PATIENCE_MS.answer) =>
 			// What other listeners hold is offered at once, and tells nothing of the connection.
 			if (isFirst && fromCache && hasContent(snapshot)) return;
 			isFirst = false;
-			clearTimeout(timer);
-			if (fromCache) timer = setTimeout(giveUp, CACHE_GRACE_MS);
+			stopWaiting();
+			if (fromCache) grace = setTimeout(giveUp, CACHE_GRACE_MS);
 			else next(contentOf(snapshot));
 		},
 		(failure) => {
-			clearTimeout(timer);
+			stopWaiting();
 			error(toRefusal(failure));
 		},
 	);
 	return () => {
-		clearTimeout(timer);
+		stopWaiting();
 		unsubscribe();
 	};
 };
@@ -50,13 +56,14 @@ export const watchIfAllowed = (source, { next, error }) =>
 	});
 
 /** A document's record, or a query's records, from the server. */
-export const read = (source, patience = PATIENCE_MS.answer) =>
-	within(
-		patience,
-		(source.type === "document" ? getDocFromServer(source) : getDocsFromServer(source)).then(
-			contentOf,
-		),
-	);
+export const read = (source, options) =>
+	new Promise((resolve, reject) => {
+		(source.type === "document" ? getDocFromServer(source) : getDocsFromServer(source))
+			.finally(timeRead(() => reject(new Refusal("unreachable")), options))
+			.then(contentOf)
+			.catch(rethrowAsRefusal)
+			.then(resolve, reject);
+	});
 
 /** Awaits a write for a limited time. The SDK goes on trying it for as long as the app runs. */
 export const write = (pending) => within(PATIENCE_MS.answer, pending).catch(rethrowAsUnconfirmed);

@@ -12,7 +12,6 @@ import { DISH_PAGE_SIZE } from "../../functions/domain/dishSearch.js";
 import { whereClausesOf } from "../../functions/domain/finder.js";
 import { cardOf, MANIFEST_ID } from "../../functions/domain/guideIndex.js";
 import { publishedMenuId } from "../../functions/domain/publishedMenu.js";
-import { PATIENCE_MS } from "../utils/waits";
 import { read, watch, watchIfAllowed } from "./firestore";
 
 // Ids are encoded because they may come from a link, and a slash in one would change the path.
@@ -24,7 +23,7 @@ export const createGuideService = ({ db }) => ({
 			error,
 		}),
 
-	readShard: (shardId) => read(doc(db, "guideIndex", shardId), PATIENCE_MS.transfer),
+	readShard: (shardId) => read(doc(db, "guideIndex", shardId), { isTransfer: true }),
 
 	/** A first page of cards for the filters that Firestore can apply. */
 	queryCards: async (filters, count) => {

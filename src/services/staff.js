@@ -1,5 +1,4 @@
 import { collection, doc, query, where } from "firebase/firestore";
-import { PATIENCE_MS } from "../utils/waits";
 import { watch } from "./firestore";
 
 /** A restaurant and its menu as its managers and the editors see and change them. */
@@ -17,9 +16,7 @@ export const createStaffService = ({ db, callables }) => ({
 	watchRestaurant: (id, observer) => watch(doc(db, "restaurants", id), observer),
 	/** `part` is "sections", "dishes" or "slots". A long menu in seven languages weighs as much as a file. */
 	watchPart: (part, restaurantId, observer) =>
-		watch(
-			query(collection(db, part), where("restaurantId", "==", restaurantId)),
-			observer,
-			PATIENCE_MS.transfer,
-		),
+		watch(query(collection(db, part), where("restaurantId", "==", restaurantId)), observer, {
+			isTransfer: part === "dishes",
+		}),
 });
