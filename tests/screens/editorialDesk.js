@@ -49,6 +49,7 @@ export const open = async (
 				watchPart: watching((menu, part) => menu[part]),
 				...staff,
 			},
+			manage: { watchSlots: watching(({ slots }) => slots) },
 			editorial: {
 				watchOutline: watching((menu) => dishesOfOutline(outlineOf(menu))),
 				watchDishes: watching((menu, ids) =>

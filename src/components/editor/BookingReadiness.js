@@ -3,16 +3,17 @@ import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import Clock from "lucide-react-native/icons/clock";
 import UserRound from "lucide-react-native/icons/user-round";
 import { useTranslation } from "react-i18next";
-import { useStaffPart } from "../../hooks/useStaffData";
+import useHasNoSlots from "../../hooks/useHasNoSlots";
 import ListRow from "../global/ListRow";
 import RowGroup from "../global/RowGroup";
 import Section from "../global/Section";
 
 /** What a restaurant lacks to take bookings. None of it stops publication. */
-const BookingReadiness = ({ restaurant: { id: restaurantId, hours, managerIds } }) => {
+const BookingReadiness = ({ restaurant }) => {
+	const { id: restaurantId, hours, managerIds } = restaurant;
 	const { t } = useTranslation("editorial");
 	const navigation = useNavigation();
-	const slots = useStaffPart("slots", restaurantId);
+	const hasNoSlots = useHasNoSlots(restaurant);
 	const open = (screen) => () => navigation.navigate(screen, { restaurantId });
 
 	const lacks = [
@@ -26,7 +27,7 @@ const BookingReadiness = ({ restaurant: { id: restaurantId, hours, managerIds } 
 			title: t("publish.noHours"),
 			onPress: open("RestaurantProfile"),
 		},
-		slots.data?.length === 0 && {
+		hasNoSlots && {
 			icon: CalendarClock,
 			title: t("publish.noSlots"),
 			subtitle: t("publish.noSlotsHint"),
