@@ -16,8 +16,11 @@ const SHOTS = [
 	{ path: `/manage/${id}/inbox`, login: LOGINS.manager },
 ];
 
+// Photos out of view are not loaded.
 const hasItsPhotos = () =>
-	[...document.images].every(({ complete, width }) => complete || width === 0);
+	[...document.images]
+		.filter((image) => image.checkVisibility() && image.getBoundingClientRect().top < innerHeight)
+		.every(({ complete }) => complete);
 
 const browser = await chromium.launch(launchOptions());
 const pictures = [];
