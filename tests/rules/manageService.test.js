@@ -93,3 +93,14 @@ test("a week of 504 slots is saved whole or not at all", async (t) => {
 	);
 	await outside(Array(7).fill("00:00"));
 });
+
+test("an editor learns from one slot that a draft has some", async (t) => {
+	const slot = { restaurantId, weekday: 1, covers: 4 };
+	for (const time of ["20:00", "21:00"]) await db.collection("slots").add({ ...slot, time });
+	const { watchSlots } = createManageService({ db: clients.editor, callables: () => ({}) });
+	const ranges = [{ weekdays: range(7), most: 1 }];
+	const slots = await new Promise((next, error) => {
+		t.after(watchSlots({ restaurantId, ranges }, { next, error }));
+	});
+	assert.equal(slots.length, 1);
+});

@@ -1,6 +1,7 @@
 import exportTranslations from "../../../functions/sheets/exportTranslations.js";
 import { bytesOf, translatedXliff } from "../../support/sheets.js";
 import {
+	editAddressMeanwhile,
 	editDishMeanwhile,
 	fieldStaysAboveKeyboard,
 	firstErrorIsInView,
@@ -19,6 +20,8 @@ const EDITORIAL = "/editorial/:restaurant";
 const ANY = /./;
 
 const menuFile = (...rows) => ["Sección;Plato;Precio;Ingredientes;Alérgenos", ...rows].join("\n");
+
+const importOneDish = (tour) => tap(new RegExp(tour.t("sheets:menu.apply", { count: 1 })))(tour);
 
 const translatedFile = async ({ server, ids, logins }) => {
 	const input = { restaurantId: ids.restaurant, language: "fr", format: "xliff" };
@@ -59,9 +62,21 @@ export default {
 			type(ANY, ""),
 			fieldStaysAboveKeyboard,
 		],
+		"Inbox/noShow": [
+			`${MANAGE}/inbox?tab=confirmed`,
+			tap("manage:moves.no_show"),
+			questionHasFocus,
+		],
 		PhoneBooking: [`${MANAGE}/phone-booking?date=:day`],
 		RestaurantProfile: [`${MANAGE}/profile`],
 		"RestaurantProfile/shifts": [`${MANAGE}/profile`, tap(/13:00/)],
+		"RestaurantProfile/overwrite": [
+			"/manage/:empty/profile",
+			type("manage:profile.address", "Carrer Nou, 1"),
+			editAddressMeanwhile,
+			tap("save"),
+			questionHasFocus,
+		],
 		Slots: [`${MANAGE}/slots`],
 		"Slots/none": ["/manage/:empty/slots"],
 		"Slots/add": [`${MANAGE}/slots`, tap("manage:slots.addTimes")],
@@ -74,6 +89,12 @@ export default {
 		"MenuEditor/options": [MENU, tap("menuEditor:dish.options")],
 		"MenuEditor/delete": [MENU, tap("menuEditor:dish.options"), tap("menuEditor:dish.delete")],
 		"MenuEditor/section": [MENU, tap("menuEditor:section.editNamed")],
+		"MenuEditor/deleteSection": [
+			MENU,
+			tap("menuEditor:section.editNamed"),
+			tap("menuEditor:section.delete"),
+			questionHasFocus,
+		],
 		"MenuEditor/discard": [
 			MENU,
 			tap("menuEditor:addSection"),
@@ -94,6 +115,12 @@ export default {
 		"MenuImport/review": [
 			`${MANAGE}/import`,
 			upload("carta.csv", menuFile("Postres;Flan;5;huevo, leche;huevos, leche")),
+		],
+		"MenuImport/fewerAllergens": [
+			`${MANAGE}/import`,
+			upload("carta.csv", menuFile("Platos principales;Canelons de rostit;14;pasta;gluten")),
+			importOneDish,
+			questionHasFocus,
 		],
 		"MenuImport/problems": [
 			`${MANAGE}/import`,

@@ -79,3 +79,10 @@ export const editDishMeanwhile = ({ server, ids }) =>
 			priceCents: menu.dishes.find(({ id }) => id === ids.dish).priceCents + 10,
 		}),
 	);
+
+/** The name changes too, since the header shows by it that the edit has reached the page. */
+export const editAddressMeanwhile = async ({ page, server, ids }) => {
+	const fields = { name: "Bar Nou de Gràcia", address: "Carrer de Verdi, 2" };
+	await server.db.doc(`restaurants/${ids.empty}`).update(fields);
+	await expect(text(page, fields.name)).toBeVisible();
+};
