@@ -44,10 +44,13 @@ export const dishFieldsSchema = object({
 	localNote: omittable(textRule),
 });
 
+const revision = number().integer().nullable().default(null);
+
 /** `revision` is that of the dish which the form was filled from, or null for a new dish. */
-export const saveDishSchema = dishIdSchema
-	.concat(dishFieldsSchema)
-	.shape({ revision: number().integer().nullable().default(null) });
+export const saveDishSchema = dishIdSchema.concat(dishFieldsSchema).shape({ revision });
+
+/** `revision` is the `menuRevision` that the caller last saw, or null to save over any. */
+export const seenRestaurantSchema = restaurantIdSchema.shape({ revision });
 
 export const soldOutSchema = dishIdSchema.shape({ soldOut: boolean().required() });
 

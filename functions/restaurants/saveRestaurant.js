@@ -1,5 +1,6 @@
-import { restaurantIdSchema } from "../domain/menuSchemas.js";
-import { notAllowed } from "../domain/Refusal.js";
+import { isDeepStrictEqual } from "node:util";
+import { seenRestaurantSchema } from "../domain/menuSchemas.js";
+import { notAllowed, Refusal } from "../domain/Refusal.js";
 import { profileSchema, restaurantSchema } from "../domain/restaurantSchemas.js";
 import { withSpanish } from "../domain/translation.js";
 import { parse } from "../domain/validate.js";
@@ -9,20 +10,30 @@ import { isEditor, isStaff } from "../server/access.js";
 // For any other field, null is how a callable sends `undefined`, and must not erase anything.
 const NULLABLE = ["phone", "placeRef"];
 
+const unlessStale = (stored, next, revision) => {
+	if (revision === null) return next;
+	// Even a save that changes nothing takes a revision, so no stalled one can land on top of it.
+	if (revision === stored.menuRevision) return { ...next, menuRevision: revision + 1 };
+	if (isDeepStrictEqual(next, stored)) return stored;
+	throw new Refusal("restaurant-changed", {}, "aborted");
+};
+
 /** Saves the fields that were sent and keeps the rest. A field beyond the caller's role refuses all. */
 export default async function saveRestaurant(context, caller, data) {
-	const { restaurantId } = parse(restaurantIdSchema, data);
+	const { restaurantId, revision } = parse(seenRestaurantSchema, data);
 	const sent = Object.keys(data).filter(
-		(name) => name !== "restaurantId" && (data[name] !== null || NULLABLE.includes(name)),
+		(name) =>
+			!Object.hasOwn(seenRestaurantSchema.fields, name) &&
+			(data[name] !== null || NULLABLE.includes(name)),
 	);
 	const fits = (schema) => sent.every((name) => Object.hasOwn(schema.fields, name));
 	if (!fits(restaurantSchema)) throw notAllowed();
 	const { description, ...fields } = parse(restaurantSchema.pick(sent), data);
 	if (fields.phone === "") fields.phone = null;
 	const may = fits(profileSchema) ? isStaff : isEditor;
-	await editMenuAs(context, caller, { restaurantId, may }, (menu) => ({
-		...menu,
-		restaurant: { ...withSpanish("restaurant", menu.restaurant, { description }), ...fields },
-	}));
+	await editMenuAs(context, caller, { restaurantId, may }, (menu) => {
+		const next = { ...withSpanish("restaurant", menu.restaurant, { description }), ...fields };
+		return { ...menu, restaurant: unlessStale(menu.restaurant, next, revision) };
+	});
 	return { id: restaurantId };
 }

@@ -13,7 +13,7 @@ const useRestaurantFields = (restaurant, groups, { extra, onSaved }) => {
 	const { t } = useTranslation();
 	const toast = useToast();
 	const initial = { ...picked(restaurant, groups.flat()), ...extra };
-	const { saved, unsaved, save } = useRestaurantSave(restaurant.id, initial);
+	const { saved, unsaved, save } = useRestaurantSave(restaurant, initial);
 	return useForm({
 		initialValues: saved,
 		validationSchema: restaurantSchema.pick(groups.flat()),

@@ -8,7 +8,7 @@ import { gotNoAnswer } from "../utils/waits";
  * what is stored: it counts among the `known` values, and its fields stay `unsaved` even if they are
  * changed back.
  */
-const useRestaurantSave = (restaurantId, initial) => {
+const useRestaurantSave = ({ id: restaurantId, menuRevision: revision }, initial) => {
 	const { staff } = useServices();
 	// Kept apart from Formik, whose reset would lose what is typed while a save is under way.
 	const [known, setKnown] = useState([initial]);
@@ -21,7 +21,7 @@ const useRestaurantSave = (restaurantId, initial) => {
 		],
 		save: async (values, names) => {
 			try {
-				await staff.saveRestaurant({ restaurantId, ...picked(values, names) });
+				await staff.saveRestaurant({ restaurantId, revision, ...picked(values, names) });
 			} catch (error) {
 				if (gotNoAnswer(error)) setKnown((earlier) => [...earlier, values]);
 				throw error;

@@ -80,8 +80,8 @@ test("the moods and the place send only what was changed", async () => {
 	await type("Address", "Carrer Nou, 2");
 	await press("Save");
 	expect(staff.saveRestaurant.mock.calls).toEqual([
-		[{ restaurantId: "remei", collections: ["fine_dining"] }],
-		[{ restaurantId: "remei", address: "Carrer Nou, 2" }],
+		[{ restaurantId: "remei", revision: 0, collections: ["fine_dining"] }],
+		[{ restaurantId: "remei", revision: 0, address: "Carrer Nou, 2" }],
 	]);
 });
 
@@ -93,20 +93,24 @@ test("a change that got no answer is sent again after it is taken back", async (
 		await press("Save");
 		await expectText(outcome);
 	}
-	expect(staff.saveRestaurant).toHaveBeenLastCalledWith({ restaurantId: "remei", collections: [] });
+	expect(staff.saveRestaurant).toHaveBeenLastCalledWith({
+		restaurantId: "remei",
+		revision: 0,
+		collections: [],
+	});
 });
 
 test("a change that was refused is not sent again after it is taken back", async () => {
 	const { staff } = await open("/remei", {
-		staff: { saveRestaurant: refusing("edited-elsewhere") },
+		staff: { saveRestaurant: refusing("restaurant-changed") },
 	});
 	await press(/Moods and collections/);
-	for (const outcome of [/someone else has just edited/, "Saved"]) {
+	for (const outcome of [/restaurant has just been changed/, "Saved"]) {
 		await press("Fine dining", "checkbox");
 		await press("Save");
 		await expectText(outcome);
 	}
-	expect(staff.saveRestaurant).toHaveBeenLastCalledWith({ restaurantId: "remei" });
+	expect(staff.saveRestaurant).toHaveBeenLastCalledWith({ restaurantId: "remei", revision: 0 });
 });
 
 test("an address without an account is explained and kept", async () => {

@@ -212,6 +212,7 @@ test("an editor's profile form sends only the changed fields", async () => {
 	await screen.findByText("Saved");
 	expect(staff.saveRestaurant).toHaveBeenCalledWith({
 		restaurantId: "remei",
+		revision: 0,
 		photoUrls: ["photo:b", "photo:a"],
 		hours: [{ weekday: 5, open: "19:30", close: "01:00" }],
 	});
@@ -223,12 +224,13 @@ test("after a save that got no answer, a field that is typed back is sent again"
 	await type("Name", "Can Nou");
 	await press("Save");
 	await screen.findByText(/couldn't reach Taula/);
-	await act(() => staff.watchRestaurant.next({ ...restaurant, name: "Can Nou" }));
+	await act(() => staff.watchRestaurant.next({ ...restaurant, name: "Can Nou", menuRevision: 1 }));
 	await type("Name", restaurant.name);
 	await press("Save");
 	await screen.findByText("Saved");
 	expect(staff.saveRestaurant).toHaveBeenLastCalledWith({
 		restaurantId: "remei",
+		revision: 1,
 		name: restaurant.name,
 	});
 });
@@ -240,9 +242,11 @@ test("one chosen date makes a closure of one day", async () => {
 	await screen.findByText("1 existing booking is affected");
 	await press("Add closure");
 	await screen.findByText("Saved");
-	expect(staff.saveRestaurant.mock.calls[0][0].closures).toEqual([
-		{ from: "2027-05-14", to: "2027-05-14" },
-	]);
+	expect(staff.saveRestaurant).toHaveBeenCalledWith({
+		restaurantId: "remei",
+		revision: 0,
+		closures: [{ from: "2027-05-14", to: "2027-05-14" }],
+	});
 });
 
 test("a telephone booking that got no answer is sent again as the same booking", async () => {

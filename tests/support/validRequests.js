@@ -133,6 +133,7 @@ export const addValidRequests = async (context) => {
 			{
 				...place,
 				restaurantId,
+				revision: null,
 				phone: "+34931234567",
 				description: "Tapas de barrio.",
 				hours: [{ weekday: 5, open: "20:00", close: "01:00" }],

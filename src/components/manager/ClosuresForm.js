@@ -38,7 +38,8 @@ const ClosuresForm = ({ restaurant }) => {
 
 	const without = (closure) => planned.filter((other) => keyOf(other) !== keyOf(closure));
 	const save = async (closures) => {
-		await staff.saveRestaurant({ restaurantId: restaurant.id, closures });
+		const { id: restaurantId, menuRevision: revision } = restaurant;
+		await staff.saveRestaurant({ restaurantId, revision, closures });
 		toast(t("saved"));
 	};
 	const remove = useAction((closure) => save(without(closure)));

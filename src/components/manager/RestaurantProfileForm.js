@@ -21,7 +21,7 @@ const RestaurantProfileForm = ({ restaurant, hoursFirst }) => {
 	const { t } = useTranslation("manage");
 	const confirm = useConfirm();
 	const toast = useToast();
-	const { saved, known, unsaved, save } = useRestaurantSave(restaurant.id, profileOf(restaurant));
+	const { saved, known, unsaved, save } = useRestaurantSave(restaurant, profileOf(restaurant));
 
 	const mayOverwrite = (names) =>
 		names.length === 0 ||
