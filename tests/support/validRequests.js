@@ -4,7 +4,7 @@ import { addDays, madridDate } from "../../functions/domain/time.js";
 import uploadPhoto from "../../functions/media/uploadPhoto.js";
 import exportTranslations from "../../functions/sheets/exportTranslations.js";
 import { REQUEST } from "./bookings.js";
-import { addUser, uniqueId } from "./fixtures.js";
+import { addUser, read, uniqueId } from "./fixtures.js";
 import { addKitchen, plainImage } from "./kitchen.js";
 import { addSection, entriesFor, statuses } from "./menus.js";
 import { base64Of, bytesOf, translatedXliff } from "./sheets.js";
@@ -48,6 +48,7 @@ export const addValidRequests = async (context) => {
 		codeFor(context, "verify", visitor),
 		codeFor(context, "recover", other.manager),
 	]);
+	const { menuRevision } = await read(context, `restaurants/${restaurantId}`);
 	const bookingId = booked.id;
 	const seen = { slotTime: Date.parse(booked.slotTime), partySize: 2 };
 	const dish = { restaurantId, dishId: dishes[0].id };
@@ -133,7 +134,7 @@ export const addValidRequests = async (context) => {
 			{
 				...place,
 				restaurantId,
-				revision: null,
+				revision: menuRevision,
 				phone: "+34931234567",
 				description: "Tapas de barrio.",
 				hours: [{ weekday: 5, open: "20:00", close: "01:00" }],
