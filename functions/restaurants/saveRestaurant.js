@@ -1,22 +1,19 @@
-import { isDeepStrictEqual } from "node:util";
 import { seenRestaurantSchema } from "../domain/menuSchemas.js";
 import { notAllowed, Refusal } from "../domain/Refusal.js";
 import { profileSchema, restaurantSchema } from "../domain/restaurantSchemas.js";
 import { withSpanish } from "../domain/translation.js";
 import { parse } from "../domain/validate.js";
 import { editMenuAs } from "../menus/editMenu.js";
+import { revised } from "../menus/revised.js";
 import { isEditor, isStaff } from "../server/access.js";
 
 // For any other field, null is how a callable sends `undefined`, and must not erase anything.
 const NULLABLE = ["phone", "placeRef"];
 
-const unlessStale = (stored, next, revision) => {
-	if (revision === null) return next;
-	// Even a save that changes nothing takes a revision, so no stalled one can land on top of it.
-	if (revision === stored.menuRevision) return { ...next, menuRevision: revision + 1 };
-	if (isDeepStrictEqual(next, stored)) return stored;
-	throw new Refusal("restaurant-changed", {}, "aborted");
-};
+const refusal = () => new Refusal("restaurant-changed", {}, "aborted");
+
+const unlessStale = (stored, next, seen) =>
+	seen === null ? next : revised(stored, next, { field: "menuRevision", seen, refusal });
 
 /** Saves the fields that were sent and keeps the rest. A field beyond the caller's role refuses all. */
 export default async function saveRestaurant(context, caller, data) {

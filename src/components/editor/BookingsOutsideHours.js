@@ -3,25 +3,23 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/AppContext";
-import useRetryAction from "../../hooks/useRetryAction";
 import { whyShut } from "../../utils/serviceDay";
 import Notice from "../global/Notice";
 import Skeleton from "../global/Skeleton";
+import AffectedCheck from "../manager/AffectedCheck";
 import StandingBookingsModal from "./StandingBookingsModal";
 
 /** Tells an editor which bookings a `restaurant`'s hours, which need not be saved yet, leave out. */
 const BookingsOutsideHours = ({ restaurant }) => {
 	const { t } = useTranslation("manage");
 	const { editorial } = useServices();
-	const retryAction = useRetryAction();
 	const [listing, setListing] = useState(false);
 	const { data, error, refetch } = useQuery({
 		queryKey: ["standingBookings", restaurant.id],
 		queryFn: () => editorial.listStandingBookings({ restaurantId: restaurant.id }),
 	});
 
-	const retry = retryAction({ error, retry: refetch });
-	if (error) return <Notice tone="neutral" message={t("affected.unchecked")} action={retry} />;
+	if (error) return <AffectedCheck affected={{ error, retry: refetch }} />;
 	if (!data) return <Skeleton count={1} />;
 
 	const outside = data.bookings.filter((each) => whyShut(restaurant, each) === "outsideHours");

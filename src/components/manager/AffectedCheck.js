@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import useRetryAction from "../../hooks/useRetryAction";
 import Notice from "../global/Notice";
 
-/** Says that what `useAffectedBookings` tells is not up to date: it is checking, or it failed. */
+/** Says that the `affected` bookings are not up to date: they are being checked, or that failed. */
 const AffectedCheck = ({ affected }) => {
 	const { t } = useTranslation("manage");
 	const retryAction = useRetryAction();
